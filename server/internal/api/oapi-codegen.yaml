@@ -1,0 +1,13 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+  # Embeds the base struct of an allOf, so that one converter serves every schema that extends it.
+  old-merge-schemas: true
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms

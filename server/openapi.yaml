@@ -1,0 +1,751 @@
+openapi: 3.0.3
+info:
+  title: Katouri API
+  version: 1.0.0
+  description: |
+    Amounts are integer cents and times are RFC 3339. The `Date` response header carries the server
+    clock, which countdowns use instead of the phone's. An operation with `x-partner-types` requires
+    an approved or suspended partner profile of one of those types.
+servers:
+  - url: /api/v1
+security:
+  - bearerAuth: []
+
+paths:
+  # System
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answers 200 once the database answers.
+      security: []
+      responses:
+        '200': { description: The server is ready. }
+        default: { $ref: '#/components/responses/Error' }
+  /capabilities:
+    get:
+      operationId: getCapabilities
+      summary: Lists the optional features that this server is configured for.
+      security: []
+      responses:
+        '200':
+          description: The capabilities.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Capabilities' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Accounts
+  /auth/sign-up:
+    post:
+      operationId: signUp
+      summary: Creates an account, records that the terms were accepted and opens a session.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignUpInput' } } }
+      responses:
+        '201':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      summary: Opens a session.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInInput' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revokes the session that the token names.
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Returns the signed-in user.
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateCurrentUser
+      summary: Changes the given profile fields.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProfileInput' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Photos
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Stores a JPEG, PNG or WebP image of at most 15 MiB and 50 megapixels.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+      responses:
+        '201':
+          description: The stored photo.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Photo' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Baskets
+  /baskets:
+    get:
+      operationId: listBaskets
+      summary: Lists published and sold-out baskets whose slot has not ended, by slot start.
+      security: []
+      parameters:
+        - name: municipalityCode
+          in: query
+          schema: { $ref: '#/components/schemas/MunicipalityCode' }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of baskets.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BasketPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /baskets/{basketId}:
+    get:
+      operationId: getBasket
+      summary: Returns a basket with the quote for `quantity`.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/BasketId'
+        - name: quantity
+          in: query
+          description: Defaults to 1.
+          schema: { $ref: '#/components/schemas/OrderQuantity' }
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/BasketDetail' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Orders and payments
+  /surplus-orders:
+    post:
+      operationId: reserveBasket
+      summary: Holds baskets for 10 minutes, or changes the quantity of the customer's hold.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReservationInput' } } }
+      responses:
+        '201':
+          description: The held order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders:
+    get:
+      operationId: listOrders
+      summary: Lists the customer's orders, newest first.
+      parameters:
+        - name: area
+          in: query
+          schema: { $ref: '#/components/schemas/Area' }
+        - $ref: '#/components/parameters/Scope'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of orders.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{orderId}:
+    get:
+      operationId: getOrder
+      summary: Returns an order to its customer or its partner.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{orderId}/cancel:
+    post:
+      operationId: cancelOrder
+      summary: Cancels the customer's order. A paid order is refunded in full.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The cancelled or refunded order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /payments:
+    post:
+      operationId: payOrder
+      summary: Charges an order once. Repeating it for a paid order returns the same pickup code.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PaymentInput' } } }
+      responses:
+        '200':
+          description: The result of the attempt.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PaymentResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Shop management
+  /pro/shop-dashboard:
+    get:
+      operationId: getShopDashboard
+      summary: Returns the shop's current day, cut in America/Cayenne.
+      x-partner-types: [shop]
+      responses:
+        '200':
+          description: The dashboard.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopDashboard' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/baskets:
+    get:
+      operationId: listShopBaskets
+      summary: Lists the shop's baskets, latest slot first. Drafts count as active.
+      x-partner-types: [shop]
+      parameters:
+        - $ref: '#/components/parameters/Scope'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of baskets.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasketPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createBasket
+      summary: Creates a draft or a published basket.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BasketInput' } } }
+      responses:
+        '201':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/baskets/{basketId}:
+    parameters:
+      - $ref: '#/components/parameters/BasketId'
+    get:
+      operationId: getShopBasket
+      summary: Returns one of the shop's baskets.
+      x-partner-types: [shop]
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateBasket
+      summary: Replaces a basket's fields. The status `published` publishes a draft.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BasketInput' } } }
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteDraftBasket
+      summary: Deletes a draft.
+      x-partner-types: [shop]
+      responses:
+        '204': { description: The draft is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/baskets/{basketId}/withdraw:
+    post:
+      operationId: withdrawBasket
+      summary: Stops selling a basket. Holds are cancelled and paid orders are kept.
+      x-partner-types: [shop]
+      parameters:
+        - $ref: '#/components/parameters/BasketId'
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/baskets/{basketId}/cancel-orders:
+    post:
+      operationId: cancelBasketOrders
+      summary: Stops selling a basket, cancels its holds and refunds its paid orders in full.
+      x-partner-types: [shop]
+      parameters:
+        - $ref: '#/components/parameters/BasketId'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CancellationInput' } }
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/pickups:
+    post:
+      operationId: validatePickup
+      summary: Completes the partner's paid order that has this pickup code.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PickupInput' } } }
+      responses:
+        '200':
+          description: The completed order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    BasketId: { name: basketId, in: path, required: true, schema: { type: string, format: uuid } }
+    OrderId: { name: orderId, in: path, required: true, schema: { type: string, format: uuid } }
+    Limit:
+      name: limit
+      in: query
+      description: Defaults to 20.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 200 }
+    Scope:
+      name: scope
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/ListScope' }
+
+  responses:
+    Error:
+      description: A failure. A 4xx response changes nothing.
+      content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
+
+  schemas:
+    # Errors
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: Technical English. The app translates `code`. }
+        fields:
+          type: object
+          description: The violations, keyed by the dotted path of the field.
+          additionalProperties: { $ref: '#/components/schemas/FieldError' }
+        quote: { $ref: '#/components/schemas/Quote' }
+    ErrorCode:
+      type: string
+      enum:
+        - already_collected
+        - basket_locked
+        - basket_unavailable
+        - body_too_large
+        - cancellation_closed
+        - code_not_found
+        - email_taken
+        - forbidden
+        - internal_error
+        - invalid_credentials
+        - invalid_input
+        - invalid_transition
+        - not_found
+        - order_expired
+        - order_refunded
+        - own_offer
+        - partner_suspended
+        - payment_pending
+        - payments_unavailable
+        - pickup_time_over
+        - rate_limited
+        - sold_out
+        - too_many_holds
+        - total_mismatch
+        - unauthorized
+        - unsupported_media_type
+    FieldError:
+      type: object
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/FieldErrorReason' }
+        limit: { type: integer, description: 'The bound that was exceeded, in the unit of the field.' }
+    FieldErrorReason:
+      type: string
+      enum:
+        - before_start
+        - discount_too_small
+        - in_past
+        - invalid
+        - required
+        - too_large
+        - too_long
+        - too_short
+        - too_small
+
+    # Common values
+    Area: { type: string, enum: [surplus, farm] }
+    Language: { type: string, enum: [fr, en] }
+    ListScope: { type: string, enum: [active, past] }
+    MunicipalityCode: { type: string, pattern: '^973[0-9]{2}$', description: The INSEE code. }
+    Capabilities:
+      type: object
+      required: [paymentsAvailable]
+      properties:
+        paymentsAvailable: { type: boolean }
+    Photo:
+      type: object
+      description: The URLs are relative to the server's origin, and their content never changes.
+      required: [id, url, cardUrl]
+      properties:
+        id: { type: string, format: uuid }
+        url: { type: string }
+        cardUrl: { type: string }
+    Location:
+      type: object
+      required: [address, municipalityCode, latitude, longitude]
+      properties:
+        address: { type: string }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        latitude: { type: number, format: double }
+        longitude: { type: number, format: double }
+    TimeWindow:
+      type: object
+      required: [start, end]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+    Quote:
+      type: object
+      required: [subtotalCents, handoverFeeCents, serviceFeeCents, totalCents]
+      properties:
+        subtotalCents: { type: integer }
+        handoverFeeCents: { type: integer }
+        serviceFeeCents: { type: integer }
+        totalCents: { type: integer }
+
+    # Accounts
+    DisplayName: { type: string, minLength: 1, maxLength: 60 }
+    NewPassword: { type: string, minLength: 8, description: At most 72 bytes of UTF-8. }
+    SignUpInput:
+      type: object
+      required: [email, password, displayName, municipalityCode]
+      properties:
+        email: { type: string, maxLength: 254 }
+        password: { $ref: '#/components/schemas/NewPassword' }
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        language: { $ref: '#/components/schemas/Language' }
+    SignInInput:
+      type: object
+      required: [email, password]
+      properties:
+        email: { type: string, maxLength: 254 }
+        password: { type: string }
+    ProfileInput:
+      type: object
+      properties:
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        language: { $ref: '#/components/schemas/Language' }
+        lastArea: { $ref: '#/components/schemas/Area' }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    User:
+      type: object
+      required: [id, displayName, municipalityCode, language, lastArea]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        language: { $ref: '#/components/schemas/Language' }
+        lastArea: { $ref: '#/components/schemas/Area' }
+        partner: { $ref: '#/components/schemas/OwnPartner' }
+
+    # Partners
+    PartnerType: { type: string, enum: [shop, farm] }
+    PartnerStatus: { type: string, enum: [pending, approved, rejected, suspended] }
+    PartnerSummary:
+      type: object
+      required: [id, name, location]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        location: { $ref: '#/components/schemas/Location' }
+    OwnPartner:
+      type: object
+      required: [id, type, name, status]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/PartnerType' }
+        name: { type: string }
+        status: { $ref: '#/components/schemas/PartnerStatus' }
+
+    # Baskets
+    BasketStatus: { type: string, enum: [draft, published, soldOut, expired, withdrawn] }
+    BasketCategory: { type: string, enum: [bakery, meals, produce, grocery, other] }
+    Allergen:
+      type: string
+      enum:
+        - gluten
+        - crustaceans
+        - eggs
+        - fish
+        - peanuts
+        - soy
+        - milk
+        - treeNuts
+        - celery
+        - mustard
+        - sesame
+        - sulphites
+        - lupin
+        - molluscs
+    Allergens:
+      type: array
+      description: The possible allergens. An empty list declares that there are none.
+      uniqueItems: true
+      items: { $ref: '#/components/schemas/Allergen' }
+    Basket:
+      type: object
+      required:
+        - id
+        - partner
+        - title
+        - description
+        - category
+        - allergens
+        - photo
+        - originalValueCents
+        - priceCents
+        - discountPercent
+        - remaining
+        - slotStart
+        - slotEnd
+        - status
+      properties:
+        id: { type: string, format: uuid }
+        partner: { $ref: '#/components/schemas/PartnerSummary' }
+        title: { type: string }
+        description: { type: string }
+        category: { $ref: '#/components/schemas/BasketCategory' }
+        allergens: { $ref: '#/components/schemas/Allergens' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        originalValueCents: { type: integer }
+        priceCents: { type: integer }
+        discountPercent: { type: integer, description: Rounded down. }
+        remaining: { type: integer }
+        slotStart: { type: string, format: date-time }
+        slotEnd: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/BasketStatus' }
+    BasketDetail:
+      allOf:
+        - $ref: '#/components/schemas/Basket'
+        - type: object
+          required: [quote]
+          properties:
+            quote: { $ref: '#/components/schemas/Quote' }
+    BasketPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Basket' } }
+        nextCursor: { type: string, nullable: true }
+
+    # Orders and payments
+    OrderQuantity: { type: integer, minimum: 1, maximum: 5 }
+    OrderStatus: { type: string, enum: [held, paid, collected, noShow, cancelled, refunded] }
+    OrderStatusReason:
+      type: string
+      description: Why an order was cancelled or refunded.
+      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn]
+    OrderAction: { type: string, enum: [pay, cancel] }
+    Order:
+      type: object
+      description: An order keeps its own copy of the offer, so later edits never change it.
+      required:
+        - id
+        - area
+        - status
+        - isActive
+        - isPaymentPending
+        - allowedActions
+        - partnerId
+        - partnerName
+        - customerName
+        - title
+        - photo
+        - quote
+        - createdAt
+      properties:
+        id: { type: string, format: uuid }
+        area: { $ref: '#/components/schemas/Area' }
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        statusReason: { $ref: '#/components/schemas/OrderStatusReason' }
+        statusNote: { type: string, description: The partner's explanation of a cancellation. }
+        isActive: { type: boolean }
+        isPaymentPending: { type: boolean, description: A payment attempt is being checked. }
+        allowedActions:
+          type: array
+          description: What the requesting user can do now.
+          items: { $ref: '#/components/schemas/OrderAction' }
+        partnerId: { type: string, format: uuid }
+        partnerName: { type: string }
+        customerName: { type: string }
+        title: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        quote: { $ref: '#/components/schemas/Quote' }
+        location: { $ref: '#/components/schemas/Location' }
+        window: { $ref: '#/components/schemas/TimeWindow' }
+        pickupCode: { type: string, description: Only for the customer of an active paid order. }
+        expiresAt: { type: string, format: date-time, description: The deadline of an unpaid order. }
+        cancellableUntil:
+          type: string
+          format: date-time
+          description: The end of free cancellation after payment. It can lie in the past.
+        paidAt: { type: string, format: date-time }
+        completedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+        surplus: { $ref: '#/components/schemas/SurplusOrderItem' }
+    SurplusOrderItem:
+      type: object
+      required: [basketId, quantity, unitPriceCents, allergens]
+      properties:
+        basketId: { type: string, format: uuid }
+        quantity: { type: integer }
+        unitPriceCents: { type: integer }
+        allergens: { $ref: '#/components/schemas/Allergens' }
+    OrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+        nextCursor: { type: string, nullable: true }
+    ReservationInput:
+      type: object
+      required: [basketId, quantity]
+      properties:
+        basketId: { type: string, format: uuid }
+        quantity: { $ref: '#/components/schemas/OrderQuantity' }
+    PaymentInput:
+      type: object
+      required: [orderId, paymentToken, expectedTotalCents]
+      properties:
+        orderId: { type: string, format: uuid }
+        paymentToken: { type: string, minLength: 1, maxLength: 500 }
+        expectedTotalCents: { type: integer, minimum: 0, maximum: 100000000 }
+    PaymentStatus: { type: string, enum: [paid, failed] }
+    PaymentFailureCode:
+      type: string
+      description: |
+        `gateway_timeout` leaves the attempt pending. `order_unavailable` means that the order ended
+        during the charge, which is refunded.
+      enum: [card_declined, gateway_timeout, order_unavailable]
+    PaymentResult:
+      type: object
+      required: [status, order]
+      properties:
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        failureCode: { $ref: '#/components/schemas/PaymentFailureCode' }
+        pickupCode: { type: string }
+        order: { $ref: '#/components/schemas/Order' }
+
+    # Shop management
+    BasketInput:
+      type: object
+      required:
+        - title
+        - description
+        - category
+        - allergens
+        - photoId
+        - originalValueCents
+        - priceCents
+        - quantity
+        - slotStart
+        - slotEnd
+        - status
+      properties:
+        title: { type: string, minLength: 1, maxLength: 80 }
+        description: { type: string, maxLength: 500 }
+        category: { $ref: '#/components/schemas/BasketCategory' }
+        allergens: { $ref: '#/components/schemas/Allergens' }
+        photoId: { type: string, format: uuid }
+        originalValueCents: { type: integer, minimum: 1, maximum: 100000 }
+        priceCents: { type: integer, minimum: 1, maximum: 100000 }
+        quantity: { type: integer, minimum: 1, maximum: 1000000 }
+        slotStart: { type: string, format: date-time }
+        slotEnd: { type: string, format: date-time, description: At most 24 hours after the start. }
+        status: { type: string, enum: [draft, published] }
+    ShopBasketAction:
+      type: string
+      enum: [edit, publish, delete, changeQuantity, withdraw, cancelOrders, republish]
+    ShopBasket:
+      allOf:
+        - $ref: '#/components/schemas/Basket'
+        - type: object
+          required: [quantity, activeOrderCount, allowedActions, republishSlot]
+          properties:
+            quantity: { type: integer, description: Held plus sold plus `remaining`. }
+            activeOrderCount:
+              type: integer
+              description: Held and paid orders. Above zero, the prices and the slot are locked.
+            allowedActions:
+              type: array
+              items: { $ref: '#/components/schemas/ShopBasketAction' }
+            republishSlot: { $ref: '#/components/schemas/TimeWindow' }
+    ShopBasketPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ShopBasket' } }
+        nextCursor: { type: string, nullable: true }
+    ShopDashboard:
+      type: object
+      description: The counts are numbers of baskets.
+      required: [toHandOverCount, collectedCount, onSaleCount, reservations]
+      properties:
+        toHandOverCount: { type: integer }
+        collectedCount: { type: integer }
+        onSaleCount: { type: integer }
+        reservations:
+          type: array
+          description: At most 100 of today's orders, those to hand over first.
+          items: { $ref: '#/components/schemas/Order' }
+        republishSuggestion: { $ref: '#/components/schemas/ShopBasket' }
+    CancellationInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 300 }
+    PickupInput:
+      type: object
+      required: [pickupCode]
+      properties:
+        pickupCode: { type: string, maxLength: 20, description: Six digits. Spaces are ignored. }

@@ -1,0 +1,21 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { typography, type ColorName, type TextVariant } from '@/constants/theme';
+
+import { useThemeColors } from './theme';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+};
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const colors = useThemeColors();
+  return (
+    <NativeText
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
