@@ -1,0 +1,8 @@
+import type * as fr from '../fr';
+
+export const common: typeof fr.common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Try again',
+};

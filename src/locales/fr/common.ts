@@ -1,0 +1,6 @@
+export const common = {
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  retry: 'Réessayer',
+};
