@@ -10,6 +10,7 @@ const lightColors = {
   mutedSurface: '#F1F5F9',
   text: '#0F172A',
   secondaryText: '#475569',
+  placeholder: '#64748B',
   cardBorder: '#E2E8F0',
   controlBorder: '#7E8B9C',
   panel: '#283B2B',
@@ -20,6 +21,13 @@ const lightColors = {
   warningFill: '#FEF3C7',
   danger: '#991B1B',
   dangerFill: '#FEF2F2',
+  offline: '#FBBF24',
+  onOffline: '#0F172A',
+  unread: '#DC2626',
+  onUnread: '#FFFFFF',
+  qrCode: '#000000',
+  qrCodeFill: '#FFFFFF',
+  backdrop: '#00000099',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -36,6 +44,7 @@ const darkColors: ThemeColors = {
   mutedSurface: '#1F2924',
   text: '#EAF0EC',
   secondaryText: '#B6C4BB',
+  placeholder: '#8FA195',
   cardBorder: '#2B372F',
   controlBorder: '#7F9285',
   success: '#6EE7A0',
@@ -49,6 +58,19 @@ const darkColors: ThemeColors = {
 export const themeColors = { light: lightColors, dark: darkColors };
 export type ColorScheme = keyof typeof themeColors;
 
+/** The text and fill colors of badges, notices and icon tiles. */
+export const tones = {
+  neutral: { text: 'secondaryText', fill: 'mutedSurface' },
+  primary: { text: 'primary', fill: 'primaryTint' },
+  selected: { text: 'onPrimary', fill: 'primary' },
+  success: { text: 'success', fill: 'successFill' },
+  warning: { text: 'warning', fill: 'warningFill' },
+  danger: { text: 'danger', fill: 'dangerFill' },
+  discount: { text: 'onDiscount', fill: 'discount' },
+  surface: { text: 'text', fill: 'surface' },
+} as const satisfies Record<string, { text: ColorName; fill: ColorName }>;
+export type Tone = keyof typeof tones;
+
 /** The family carries the weight: Android ignores `fontWeight` on a bundled font. */
 export const fontFamilies = {
   serif: 'Fraunces_700Bold',
@@ -58,6 +80,7 @@ export const fontFamilies = {
 } as const;
 
 export const typography = {
+  code: { fontFamily: fontFamilies.bold, fontSize: 48, lineHeight: 58, letterSpacing: 2 },
   title: { fontFamily: fontFamilies.serif, fontSize: 28, lineHeight: 34 },
   subtitle: { fontFamily: fontFamilies.serif, fontSize: 24, lineHeight: 30 },
   amount: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30 },
