@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import * as dates from '@/lib/dates';
+import { formatDistance } from '@/lib/distance';
+import { formatDuration } from '@/lib/durations';
+import { formatPrice, formatPriceInput } from '@/lib/money';
+import type { Language, TimeWindow } from '@/services/api/generated';
+
+function createFormatters(language: Language) {
+  return {
+    language,
+    formatPrice: (cents: number) => formatPrice(cents, language),
+    formatPriceInput: (cents: number) => formatPriceInput(cents, language),
+    formatDistance: (distanceKm: number) => formatDistance(distanceKm, language),
+    formatDuration: (durationMs: number) => formatDuration(durationMs, language),
+    formatTime: dates.formatTime,
+    formatTimeRange: dates.formatTimeRange,
+    formatDatePattern: (instant: dates.Instant, pattern: string) =>
+      dates.formatDatePattern(instant, pattern, language),
+    formatDate: (instant: dates.Instant) => dates.formatDate(instant, new Date(), language),
+    formatDay: (instant: dates.Instant) => dates.formatDay(instant, new Date(), language),
+    formatInlineDay: (instant: dates.Instant) =>
+      dates.formatInlineDay(instant, new Date(), language),
+    formatDateTime: (instant: dates.Instant) => dates.formatDateTime(instant, new Date(), language),
+    formatTimeWindow: (window: TimeWindow) => dates.formatTimeWindow(window, new Date(), language),
+  };
+}
+
+const formatters = { fr: createFormatters('fr'), en: createFormatters('en') };
+
+/** Returns the formatters of `lib/`, bound to the current language and to the server's clock. */
+export function useFormatters() {
+  const { i18n } = useTranslation();
+  return i18n.language === 'en' ? formatters.en : formatters.fr;
+}

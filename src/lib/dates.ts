@@ -1,0 +1,86 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { millisecondsInDay } from 'date-fns/constants';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+
+import type { Language, TimeWindow } from '@/services/api/generated';
+
+/** Every date is shown and cut in this zone, whatever the zone of the phone. It has no DST. */
+export const TIME_ZONE = 'America/Cayenne';
+
+/** A `Date`, an RFC 3339 string or epoch milliseconds. */
+export type Instant = Date | string | number;
+
+const dateLocales = { fr, en: enGB };
+const relativeDayLabels: Record<Language, Record<number, string>> = {
+  fr: { [-1]: 'hier', 0: 'aujourd’hui', 1: 'demain' },
+  en: { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' },
+};
+
+/** Formats with a date-fns `pattern`. Avoid `zzz`, which Hermes cannot format. */
+export function formatDatePattern(instant: Instant, pattern: string, language: Language): string {
+  return formatInTimeZone(instant, TIME_ZONE, pattern, { locale: dateLocales[language] });
+}
+
+/** Returns "18:00". */
+export function formatTime(instant: Instant): string {
+  return formatInTimeZone(instant, TIME_ZONE, 'HH:mm');
+}
+
+/** Returns the calendar day, such as "2027-01-12". */
+export function formatIsoDate(instant: Instant): string {
+  return formatInTimeZone(instant, TIME_ZONE, 'yyyy-MM-dd');
+}
+
+/** Returns the instant at which clocks in Cayenne show `isoDate` and `time` ("18:00"). */
+export function parseLocalDateTime(isoDate: string, time = '00:00'): Date {
+  return fromZonedTime(`${isoDate}T${time}`, TIME_ZONE);
+}
+
+/** Unlike date-fns' `addDays`, this ignores DST in the zone of the phone. */
+export function addCalendarDays(instant: Instant, dayCount: number): Date {
+  return new Date(new Date(instant).getTime() + dayCount * millisecondsInDay);
+}
+
+/** Returns 0 for the day of `now`, 1 for the next day and -1 for the previous one. */
+export function getDayOffset(instant: Instant, now: Instant): number {
+  return (Date.parse(formatIsoDate(instant)) - Date.parse(formatIsoDate(now))) / millisecondsInDay;
+}
+
+/** Returns "5 janvier", with the year if it differs from the year of `now`. */
+export function formatDate(instant: Instant, now: Instant, language: Language): string {
+  const isCurrentYear = formatIsoDate(instant).slice(0, 4) === formatIsoDate(now).slice(0, 4);
+  return formatDatePattern(instant, isCurrentYear ? 'd MMMM' : 'd MMMM yyyy', language);
+}
+
+/** Returns "demain" or "mardi 12 janvier", in the case used inside a sentence. */
+export function formatInlineDay(instant: Instant, now: Instant, language: Language): string {
+  return (
+    relativeDayLabels[language][getDayOffset(instant, now)] ??
+    `${formatDatePattern(instant, 'EEEE', language)} ${formatDate(instant, now, language)}`
+  );
+}
+
+/** Returns "Demain" or "Mardi 12 janvier". */
+export function formatDay(instant: Instant, now: Instant, language: Language): string {
+  const day = formatInlineDay(instant, now, language);
+  return day.charAt(0).toUpperCase() + day.slice(1);
+}
+
+/** Returns "Aujourd’hui, 18:00". */
+export function formatDateTime(instant: Instant, now: Instant, language: Language): string {
+  return `${formatDay(instant, now, language)}, ${formatTime(instant)}`;
+}
+
+/** Returns "18:00 – 19:00". */
+export function formatTimeRange({ start, end }: TimeWindow): string {
+  return `${formatTime(start)} – ${formatTime(end)}`;
+}
+
+/** Returns "Aujourd’hui, 18:00 – 19:00", or "Aujourd’hui, 23:00 – demain, 01:00" across midnight. */
+export function formatTimeWindow(window: TimeWindow, now: Instant, language: Language): string {
+  const { start, end } = window;
+  const endDay = getDayOffset(end, start) === 0 ? '' : `${formatInlineDay(end, now, language)}, `;
+  return `${formatDateTime(start, now, language)} – ${endDay}${formatTime(end)}`;
+}
