@@ -1,0 +1,23 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { showToast, ToastHost } from './toast';
+
+jest.useFakeTimers();
+
+beforeEach(() => {
+  render(<ToastHost />);
+  act(() => showToast('Added to favourites'));
+});
+
+it('announces the message', () => {
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added to favourites');
+});
+
+it('disappears after 4 seconds', () => {
+  const toast = screen.getByRole('alert');
+
+  act(() => jest.advanceTimersByTime(4000));
+
+  expect(toast).not.toBeOnTheScreen();
+});
