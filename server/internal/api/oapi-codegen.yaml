@@ -7,7 +7,7 @@ generate:
 compatibility:
   always-prefix-enum-values: true
   # Embeds the base struct of an allOf, so that one converter serves every schema that extends it.
-  old-merge-schemas: true
+  schema-merging-behavior: v1
 output-options:
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms

@@ -1,0 +1,80 @@
+// Command katouri is the production server.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"katouri/server/internal/application"
+	"katouri/server/internal/clock"
+	"katouri/server/internal/config"
+	"katouri/server/internal/database"
+)
+
+const passwordHashCost = 12
+
+const usage = `Usage: katouri <command>
+
+  migrate  Apply the missing database migrations.
+  serve    Apply the missing migrations, then answer requests and run the jobs.
+`
+
+type command func(ctx context.Context, app *application.Application) error
+
+var commands = map[string]command{
+	"migrate": migrateDatabase,
+	"serve":   serveRequests,
+}
+
+func main() {
+	if len(os.Args) < 2 || commands[os.Args[1]] == nil {
+		fmt.Fprint(os.Stderr, usage)
+		os.Exit(2)
+	}
+	if err := runCommand(commands[os.Args[1]]); err != nil {
+		fmt.Fprintln(os.Stderr, "katouri:", err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(command command) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	settings, err := config.Parse(os.Environ())
+	if err != nil {
+		return err
+	}
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})))
+	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+
+	// No payment provider ships. A licensed provider's adapter goes in as PaymentGateway.
+	app, err := application.New(application.Dependencies{
+		Config:           settings,
+		Pool:             pool,
+		Clock:            clock.System{},
+		PasswordHashCost: passwordHashCost,
+	})
+	if err != nil {
+		return err
+	}
+	return command(ctx, app)
+}
+
+func migrateDatabase(ctx context.Context, app *application.Application) error {
+	return database.Migrate(ctx, app.Pool)
+}
+
+func serveRequests(ctx context.Context, app *application.Application) error {
+	if err := migrateDatabase(ctx, app); err != nil {
+		return err
+	}
+	return app.Serve(ctx)
+}

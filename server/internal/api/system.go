@@ -1,0 +1,17 @@
+package api
+
+import (
+	"context"
+	"fmt"
+)
+
+func (h *Handlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
+	if err := h.Pool.Ping(ctx); err != nil {
+		return nil, fmt.Errorf("ping database: %w", err)
+	}
+	return GetHealth200Response{}, nil
+}
+
+func (h *Handlers) GetCapabilities(context.Context, GetCapabilitiesRequestObject) (GetCapabilitiesResponseObject, error) {
+	return GetCapabilities200JSONResponse{PaymentsAvailable: h.Payments.IsAvailable()}, nil
+}

@@ -1,0 +1,70 @@
+// Package application wires the subject packages into one server.
+package application
+
+import (
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"katouri/server/internal/accounts"
+	"katouri/server/internal/catalog"
+	"katouri/server/internal/clock"
+	"katouri/server/internal/config"
+	"katouri/server/internal/orders"
+	"katouri/server/internal/partners"
+	"katouri/server/internal/payments"
+	"katouri/server/internal/photos"
+)
+
+// Dependencies is what an entry point hands in.
+type Dependencies struct {
+	Config           config.Config
+	Pool             *pgxpool.Pool
+	Clock            clock.Clock
+	PasswordHashCost int
+	// Middleware runs before every route.
+	Middleware []gin.HandlerFunc
+	// PaymentGateway may be nil. The server then answers payments_unavailable.
+	PaymentGateway payments.PaymentGateway
+}
+
+// Application is the wired server.
+type Application struct {
+	Dependencies
+	Router *gin.Engine
+
+	Accounts *accounts.Service
+	Catalog  *catalog.Service
+	Orders   *orders.Service
+	Partners *partners.Service
+	Payments *payments.Service
+	Photos   *photos.Service
+}
+
+// New wires the services and the router. Nothing runs until Serve.
+func New(dependencies Dependencies) (*Application, error) {
+	app := &Application{Dependencies: dependencies}
+	if err := app.createServices(); err != nil {
+		return nil, err
+	}
+	if err := app.createRouter(); err != nil {
+		return nil, err
+	}
+	return app, nil
+}
+
+func (a *Application) createServices() (err error) {
+	if a.Photos, err = photos.NewService(a.Pool, a.Clock, a.Config.PhotoDirectory); err != nil {
+		return err
+	}
+	a.Accounts = accounts.NewService(accounts.Dependencies{
+		Pool:             a.Pool,
+		Clock:            a.Clock,
+		TokenSecret:      []byte(a.Config.TokenSecret),
+		PasswordHashCost: a.PasswordHashCost,
+	})
+	a.Partners = &partners.Service{Pool: a.Pool}
+	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}
+	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock}
+	a.Orders = &orders.Service{Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Payments: a.Payments}
+	return nil
+}

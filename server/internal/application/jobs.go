@@ -1,0 +1,60 @@
+package application
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/robfig/cron/v3"
+
+	"katouri/server/internal/clock"
+)
+
+const jobTimeout = 5 * time.Minute
+
+// Job is periodic work. Every job is idempotent, catches up after downtime, and may run on several
+// servers at once.
+type Job struct {
+	Name     string
+	Schedule string
+	Run      func(ctx context.Context) error
+}
+
+// ListJobs returns the schedule.
+func (a *Application) ListJobs() []Job {
+	return []Job{
+		{"expire-unpaid-orders", "@every 10s", a.Orders.ExpireUnpaidOrders},
+		{"reconcile-payments", "@every 5s", a.Orders.ReconcilePayments},
+		{"send-refunds", "@every 10s", a.Payments.SendRefunds},
+		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
+		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
+		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
+	}
+}
+
+// runScheduler runs the jobs until ctx ends, then waits for the running ones.
+func (a *Application) runScheduler(ctx context.Context) error {
+	logger := cron.PrintfLogger(slog.NewLogLogger(slog.Default().Handler(), slog.LevelError))
+	scheduler := cron.New(
+		cron.WithLocation(clock.Cayenne),
+		cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)),
+	)
+	for _, job := range a.ListJobs() {
+		if _, err := scheduler.AddFunc(job.Schedule, func() { runJob(ctx, job) }); err != nil {
+			return fmt.Errorf("schedule job %s: %w", job.Name, err)
+		}
+	}
+	scheduler.Start()
+	<-ctx.Done()
+	<-scheduler.Stop().Done()
+	return nil
+}
+
+func runJob(ctx context.Context, job Job) {
+	jobCtx, cancel := context.WithTimeout(ctx, jobTimeout)
+	defer cancel()
+	if err := job.Run(jobCtx); err != nil && ctx.Err() == nil {
+		slog.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
+	}
+}

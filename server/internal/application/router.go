@@ -1,0 +1,69 @@
+package application
+
+import (
+	"fmt"
+	"log/slog"
+	"runtime/debug"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"katouri/server/internal/api"
+	"katouri/server/internal/apperror"
+	"katouri/server/internal/photos"
+)
+
+func (a *Application) createRouter() error {
+	gin.SetMode(gin.ReleaseMode)
+	a.Router = gin.New()
+	a.Router.ContextWithFallback = true
+	if err := a.Router.SetTrustedProxies(a.Config.TrustedProxies); err != nil {
+		return fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	a.Router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, handlePanic), disableContentSniffing)
+	a.Router.Use(a.Middleware...)
+	a.Router.NoRoute(func(c *gin.Context) {
+		api.WriteError(c, apperror.New(apperror.NotFound, "no route matches the request"))
+	})
+	a.Router.GET(photos.URLPrefix+":fileName", gin.WrapH(a.Photos))
+
+	handlers := &api.Handlers{
+		Pool:     a.Pool,
+		Clock:    a.Clock,
+		Accounts: a.Accounts,
+		Catalog:  a.Catalog,
+		Orders:   a.Orders,
+		Partners: a.Partners,
+		Payments: a.Payments,
+		Photos:   a.Photos,
+	}
+	return handlers.RegisterRoutes(a.Router)
+}
+
+// logRequest writes one line per request. It logs the route's pattern, never the URL or the body,
+// which can hold secrets.
+func logRequest(c *gin.Context) {
+	startedAt, ctx := time.Now(), c.Request.Context()
+	c.Next()
+	level := slog.LevelInfo
+	attributes := []slog.Attr{
+		slog.String("method", c.Request.Method),
+		slog.String("route", c.FullPath()),
+		slog.Int("status", c.Writer.Status()),
+		slog.Duration("duration", time.Since(startedAt)),
+	}
+	// An error after the client has disconnected is no fault of the server.
+	if err := c.Errors.Last(); err != nil && ctx.Err() == nil {
+		level = slog.LevelError
+		attributes = append(attributes, slog.String("error", err.Error()))
+	}
+	slog.LogAttrs(ctx, level, "request", attributes...)
+}
+
+func handlePanic(c *gin.Context, recovered any) {
+	api.WriteError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+}
+
+func disableContentSniffing(c *gin.Context) {
+	c.Header("X-Content-Type-Options", "nosniff")
+}

@@ -1,0 +1,46 @@
+package application
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+)
+
+// shutdownTimeout exceeds the payment gateway's timeout, so a running payment records its result.
+const shutdownTimeout = 15 * time.Second
+
+// Serve answers requests and runs the jobs until ctx ends, then lets running requests finish.
+func (a *Application) Serve(ctx context.Context) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.runScheduler(ctx) })
+	group.Go(func() error { return serveHTTP(ctx, fmt.Sprintf(":%d", a.Config.Port), a.Router) })
+	return group.Wait()
+}
+
+func serveHTTP(ctx context.Context, address string, handler http.Handler) error {
+	server := &http.Server{
+		Addr:              address,
+		Handler:           handler,
+		ReadHeaderTimeout: 10 * time.Second,
+		ReadTimeout:       2 * time.Minute,
+		WriteTimeout:      3 * time.Minute,
+		IdleTimeout:       2 * time.Minute,
+		MaxHeaderBytes:    32 << 10,
+	}
+	shutdownResult := make(chan error, 1)
+	context.AfterFunc(ctx, func() {
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		shutdownResult <- server.Shutdown(shutdownCtx)
+	})
+	slog.InfoContext(ctx, "listening", "address", address)
+	if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
+		return fmt.Errorf("serve HTTP on %s: %w", address, err)
+	}
+	return <-shutdownResult
+}

@@ -1,0 +1,132 @@
+package catalog
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/apperror"
+	"katouri/server/internal/database"
+	"katouri/server/internal/partners"
+)
+
+// CreateBasket saves a new draft, and publishes it if the input says so.
+func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input BasketInput) (ShopBasket, error) {
+	basketID := database.NewID()
+	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
+		return s.insertBasket(ctx, tx, shop, basketID, input)
+	})
+	if err != nil {
+		return ShopBasket{}, fmt.Errorf("create basket: %w", err)
+	}
+	return s.GetShopBasket(ctx, shop.ID, basketID)
+}
+
+func (s *Service) insertBasket(ctx context.Context, tx *database.Tx, shop partners.Partner, basketID uuid.UUID, input BasketInput) error {
+	input, err := s.parseBasketInput(ctx, tx, shop, input, true)
+	if err != nil {
+		return err
+	}
+	_, err = tx.Exec(ctx, `
+		INSERT INTO baskets (id, partner_id, municipality_code, status, title, description, category, allergens,
+			photo_id, original_value_cents, price_cents, quantity, remaining, slot_start, slot_end, created_at)
+		VALUES ($1, $2, $3, 'draft', $4, $5, $6, $7, $8, $9, $10, $11, $11, $12, $13, $14)`,
+		basketID, shop.ID, shop.MunicipalityCode, input.Title, input.Description, input.Category, input.Allergens,
+		input.PhotoID, input.OriginalValueCents, input.PriceCents, input.Quantity, input.SlotStart, input.SlotEnd,
+		s.Clock.Now())
+	if err != nil || !input.IsPublished {
+		return err
+	}
+	return s.publishDraft(ctx, tx, basketID)
+}
+
+// UpdateBasket replaces a basket's fields, and publishes a draft if the input says so.
+func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, input BasketInput) (ShopBasket, error) {
+	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
+		basket, err := s.lockShopBasket(ctx, tx, shop.ID, basketID, ActionEdit)
+		if err != nil {
+			return err
+		}
+		isPublication := basket.Status == BasketDraft && input.IsPublished
+		input, err := s.parseBasketInput(ctx, tx, shop, input, isPublication || !input.SlotStart.Equal(basket.SlotStart))
+		if err != nil {
+			return err
+		}
+		if err := checkBasketChange(basket, input); err != nil {
+			return err
+		}
+		if err := writeBasketFields(ctx, tx, basketID, input); err != nil || !isPublication {
+			return err
+		}
+		return s.publishDraft(ctx, tx, basketID)
+	})
+	if err != nil {
+		return ShopBasket{}, fmt.Errorf("update basket %s: %w", basketID, err)
+	}
+	return s.GetShopBasket(ctx, shop.ID, basketID)
+}
+
+// checkBasketChange refuses a change that would break what customers have seen or reserved.
+func checkBasketChange(basket ShopBasket, input BasketInput) error {
+	if basket.Status != BasketDraft && !input.IsPublished {
+		return apperror.New(apperror.InvalidTransition, "a basket with status %s cannot become a draft", basket.Status)
+	}
+	hasSameTerms := input.PriceCents == basket.PriceCents && input.OriginalValueCents == basket.OriginalValueCents &&
+		input.SlotStart.Equal(basket.SlotStart) && input.SlotEnd.Equal(basket.SlotEnd)
+	if basket.ActiveOrderCount > 0 && !hasSameTerms {
+		return apperror.New(codeBasketLocked, "prices and slot are locked by %d active orders", basket.ActiveOrderCount)
+	}
+	violations := apperror.Violations{}
+	if reservedQuantity := basket.Quantity - basket.Remaining; input.Quantity < reservedQuantity {
+		violations.AddLimit("quantity", apperror.TooSmall, reservedQuantity)
+	}
+	return violations.Err()
+}
+
+func writeBasketFields(ctx context.Context, tx *database.Tx, basketID uuid.UUID, input BasketInput) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE baskets SET
+			title = $2, description = $3, category = $4, allergens = $5, photo_id = $6,
+			original_value_cents = $7, price_cents = $8, slot_start = $9, slot_end = $10,
+			quantity = $11, remaining = remaining + $11 - quantity,
+			status = CASE
+				WHEN status = 'draft' THEN status
+				WHEN remaining + $11 = quantity THEN 'soldOut'
+				ELSE 'published' END
+		WHERE id = $1`,
+		basketID, input.Title, input.Description, input.Category, input.Allergens, input.PhotoID,
+		input.OriginalValueCents, input.PriceCents, input.SlotStart, input.SlotEnd, input.Quantity)
+	return err
+}
+
+// publishDraft runs once in a basket's life.
+func (s *Service) publishDraft(ctx context.Context, tx *database.Tx, basketID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `UPDATE baskets SET status = 'published' WHERE id = $1`, basketID)
+	return err
+}
+
+// DeleteDraft removes a basket that was never published.
+func (s *Service) DeleteDraft(ctx context.Context, shopID, basketID uuid.UUID) error {
+	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
+		if _, err := s.lockShopBasket(ctx, tx, shopID, basketID, ActionDelete); err != nil {
+			return err
+		}
+		_, err := tx.Exec(ctx, `DELETE FROM baskets WHERE id = $1`, basketID)
+		return err
+	})
+	if err != nil {
+		return fmt.Errorf("delete draft %s: %w", basketID, err)
+	}
+	return nil
+}
+
+// StopSale withdraws a live basket as the first step of action, and leaves its row locked.
+func (s *Service) StopSale(ctx context.Context, tx *database.Tx, shopID, basketID uuid.UUID, action BasketAction) error {
+	basket, err := s.lockShopBasket(ctx, tx, shopID, basketID, action)
+	if err != nil || !basket.Status.isLive() {
+		return err
+	}
+	_, err = tx.Exec(ctx, `UPDATE baskets SET status = $2 WHERE id = $1`, basketID, BasketWithdrawn)
+	return err
+}

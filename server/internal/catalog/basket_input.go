@@ -1,0 +1,71 @@
+package catalog
+
+import (
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/apperror"
+	"katouri/server/internal/clock"
+	"katouri/server/internal/database"
+	"katouri/server/internal/money"
+	"katouri/server/internal/partners"
+	"katouri/server/internal/photos"
+)
+
+const (
+	maxSlotHours     = 24
+	maxSlotDaysAhead = 30
+)
+
+// BasketInput holds the fields that a shop edits.
+type BasketInput struct {
+	Title              string
+	Description        string
+	Category           string
+	Allergens          []string
+	PhotoID            uuid.UUID
+	OriginalValueCents int
+	PriceCents         int
+	Quantity           int
+	SlotStart          time.Time
+	SlotEnd            time.Time
+	IsPublished        bool
+}
+
+// parseBasketInput checks the rules that the contract's schema cannot express, and trims the texts.
+// A start in the past is accepted only if isStartNew is false.
+func (s *Service) parseBasketInput(ctx context.Context, tx *database.Tx, shop partners.Partner, input BasketInput, isStartNew bool) (BasketInput, error) {
+	if err := shop.RequireApproved(); err != nil {
+		return BasketInput{}, err
+	}
+	input.Title = strings.Join(strings.Fields(input.Title), " ")
+	input.Description = strings.TrimSpace(input.Description)
+
+	now := s.Clock.Now()
+	violations := apperror.Violations{}
+	if input.Title == "" {
+		violations.Add("title", apperror.Required)
+	}
+	if maxPriceCents := money.CalculateMaxPriceCents(input.OriginalValueCents); input.PriceCents > maxPriceCents {
+		violations.AddLimit("priceCents", reasonDiscountTooSmall, maxPriceCents)
+	}
+	if isStartNew && !input.SlotStart.After(now) {
+		violations.Add("slotStart", apperror.InPast)
+	}
+	if input.SlotStart.Sub(now) > maxSlotDaysAhead*clock.Day {
+		violations.AddLimit("slotStart", apperror.TooLarge, maxSlotDaysAhead)
+	}
+	if !input.SlotEnd.Truncate(time.Second).After(input.SlotStart) {
+		violations.Add("slotEnd", apperror.BeforeStart)
+	}
+	if input.SlotEnd.Sub(input.SlotStart) > maxSlotHours*time.Hour {
+		violations.AddLimit("slotEnd", apperror.TooLarge, maxSlotHours)
+	}
+	if err := violations.Err(); err != nil {
+		return BasketInput{}, err
+	}
+	return input, photos.RequireOwner(ctx, tx, input.PhotoID, shop.UserID)
+}

@@ -1,0 +1,14 @@
+// Package catalog manages what partners offer.
+package catalog
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"katouri/server/internal/clock"
+)
+
+// Service provides the catalog operations.
+type Service struct {
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+}

@@ -1,0 +1,11 @@
+package catalog
+
+import "katouri/server/internal/apperror"
+
+var (
+	codeSoldOut           = apperror.NewConflictCode("sold_out")
+	codeBasketUnavailable = apperror.NewConflictCode("basket_unavailable")
+	codeBasketLocked      = apperror.NewConflictCode("basket_locked")
+)
+
+const reasonDiscountTooSmall apperror.Reason = "discount_too_small"

@@ -1,0 +1,33 @@
+// Package config reads the server's settings. .env.example describes each one.
+package config
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSecretLength = 32
+
+// Config holds the settings.
+type Config struct {
+	DatabaseURL    string     `env:"DATABASE_URL,notEmpty"`
+	Port           int        `env:"PORT" envDefault:"8080"`
+	TokenSecret    string     `env:"TOKEN_SECRET,notEmpty"`
+	PhotoDirectory string     `env:"PHOTO_DIRECTORY,notEmpty"`
+	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
+// Parse reads the settings from "NAME=value" entries, of which the last one of a name wins.
+func Parse(environment []string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
+	if err != nil {
+		return Config{}, fmt.Errorf("read settings: %w", err)
+	}
+	if length := len(settings.TokenSecret); length < minSecretLength {
+		return Config{}, fmt.Errorf("TOKEN_SECRET has %d characters, the minimum is %d", length, minSecretLength)
+	}
+	return settings, nil
+}

@@ -1,0 +1,89 @@
+package orders
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/apperror"
+	"katouri/server/internal/database"
+)
+
+// cancellationNotice is how long before the slot a customer can last cancel a paid surplus order.
+const cancellationNotice = 2 * time.Hour
+
+// closure describes how an order ends without a handover.
+type closure struct {
+	actor         Actor
+	reason        Reason
+	note          *string
+	shouldRestock bool
+}
+
+func (c closure) toTransition(status Status) transition {
+	return transition{status: status, actor: c.actor, reason: &c.reason, note: c.note}
+}
+
+// CancelOrder ends an order at its customer's request, with a full refund if it was paid.
+func (s *Service) CancelOrder(ctx context.Context, customerID, orderID uuid.UUID) (Order, error) {
+	var order Order
+	err := s.runOrderTransaction(ctx, func(tx *database.Tx) (err error) {
+		if order, err = lockOrderWithBasket(ctx, tx, orderID); err != nil {
+			return err
+		}
+		if order.CustomerID != customerID {
+			return newOrderNotFoundError(orderID)
+		}
+		if err := order.checkCancellable(s.Clock.Now()); err != nil {
+			return err
+		}
+		return s.closeOrder(ctx, tx, &order, closure{actor: ActorCustomer, reason: ReasonCustomerCancelled, shouldRestock: true})
+	})
+	if err != nil {
+		return Order{}, fmt.Errorf("cancel order %s: %w", orderID, err)
+	}
+	return order, nil
+}
+
+// GetCancellationDeadline returns until when the customer can cancel after paying, or nil if never.
+func (o Order) GetCancellationDeadline() *time.Time {
+	if o.Area != AreaSurplus {
+		return nil
+	}
+	return new(o.WindowStart.Add(-cancellationNotice))
+}
+
+func (o Order) checkCancellable(now time.Time) error {
+	if o.IsPaymentPending {
+		return paymentPendingError{o.ID}
+	}
+	if o.Status != StatusPaid {
+		return o.requireTransition(StatusCancelled)
+	}
+	if deadline := o.GetCancellationDeadline(); deadline == nil || now.After(*deadline) {
+		return apperror.New(codeCancellationClosed, "paid order is past its cancellation deadline")
+	}
+	return nil
+}
+
+// closeOrder cancels an unpaid order or refunds a paid one. A restock needs the basket's lock.
+func (s *Service) closeOrder(ctx context.Context, tx *database.Tx, order *Order, closure closure) error {
+	if closure.shouldRestock && order.BasketID != nil {
+		if err := s.Catalog.IncrementStock(ctx, tx, *order.BasketID, order.Quantity); err != nil {
+			return err
+		}
+	}
+	if order.PaidAt != nil {
+		return s.refundOrder(ctx, tx, order, closure)
+	}
+	return s.applyTransition(ctx, tx, order, closure.toTransition(StatusCancelled))
+}
+
+func (s *Service) refundOrder(ctx context.Context, tx *database.Tx, order *Order, closure closure) error {
+	if err := s.applyTransition(ctx, tx, order, closure.toTransition(StatusRefunded)); err != nil {
+		return err
+	}
+	return s.Payments.RefundRemainder(ctx, tx, order.ID)
+}

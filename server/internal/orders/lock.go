@@ -1,0 +1,34 @@
+package orders
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/catalog"
+	"katouri/server/internal/database"
+)
+
+// lockOrder locks an order and returns its current state. It reads in a second statement, because
+// the snapshot of the locking one misses a payment attempt committed while it waited.
+func lockOrder(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (Order, error) {
+	if _, err := tx.Exec(ctx, `SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE`, orderID); err != nil {
+		return Order{}, fmt.Errorf("lock order %s: %w", orderID, err)
+	}
+	return readOrder(ctx, tx, orderID)
+}
+
+// lockOrderWithBasket is lockOrder for an operation that may change the basket's stock.
+func lockOrderWithBasket(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (Order, error) {
+	order, err := readOrder(ctx, tx, orderID)
+	if err != nil {
+		return Order{}, err
+	}
+	if order.BasketID != nil {
+		if err := catalog.LockBasket(ctx, tx, *order.BasketID); err != nil {
+			return Order{}, err
+		}
+	}
+	return lockOrder(ctx, tx, orderID)
+}

@@ -1,0 +1,19 @@
+// Package orders takes an order from its reservation through payment to its handover.
+// Locks are always taken in one sequence: basket, order, payment attempt.
+package orders
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"katouri/server/internal/catalog"
+	"katouri/server/internal/clock"
+	"katouri/server/internal/payments"
+)
+
+// Service provides the order operations.
+type Service struct {
+	Pool     *pgxpool.Pool
+	Clock    clock.Clock
+	Catalog  *catalog.Service
+	Payments *payments.Service
+}

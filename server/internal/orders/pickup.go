@@ -1,0 +1,59 @@
+package orders
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/apperror"
+	"katouri/server/internal/clock"
+	"katouri/server/internal/database"
+	"katouri/server/internal/digitcode"
+)
+
+// closedCodeErrors explains the code of an order that closed within the last day.
+var closedCodeErrors = map[Status]apperror.Code{
+	StatusCollected: codeAlreadyCollected,
+	StatusRefunded:  codeOrderRefunded,
+	StatusNoShow:    codePickupTimeOver,
+}
+
+// ValidatePickup completes the partner's paid order that has this pickup code.
+func (s *Service) ValidatePickup(ctx context.Context, partnerID uuid.UUID, pickupCode string) (Order, error) {
+	pickupCode = digitcode.Normalize(pickupCode)
+	var order Order
+	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) (err error) {
+		order, err = database.QueryOne[Order](ctx, tx, selectOrders+`
+			WHERE partner_id = $1 AND pickup_code = $2 AND status = 'paid' FOR NO KEY UPDATE OF orders`,
+			partnerID, pickupCode)
+		switch {
+		case apperror.HasCode(err, apperror.NotFound):
+			return s.explainInactiveCode(ctx, tx, partnerID, pickupCode)
+		case err != nil:
+			return err
+		case order.isPickupOverdue(s.Clock.Now()):
+			return apperror.New(codePickupTimeOver, "order %s is past its pickup deadline", order.ID)
+		default:
+			return s.applyTransition(ctx, tx, &order, transition{status: StatusCollected, actor: ActorPartner})
+		}
+	})
+	if err != nil {
+		return Order{}, fmt.Errorf("validate pickup: %w", err)
+	}
+	return order, nil
+}
+
+func (s *Service) explainInactiveCode(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, pickupCode string) error {
+	statuses, err := database.QueryValues[Status](ctx, tx, `
+		SELECT status FROM orders
+		WHERE partner_id = $1 AND pickup_code = $2 AND status NOT IN ('held', 'paid') AND status_changed_at > $3
+		ORDER BY status_changed_at DESC LIMIT 1`, partnerID, pickupCode, s.Clock.Now().Add(-clock.Day))
+	if err != nil {
+		return err
+	}
+	if len(statuses) == 0 {
+		return apperror.New(codePickupCodeNotFound, "pickupCode matches no order of partner %s", partnerID)
+	}
+	return apperror.New(closedCodeErrors[statuses[0]], "pickupCode belongs to an order with status %s", statuses[0])
+}

@@ -1,0 +1,103 @@
+package orders
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"katouri/server/internal/apperror"
+	"katouri/server/internal/database"
+	"katouri/server/internal/digitcode"
+)
+
+// Status is the state of an order.
+type Status string
+
+// The order statuses. A cancelled order was never charged; a refunded one was charged and fully repaid.
+const (
+	StatusHeld      Status = "held"
+	StatusPaid      Status = "paid"
+	StatusCollected Status = "collected"
+	StatusNoShow    Status = "noShow"
+	StatusCancelled Status = "cancelled"
+	StatusRefunded  Status = "refunded"
+)
+
+// Reason says why an order was cancelled or refunded.
+type Reason string
+
+// The reasons.
+const (
+	ReasonCustomerCancelled Reason = "customerCancelled"
+	ReasonPartnerCancelled  Reason = "partnerCancelled"
+	ReasonPaymentExpired    Reason = "paymentExpired"
+	ReasonOfferWithdrawn    Reason = "offerWithdrawn"
+)
+
+// Actor is the party that causes a transition.
+type Actor string
+
+// The actors.
+const (
+	ActorCustomer Actor = "customer"
+	ActorPartner  Actor = "partner"
+	ActorSystem   Actor = "system"
+)
+
+// nextStatuses is the state machine of each area.
+var nextStatuses = map[Area]map[Status][]Status{
+	AreaSurplus: {
+		StatusHeld: {StatusPaid, StatusCancelled},
+		StatusPaid: {StatusCollected, StatusNoShow, StatusRefunded},
+		// A charge can succeed after its order was cancelled.
+		StatusCancelled: {StatusRefunded},
+	},
+}
+
+type transition struct {
+	status Status
+	actor  Actor
+	reason *Reason
+	note   *string
+}
+
+func (o Order) canBecome(status Status) bool {
+	return slices.Contains(nextStatuses[o.Area][o.Status], status)
+}
+
+func (o Order) requireTransition(status Status) error {
+	if !o.canBecome(status) {
+		return apperror.New(apperror.InvalidTransition, "order with status %s cannot become %s", o.Status, status)
+	}
+	return nil
+}
+
+// applyTransition is the only function that changes the status of a stored order. It saves the
+// locked order's state fields and appends to its history.
+func (s *Service) applyTransition(ctx context.Context, tx *database.Tx, order *Order, change transition) error {
+	if err := order.requireTransition(change.status); err != nil {
+		return err
+	}
+	now := s.Clock.Now()
+	order.Status, order.StatusReason, order.StatusNote = change.status, change.reason, change.note
+	order.ExpiresAt = nil
+	switch change.status {
+	case StatusPaid:
+		order.PaidAt = &now
+		order.PickupCode = new(digitcode.Generate())
+	case StatusCollected:
+		order.CompletedAt = &now
+	}
+	_, err := tx.Exec(ctx, `
+		WITH history AS (
+			INSERT INTO order_history (order_id, status, reason, actor, created_at) VALUES ($1, $2, $3, $4, $5))
+		UPDATE orders SET status = $2, status_reason = $3, status_changed_at = $5, status_note = $6,
+			pickup_code = $7, expires_at = $8, paid_at = $9, completed_at = $10
+		WHERE id = $1`,
+		order.ID, order.Status, order.StatusReason, change.actor, now, order.StatusNote,
+		order.PickupCode, order.ExpiresAt, order.PaidAt, order.CompletedAt)
+	if err != nil {
+		return fmt.Errorf("save status %s of order %s: %w", order.Status, order.ID, err)
+	}
+	return nil
+}
