@@ -22,5 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+// FlashList sets its loaded state from an animation frame, which falls outside `act`.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
 
 beforeEach(() => i18n.changeLanguage('en'));

@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishPrompts from './src/locales/en/permission-prompts.json';
+import frenchPrompts from './src/locales/fr/permission-prompts.json';
+
+const APPLICATION_ID = 'gf.katouri.app';
+const BRAND_COLOR = '#3D5A40';
+
+const config: ExpoConfig = {
+  name: 'Katouri',
+  slug: 'katouri',
+  version: '0.1.0',
+  scheme: 'katouri',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { fr: frenchPrompts, en: englishPrompts },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'fr', ...frenchPrompts.ios },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-localization', { supportedLocales: ['fr', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,18 @@
+import { Platform } from 'react-native';
+
+import { registerApp } from '@/application/register-app';
+import type { DeviceServices } from '@/services/device/device-services';
+
+import { getDevServerOrigin } from './server-origin';
+import { createFakeServices } from './stand-ins/fake-services';
+
+function loadDeviceServices(): DeviceServices {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Native modules throw when a browser imports them.
+  return require('@/services/device/device-services').deviceServices;
+}
+
+registerApp({
+  ...createFakeServices(),
+  ...(Platform.OS !== 'web' && loadDeviceServices()),
+  serverOrigin: getDevServerOrigin(),
+});

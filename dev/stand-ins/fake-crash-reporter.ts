@@ -1,0 +1,7 @@
+import type { CrashReporter } from '@/services/device/crash-reporter';
+
+export class FakeCrashReporter implements CrashReporter {
+  reportError(error: Error) {
+    console.error(error);
+  }
+}

@@ -1,0 +1,12 @@
+import { registerApp } from '@/application/register-app';
+import { startCrashReporter } from '@/services/device/crash-reporter';
+import { deviceServices } from '@/services/device/device-services';
+
+const serverOrigin = process.env.EXPO_PUBLIC_API_URL;
+if (!serverOrigin) throw new Error('EXPO_PUBLIC_API_URL is not set; see .env.example');
+
+registerApp({
+  ...deviceServices,
+  serverOrigin,
+  crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+});

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { setAppServices, type AppServices } from '@/services/app-services';
+
+import { App } from './app';
+import { startApp } from './start-app';
+
+export function registerApp(services: AppServices): void {
+  setAppServices(services);
+  void SplashScreen.preventAutoHideAsync();
+  const startup = startApp();
+  registerRootComponent(() => <App startup={startup} />);
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Text } from '@/components/design-system';
+import { OfferCard } from '@/components/home/offer-card';
+import { getMunicipality } from '@/constants/municipalities';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useNow } from '@/hooks/use-now';
+import { formatTimeWindow } from '@/lib/dates';
+import { calculateDistanceKm, type Coordinates } from '@/lib/distance';
+import { formatDiscount } from '@/lib/money';
+import type { Basket } from '@/services/api/generated';
+
+const LOW_STOCK_THRESHOLD = 3;
+
+type BasketCardProps = {
+  basket: Basket;
+  /** Without a position, the card names the municipality instead of the distance. */
+  position?: Coordinates;
+};
+
+export const BasketCard = memo(function BasketCard({ basket, position }: BasketCardProps) {
+  const { t } = useTranslation();
+  const { formatDistance, formatPrice, language } = useFormatters();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { name: shopName, location } = basket.partner;
+  const locationLabel = position
+    ? formatDistance(calculateDistanceKm(position, location))
+    : getMunicipality(location.municipalityCode).name;
+  const originalValue = formatPrice(basket.originalValueCents);
+  const price = formatPrice(basket.priceCents);
+
+  return (
+    <OfferCard
+      photo={basket.photo}
+      isDimmed={basket.remaining === 0}
+      badges={<BasketBadges basket={basket} />}
+      title={basket.title}
+      subtitle={`${shopName} · ${locationLabel}`}
+      schedule={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd }, now, language)}
+      price={
+        <View
+          role="group"
+          aria-label={t('home.basket.prices', { price, originalValue })}
+          style={styles.prices}
+        >
+          <Text variant="caption" color="secondaryText" style={styles.originalValue}>
+            {originalValue}
+          </Text>
+          <Text variant="price" color="primary">
+            {price}
+          </Text>
+        </View>
+      }
+      onPress={() =>
+        navigation.dispatch({
+          type: 'NAVIGATE',
+          payload: { name: 'BasketDetail', params: { basketId: basket.id } },
+        })
+      }
+    />
+  );
+});
+
+function BasketBadges({ basket }: { basket: Basket }) {
+  const { t } = useTranslation();
+  const count = basket.remaining;
+  if (count === 0) {
+    return <Badge tone="surface" icon="close-circle-outline" label={t('home.basket.soldOut')} />;
+  }
+  const stockKey = count <= LOW_STOCK_THRESHOLD ? 'lowStock' : 'available';
+  return (
+    <>
+      <Badge tone="discount" label={formatDiscount(basket.discountPercent)} />
+      <Badge tone="surface" label={t(`home.basket.${stockKey}`, { count })} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  originalValue: { textDecorationLine: 'line-through' },
+});

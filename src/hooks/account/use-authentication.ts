@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getLanguage } from '@/lib/i18n';
+import {
+  signIn,
+  signOut,
+  signUp,
+  type SignInInput,
+  type SignUpInput,
+} from '@/services/api/generated';
+import { getSessionToken } from '@/stores/session-store';
+import { clearAccountData, startSession } from '@/stores/store-lifecycle';
+
+export function useSignIn() {
+  return useMutation({
+    mutationFn: async (body: SignInInput) => (await signIn({ body })).data,
+    onSuccess: startSession,
+  });
+}
+
+export function useSignUp() {
+  return useMutation({
+    mutationFn: async (input: SignUpInput) =>
+      (await signUp({ body: { ...input, language: getLanguage() } })).data,
+    onSuccess: startSession,
+  });
+}
+
+/** Clears the phone before revoking the session, so that sign-out also works offline. */
+export function useSignOut() {
+  return useMutation({
+    mutationFn: async () => {
+      const token = getSessionToken();
+      await clearAccountData();
+      if (token) await signOut({ auth: token });
+    },
+  });
+}

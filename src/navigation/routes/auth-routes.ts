@@ -1,0 +1,24 @@
+import { createNativeStackScreen } from '@react-navigation/native-stack';
+
+import { i18n } from '@/lib/i18n';
+import { SignInScreen } from '@/screens/auth/sign-in-screen';
+import { SignUpScreen } from '@/screens/auth/sign-up-screen';
+import { useIsSignedIn } from '@/stores/session-store';
+
+// Signing in removes these screens from the stack, which reveals the page that opened them.
+const useIsSignedOut = () => !useIsSignedIn();
+
+export const authRoutes = {
+  SignIn: createNativeStackScreen({
+    screen: SignInScreen,
+    if: useIsSignedOut,
+    linking: 'sign-in',
+    options: { headerShown: false },
+  }),
+  SignUp: createNativeStackScreen({
+    screen: SignUpScreen,
+    if: useIsSignedOut,
+    linking: 'sign-up',
+    options: () => ({ title: i18n.t('auth.createAccount') }),
+  }),
+};

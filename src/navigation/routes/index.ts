@@ -1,0 +1,6 @@
+import { authRoutes } from './auth-routes';
+
+/** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
+export const routes = {
+  ...authRoutes,
+};

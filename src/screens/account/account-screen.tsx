@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { LanguageRow, ThemeRow } from '@/components/account/preference-rows';
+import { ProfileCard, SignedOutCard } from '@/components/account/profile-cards';
+import { SignOutButton } from '@/components/account/sign-out-button';
+import { RowGroup, ScrollScreen, SectionHeading, TabScreen } from '@/components/design-system';
+import { useCurrentUser } from '@/stores/session-store';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+
+  return (
+    <TabScreen title={t('account.title')}>
+      <ScrollScreen>
+        {user ? <ProfileCard user={user} /> : <SignedOutCard />}
+        <SectionHeading title={t('account.preferences')} />
+        <RowGroup>
+          <LanguageRow />
+          <ThemeRow />
+        </RowGroup>
+        {user && <SignOutButton />}
+      </ScrollScreen>
+    </TabScreen>
+  );
+}
