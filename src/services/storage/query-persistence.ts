@@ -5,6 +5,7 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 import Constants from 'expo-constants';
 
 import { queryClient } from '@/services/api/query-client';
+import { serverClock } from '@/services/api/server-clock';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -55,9 +56,10 @@ export async function clearQueryCache(): Promise<void> {
   void queryClient.resetQueries();
 }
 
-/** Returns when the newest cached response arrived, or undefined if the cache is empty. */
+/** Returns when the newest cached response arrived, by the server's clock. */
 export function getCacheUpdateTime(): Date | undefined {
   const queries = queryClient.getQueryCache().findAll({ predicate: isPersisted });
   if (queries.length === 0) return undefined;
-  return new Date(Math.max(...queries.map((query) => query.state.dataUpdatedAt)));
+  const phoneTimeMs = Math.max(...queries.map((query) => query.state.dataUpdatedAt));
+  return new Date(phoneTimeMs + serverClock.getState().offsetMs);
 }
