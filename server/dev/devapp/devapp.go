@@ -29,7 +29,7 @@ type App struct {
 var allowBrowserPreview = cors.New(cors.Config{
 	AllowAllOrigins: true,
 	AllowMethods:    []string{"GET", "POST", "PUT", "PATCH", "DELETE"},
-	AllowHeaders:    []string{"Authorization", "Content-Type"},
+	AllowHeaders:    []string{"Authorization", "Cache-Control", "Content-Type", "Pragma"},
 	ExposeHeaders:   []string{"Date"},
 	MaxAge:          time.Hour,
 })
