@@ -1,8 +1,10 @@
 import { usePreferenceUpload, useProfileRefresh } from '@/hooks/account/use-profile';
+import { usePickupCodeSync } from '@/hooks/orders/use-order-lists';
 
 /** Runs the hooks that belong to no screen, in a component whose renders affect no other. */
 export function AppEffects() {
   useProfileRefresh();
   usePreferenceUpload();
+  usePickupCodeSync();
   return null;
 }

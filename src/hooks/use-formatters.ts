@@ -5,6 +5,7 @@ import { formatDistance } from '@/lib/distance';
 import { formatDuration } from '@/lib/durations';
 import { formatPrice, formatPriceInput } from '@/lib/money';
 import type { Language, TimeWindow } from '@/services/api/generated';
+import { getServerTime } from '@/services/api/server-clock';
 
 function createFormatters(language: Language) {
   return {
@@ -17,12 +18,14 @@ function createFormatters(language: Language) {
     formatTimeRange: dates.formatTimeRange,
     formatDatePattern: (instant: dates.Instant, pattern: string) =>
       dates.formatDatePattern(instant, pattern, language),
-    formatDate: (instant: dates.Instant) => dates.formatDate(instant, new Date(), language),
-    formatDay: (instant: dates.Instant) => dates.formatDay(instant, new Date(), language),
+    formatDate: (instant: dates.Instant) => dates.formatDate(instant, getServerTime(), language),
+    formatDay: (instant: dates.Instant) => dates.formatDay(instant, getServerTime(), language),
     formatInlineDay: (instant: dates.Instant) =>
-      dates.formatInlineDay(instant, new Date(), language),
-    formatDateTime: (instant: dates.Instant) => dates.formatDateTime(instant, new Date(), language),
-    formatTimeWindow: (window: TimeWindow) => dates.formatTimeWindow(window, new Date(), language),
+      dates.formatInlineDay(instant, getServerTime(), language),
+    formatDateTime: (instant: dates.Instant) =>
+      dates.formatDateTime(instant, getServerTime(), language),
+    formatTimeWindow: (window: TimeWindow) =>
+      dates.formatTimeWindow(window, getServerTime(), language),
   };
 }
 

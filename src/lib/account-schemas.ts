@@ -1,17 +1,11 @@
-import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
-import { i18n } from './i18n';
+import { translateError } from './i18n';
 
 export const MIN_PASSWORD_LENGTH = 8;
 // The limit of bcrypt. An accented letter takes two bytes.
 const MAX_PASSWORD_BYTES = 72;
 const MAX_DISPLAY_NAME_LENGTH = 60;
-
-/** Translates at validation time, because the language can change after a schema is created. */
-function translateError(key: ParseKeys, limit?: number) {
-  return { error: () => i18n.t(key, { limit }) };
-}
 
 const emailSchema = z
   .string()

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import * as en from '@/locales/en';
@@ -26,4 +26,9 @@ void i18n.use(initReactI18next).init({
 
 export function getLanguage(): 'fr' | 'en' {
   return i18n.language === 'en' ? 'en' : 'fr';
+}
+
+/** A zod error option that translates at validation time, since the language can change. */
+export function translateError(key: ParseKeys, limit?: number) {
+  return { error: () => i18n.t(key, { limit }) };
 }

@@ -4,6 +4,7 @@ import type { Session } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { clearQueryCache } from '@/services/storage/query-persistence';
 
+import { usePickupCodeStore } from './pickup-code-store';
 import { setPreferences, usePreferencesStore } from './preferences-store';
 import { useSessionStore } from './session-store';
 
@@ -14,6 +15,7 @@ type PersistedStore = Pick<StoreApi<object>, 'getInitialState' | 'setState'> & {
 /** The persisted stores that hold one account's data. Each is reset when that account leaves. */
 const accountStores: Record<string, PersistedStore> = {
   useSessionStore,
+  usePickupCodeStore,
 };
 
 export const persistedStores: PersistedStore[] = [

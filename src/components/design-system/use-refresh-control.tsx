@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -15,6 +16,8 @@ export function useRefreshControl(onRefresh: RefreshHandler | undefined) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={() => {
+        // An offline refetch settles only after reconnection, and the spinner would stay.
+        if (!onlineManager.isOnline()) return;
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
       }}

@@ -9,12 +9,11 @@ import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
+import { isLowStock } from '@/lib/basket-availability';
 import { formatTimeWindow } from '@/lib/dates';
 import { calculateDistanceKm, type Coordinates } from '@/lib/distance';
 import { formatDiscount } from '@/lib/money';
 import type { Basket } from '@/services/api/generated';
-
-const LOW_STOCK_THRESHOLD = 3;
 
 type BasketCardProps = {
   basket: Basket;
@@ -56,12 +55,7 @@ export const BasketCard = memo(function BasketCard({ basket, position }: BasketC
           </Text>
         </View>
       }
-      onPress={() =>
-        navigation.dispatch({
-          type: 'NAVIGATE',
-          payload: { name: 'BasketDetail', params: { basketId: basket.id } },
-        })
-      }
+      onPress={() => navigation.navigate('BasketDetail', { basketId: basket.id })}
     />
   );
 });
@@ -72,7 +66,7 @@ function BasketBadges({ basket }: { basket: Basket }) {
   if (count === 0) {
     return <Badge tone="surface" icon="close-circle-outline" label={t('home.basket.soldOut')} />;
   }
-  const stockKey = count <= LOW_STOCK_THRESHOLD ? 'lowStock' : 'available';
+  const stockKey = isLowStock(basket) ? 'lowStock' : 'available';
   return (
     <>
       <Badge tone="discount" label={formatDiscount(basket.discountPercent)} />

@@ -4,5 +4,6 @@ export const common: typeof fr.common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  requiresConnection: 'Unavailable offline',
   retry: 'Try again',
 };

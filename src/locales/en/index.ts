@@ -1,8 +1,13 @@
 export { account } from './account';
+export { allergens } from './allergens';
 export { auth } from './auth';
+export { basket } from './basket';
+export { checkout } from './checkout';
 export { common } from './common';
 export { designSystem } from './design-system';
 export { errors } from './errors';
 export { home } from './home';
 export { municipalities } from './municipalities';
+export { orders } from './orders';
+export { payment } from './payment';
 export { shell } from './shell';

@@ -1,6 +1,8 @@
 import { authRoutes } from './auth-routes';
+import { orderRoutes } from './order-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
 export const routes = {
   ...authRoutes,
+  ...orderRoutes,
 };

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmSheet } from '@/components/design-system';
+import { useCancelOrder } from '@/hooks/orders/use-cancel-order';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getErrorMessage } from '@/services/api/error-messages';
+import type { Order } from '@/services/api/generated';
+
+/** Cancels the customer's order after a confirmation. It renders nothing if the server forbids it. */
+export function CancelOrderButton({ order }: { order: Order }) {
+  return order.allowedActions.includes('cancel') ? <CancellationControls order={order} /> : null;
+}
+
+function CancellationControls({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const isOnline = useIsOnline();
+  const cancelOrder = useCancelOrder(order.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const subject = order.status === 'held' ? 'hold' : 'order';
+  const total = formatPrice(order.quote.totalCents);
+
+  function closeSheet() {
+    setIsSheetOpen(false);
+    cancelOrder.reset();
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        label={t(`orders.cancellation.${subject}.action`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={t(`orders.cancellation.${subject}.question`)}
+        message={
+          order.paidAt
+            ? t('orders.cancellation.refund', { total })
+            : t('orders.cancellation.noCharge')
+        }
+        confirmLabel={t('orders.cancellation.confirm')}
+        cancelLabel={t('orders.cancellation.keep')}
+        isDestructive
+        isLoading={cancelOrder.isPending}
+        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        error={cancelOrder.error ? getErrorMessage(cancelOrder.error) : undefined}
+        onConfirm={() => cancelOrder.mutate()}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

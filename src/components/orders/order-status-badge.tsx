@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge, type StatusAppearance } from '@/components/design-system';
+import type { Order, OrderStatus } from '@/services/api/generated';
+
+const statusAppearances: Record<OrderStatus, StatusAppearance> = {
+  held: { icon: 'timer-outline', tone: 'warning' },
+  paid: { icon: 'checkmark-circle', tone: 'success' },
+  collected: { icon: 'bag-check-outline', tone: 'neutral' },
+  noShow: { icon: 'alert-circle-outline', tone: 'danger' },
+  cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+  refunded: { icon: 'arrow-undo-outline', tone: 'neutral' },
+};
+
+export function OrderStatusBadge({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  if (order.isPaymentPending) {
+    return <Badge icon="hourglass-outline" tone="warning" label={t('orders.paymentPending')} />;
+  }
+  return (
+    <Badge {...statusAppearances[order.status]} label={t(`orders.statuses.${order.status}`)} />
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow } from '@/components/design-system';
+import { AllergenRow } from '@/components/surplus/allergen-row';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useLocationLabel } from '@/hooks/use-location-label';
+import { useNow } from '@/hooks/use-now';
+import type { Location, Order, TimeWindow } from '@/services/api/generated';
+
+export function PickupDetailsCard({ order }: { order: Order }) {
+  const { isActive, location, surplus, window } = order;
+  if (!window && !location) return null;
+  return (
+    <Card>
+      {window && <TimeWindowRow window={window} hasCountdown={isActive} />}
+      {location && <AddressRow location={location} />}
+      {surplus && <AllergenRow allergens={surplus.allergens} />}
+    </Card>
+  );
+}
+
+function TimeWindowRow({ window, hasCountdown }: { window: TimeWindow; hasCountdown: boolean }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatTimeWindow } = useFormatters();
+  const now = useNow().getTime();
+
+  function getCountdownLabel(): string {
+    const msUntilStart = Date.parse(window.start) - now;
+    const msUntilEnd = Date.parse(window.end) - now;
+    if (msUntilStart > 0)
+      return t('orders.window.upcoming', { duration: formatDuration(msUntilStart) });
+    if (msUntilEnd > 0) return t('orders.window.open', { duration: formatDuration(msUntilEnd) });
+    return t('orders.window.ended');
+  }
+
+  return (
+    <ListRow
+      icon="time-outline"
+      title={formatTimeWindow(window)}
+      subtitle={hasCountdown ? getCountdownLabel() : undefined}
+    />
+  );
+}
+
+function AddressRow({ location }: { location: Location }) {
+  const locationLabel = useLocationLabel(location);
+  return <ListRow icon="location-outline" title={location.address} subtitle={locationLabel} />;
+}

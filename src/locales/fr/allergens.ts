@@ -1,0 +1,20 @@
+export const allergens = {
+  title: 'Allergènes possibles',
+  none: 'Aucun allergène déclaré',
+  names: {
+    gluten: 'Gluten',
+    crustaceans: 'Crustacés',
+    eggs: 'Œufs',
+    fish: 'Poisson',
+    peanuts: 'Arachides',
+    soy: 'Soja',
+    milk: 'Lait',
+    treeNuts: 'Fruits à coque',
+    celery: 'Céleri',
+    mustard: 'Moutarde',
+    sesame: 'Sésame',
+    sulphites: 'Sulfites',
+    lupin: 'Lupin',
+    molluscs: 'Mollusques',
+  },
+};

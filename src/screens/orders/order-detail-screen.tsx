@@ -1,0 +1,60 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryView } from '@/components/common/query-view';
+import { Card, ListRow, ScrollScreen, Skeleton, SkeletonGroup } from '@/components/design-system';
+import { CancelOrderButton } from '@/components/orders/cancel-order-button';
+import { OrderQuoteCard } from '@/components/orders/order-quote-card';
+import { OrderStatusBadge } from '@/components/orders/order-status-badge';
+import { OrderStatusNotice } from '@/components/orders/order-status-notice';
+import { PickupCodePanel } from '@/components/orders/pickup-code';
+import { PickupDetailsCard } from '@/components/orders/pickup-details-card';
+import { HoldReminder } from '@/components/surplus/hold-reminder';
+import { spacing } from '@/constants/theme';
+import { useOrder } from '@/hooks/orders/use-order';
+import { formatOrderTitle } from '@/lib/orders';
+import { resolveServerUrl } from '@/services/api/server-url';
+
+export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string }>) {
+  const query = useOrder(route.params.orderId);
+  return (
+    <QueryView query={query} skeleton={<OrderDetailSkeleton />}>
+      {(order) => (
+        <ScrollScreen onRefresh={query.refetch}>
+          <Card isPadded={false}>
+            <View style={styles.summary}>
+              <ListRow
+                photoUri={resolveServerUrl(order.photo.cardUrl)}
+                title={formatOrderTitle(order)}
+                subtitle={order.partnerName}
+                trailing={<OrderStatusBadge order={order} />}
+              />
+            </View>
+            <PickupCodePanel orderId={order.id} />
+          </Card>
+          {order.status === 'held' && <HoldReminder order={order} />}
+          <OrderStatusNotice order={order} />
+          <PickupDetailsCard order={order} />
+          <OrderQuoteCard order={order} />
+          <CancelOrderButton order={order} />
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}
+
+function OrderDetailSkeleton() {
+  return (
+    <ScrollScreen>
+      <SkeletonGroup>
+        <Skeleton height={82} />
+        <Skeleton height={186} />
+        <Skeleton height={120} />
+      </SkeletonGroup>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: spacing.md },
+});

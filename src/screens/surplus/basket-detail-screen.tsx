@@ -1,0 +1,55 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { QueryView } from '@/components/common/query-view';
+import { Card, DetailScreen } from '@/components/design-system';
+import { QuoteBreakdown } from '@/components/orders/quote-breakdown';
+import { BasketOverview, BasketOverviewSkeleton } from '@/components/surplus/basket-overview';
+import { HoldReminder } from '@/components/surplus/hold-reminder';
+import { ReservationFooter } from '@/components/surplus/reservation-footer';
+import { useBasket } from '@/hooks/surplus/use-basket';
+import { useBasketHold } from '@/hooks/surplus/use-reservation';
+import { formatItemLabel } from '@/lib/orders';
+import { resolveServerUrl } from '@/services/api/server-url';
+
+export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: string }>) {
+  const { basketId } = route.params;
+  const navigation = useNavigation();
+  const [quantity, setQuantity] = useState(1);
+  const hold = useBasketHold(basketId);
+  const query = useBasket(basketId, quantity);
+  const { data: basket, quote } = query;
+
+  return (
+    <DetailScreen
+      photoUri={basket && resolveServerUrl(basket.photo.url)}
+      onBack={navigation.goBack}
+      onRefresh={query.refetch}
+      footer={
+        basket && (
+          <ReservationFooter
+            basket={basket}
+            quote={quote}
+            quantity={quantity}
+            onQuantityChange={setQuantity}
+          />
+        )
+      }
+    >
+      {hold && <HoldReminder order={hold} />}
+      <QueryView query={query} skeleton={<BasketOverviewSkeleton />}>
+        {(loadedBasket) => (
+          <>
+            <BasketOverview basket={loadedBasket} />
+            <Card fill="mutedSurface">
+              <QuoteBreakdown
+                quote={quote}
+                subtotalLabel={formatItemLabel(quantity, loadedBasket.title)}
+              />
+            </Card>
+          </>
+        )}
+      </QueryView>
+    </DetailScreen>
+  );
+}
