@@ -1,0 +1,37 @@
+// Package phonenumber reads mobile numbers as the residents of French Guiana type them.
+package phonenumber
+
+import "github.com/nyaruka/phonenumbers"
+
+const mainlandCountryCode = 33
+
+// candidateRegions share one national format, and residents type their numbers without a prefix.
+var candidateRegions = []string{"GF", "GP", "MQ", "RE", "FR"}
+
+// Parse returns text in E.164 format. ok is false unless text is a valid mobile number.
+func Parse(text string) (e164 string, ok bool) {
+	if e164, ok = parseInCandidateRegions(text); ok {
+		return e164, true
+	}
+	// Autofill often puts the mainland's prefix before an overseas number.
+	number, err := phonenumbers.Parse(text, "FR")
+	if err != nil || number.GetCountryCode() != mainlandCountryCode {
+		return "", false
+	}
+	return parseInCandidateRegions("0" + phonenumbers.GetNationalSignificantNumber(number))
+}
+
+func parseInCandidateRegions(text string) (e164 string, ok bool) {
+	for _, region := range candidateRegions {
+		if number, err := phonenumbers.Parse(text, region); err == nil && isMobile(number) {
+			return phonenumbers.Format(number, phonenumbers.E164), true
+		}
+	}
+	return "", false
+}
+
+// isMobile is false for an invalid number, whose type is unknown.
+func isMobile(number *phonenumbers.PhoneNumber) bool {
+	numberType := phonenumbers.GetNumberType(number)
+	return numberType == phonenumbers.MOBILE || numberType == phonenumbers.FIXED_LINE_OR_MOBILE
+}
