@@ -29,6 +29,8 @@ func registerControlRoutes(app *devapp.App) {
 	addRoute(http.MethodPut, "/clock", setClock)
 	addRoute(http.MethodDelete, "/clock", resetClock)
 	addRoute(http.MethodPost, "/jobs/:name", runJob)
+	addRoute(http.MethodGet, "/mail/:recipient", listMail)
+	addRoute(http.MethodGet, "/sms/:recipient", listSMS)
 	addRoute(http.MethodPost, "/partners", createPartner)
 }
 

@@ -62,6 +62,7 @@ func runServer() error {
 			return fmt.Errorf("seed the database: %w", err)
 		}
 	}
+	app.MailSender.Output, app.SMSGateway.Output = os.Stdout, os.Stdout
 	fmt.Printf("API: http://localhost:%d/api/v1\n", settings.Port)
 	return app.Serve(ctx)
 }

@@ -9,10 +9,14 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/jackc/pgx/v5/pgxpool"
+
 	"katouri/server/internal/application"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
 	"katouri/server/internal/database"
+	"katouri/server/internal/mail"
+	"katouri/server/internal/sms"
 )
 
 const passwordHashCost = 12
@@ -55,17 +59,31 @@ func runCommand(command command) error {
 	}
 	defer pool.Close()
 
-	// No payment provider ships. A licensed provider's adapter goes in as PaymentGateway.
-	app, err := application.New(application.Dependencies{
-		Config:           settings,
-		Pool:             pool,
-		Clock:            clock.System{},
-		PasswordHashCost: passwordHashCost,
-	})
+	app, err := createApplication(settings, pool)
 	if err != nil {
 		return err
 	}
 	return command(ctx, app)
+}
+
+func createApplication(settings config.Config, pool *pgxpool.Pool) (*application.Application, error) {
+	mailSender, err := mail.NewSMTPSender(settings.SMTP)
+	if err != nil {
+		return nil, err
+	}
+	smsGateway, err := sms.NewKannelGateway(settings.Kannel)
+	if err != nil {
+		return nil, err
+	}
+	// No payment provider ships. A licensed provider's adapter goes in as PaymentGateway.
+	return application.New(application.Dependencies{
+		Config:           settings,
+		Pool:             pool,
+		Clock:            clock.System{},
+		PasswordHashCost: passwordHashCost,
+		MailSender:       mailSender,
+		SMSGateway:       smsGateway,
+	})
 }
 
 func migrateDatabase(ctx context.Context, app *application.Application) error {

@@ -23,6 +23,8 @@ type App struct {
 	*application.Application
 	Clock          *fakes.FakeClock
 	PaymentGateway *fakes.FakePaymentGateway
+	MailSender     *fakes.FakeMailSender
+	SMSGateway     *fakes.FakeSMSGateway
 }
 
 // allowBrowserPreview lets the app's web build, which has another origin, call the API.
@@ -51,7 +53,12 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, clock 
 	if err != nil {
 		return nil, err
 	}
-	app := &App{Clock: clock, PaymentGateway: paymentGateway}
+	app := &App{
+		Clock:          clock,
+		PaymentGateway: paymentGateway,
+		MailSender:     &fakes.FakeMailSender{},
+		SMSGateway:     &fakes.FakeSMSGateway{},
+	}
 	app.Application, err = application.New(application.Dependencies{
 		Config:           settings,
 		Pool:             pool,
@@ -59,6 +66,8 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, clock 
 		PasswordHashCost: bcrypt.MinCost,
 		Middleware:       []gin.HandlerFunc{allowBrowserPreview},
 		PaymentGateway:   app.PaymentGateway,
+		MailSender:       app.MailSender,
+		SMSGateway:       app.SMSGateway,
 	})
 	return app, err
 }

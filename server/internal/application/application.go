@@ -9,10 +9,12 @@ import (
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
+	"katouri/server/internal/mail"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
+	"katouri/server/internal/sms"
 )
 
 // Dependencies is what an entry point hands in.
@@ -25,6 +27,9 @@ type Dependencies struct {
 	Middleware []gin.HandlerFunc
 	// PaymentGateway may be nil. The server then answers payments_unavailable.
 	PaymentGateway payments.PaymentGateway
+	// MailSender and SMSGateway may be nil. The app then hides what depends on them.
+	MailSender mail.Sender
+	SMSGateway sms.SMSGateway
 }
 
 // Application is the wired server.
@@ -34,6 +39,7 @@ type Application struct {
 
 	Accounts *accounts.Service
 	Catalog  *catalog.Service
+	Mail     *mail.Service
 	Orders   *orders.Service
 	Partners *partners.Service
 	Payments *payments.Service
@@ -56,6 +62,7 @@ func (a *Application) createServices() (err error) {
 	if a.Photos, err = photos.NewService(a.Pool, a.Clock, a.Config.PhotoDirectory); err != nil {
 		return err
 	}
+	a.Mail = &mail.Service{Pool: a.Pool, Clock: a.Clock, Sender: a.MailSender}
 	a.Accounts = accounts.NewService(accounts.Dependencies{
 		Pool:             a.Pool,
 		Clock:            a.Clock,

@@ -18,6 +18,9 @@ type Config struct {
 	PhotoDirectory string     `env:"PHOTO_DIRECTORY,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+
+	SMTP   SMTP
+	Kannel Kannel
 }
 
 // Parse reads the settings from "NAME=value" entries, of which the last one of a name wins.
