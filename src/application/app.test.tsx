@@ -1,0 +1,156 @@
+import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { setOnline, setUpAppState } from '@/dev/test-utilities/app-state';
+import { createPage, createUser } from '@/dev/test-utilities/fixtures/common';
+import { mockApi, mockApiError, mockNetworkError } from '@/dev/test-utilities/mock-api';
+import type { PartnerStatus, User } from '@/services/api/generated';
+import { setPreferences } from '@/stores/preferences-store';
+import { expireSession } from '@/stores/session-store';
+
+import { App } from './app';
+
+async function renderApp({ user, url = null }: { user?: User; url?: string | null } = {}) {
+  setUpAppState({ user });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  await renderAsync(<App startup={Promise.resolve()} />);
+}
+
+function createPartnerUser(status: PartnerStatus): User {
+  return createUser({ partner: { id: 'partner-1', type: 'shop', name: 'Fournil', status } });
+}
+
+const findHeading = (name: string) => screen.findByRole('heading', { name });
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function signIn() {
+  mockApi('POST /auth/sign-in', { token: 'new-token', user: createUser() });
+  fireEvent.changeText(await screen.findByLabelText('Email address'), 'maelys@example.test');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'secret-password');
+  await pressButton('Sign in');
+}
+
+describe('launch', () => {
+  it('shows sign-in on the first launch', async () => {
+    await renderApp();
+
+    expect(await findHeading('Welcome to Katouri')).toBeOnTheScreen();
+  });
+
+  it('opens Home on later launches once the user chose to browse', async () => {
+    await renderApp();
+    await pressButton('See offers without an account');
+    await screen.unmountAsync();
+
+    await renderApp();
+
+    expect(await findHeading('Katouri')).toBeOnTheScreen();
+  });
+
+  it('opens the page of a link without asking for an account', async () => {
+    await renderApp({ url: 'katouri://account' });
+
+    expect(await findHeading('My account')).toBeOnTheScreen();
+  });
+});
+
+describe('sign-in', () => {
+  it('leads to Home from the first launch', async () => {
+    await renderApp();
+
+    await signIn();
+
+    expect(await findHeading('Katouri')).toBeOnTheScreen();
+  });
+
+  it('returns to the page where it began', async () => {
+    await renderApp({ url: 'katouri://account' });
+    await pressButton('Sign in');
+
+    await signIn();
+
+    expect(await findHeading('My account')).toBeOnTheScreen();
+  });
+
+  it('opens when the server rejects the token', async () => {
+    mockApiError('GET /me', 401, { code: 'unauthorized' });
+
+    await renderApp({ user: createUser() });
+
+    expect(await findHeading('Welcome to Katouri')).toBeOnTheScreen();
+  });
+
+  it('leads to the saved orders of an expired session', async () => {
+    await renderApp({ user: createUser() });
+    await findHeading('Katouri');
+    act(expireSession);
+
+    await pressButton('See my pickup codes');
+
+    expect(await findHeading('My orders')).toBeOnTheScreen();
+  });
+});
+
+describe('Pro tab', () => {
+  it.each(['approved', 'suspended'] as const)('shows for the partner status %s', async (status) => {
+    await renderApp({ user: createPartnerUser(status) });
+
+    expect(await screen.findByText('Pro')).toBeOnTheScreen();
+  });
+
+  it.each(['pending', 'rejected'] as const)(
+    'is hidden for the partner status %s',
+    async (status) => {
+      await renderApp({ user: createPartnerUser(status) });
+      await findHeading('Katouri');
+
+      expect(screen.queryByText('Pro')).not.toBeOnTheScreen();
+    },
+  );
+});
+
+describe('preferences', () => {
+  it('translates the tab bar when the language changes', async () => {
+    await renderApp({ user: createUser() });
+
+    act(() => setPreferences({ language: 'fr' }));
+
+    expect(await screen.findByText('Accueil')).toBeOnTheScreen();
+  });
+
+  it('saves an area chosen offline to the profile on reconnect', async () => {
+    const updateProfile = mockApi('PATCH /me', createUser({ lastArea: 'farm' }));
+    setOnline(false);
+    await renderApp({ user: createUser() });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Farm' }));
+
+    setOnline(true);
+
+    const expectedRequest = { query: {}, body: { language: 'en', lastArea: 'farm' } };
+    await waitFor(() => expect(updateProfile.mock.calls).toEqual([[expectedRequest]]));
+  });
+});
+
+describe('offline banner', () => {
+  it('gives the time of the cached data', async () => {
+    mockApi('GET /baskets', createPage([]));
+    await renderApp({ user: createUser() });
+    await screen.findByText('No offers near you yet');
+
+    setOnline(false);
+
+    expect(screen.getByText(/^Offline · updated at 15:0\d$/)).toBeOnTheScreen();
+  });
+
+  it('gives no time without cached data', async () => {
+    mockNetworkError('GET /baskets');
+    await renderApp({ user: createUser() });
+
+    setOnline(false);
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+});
