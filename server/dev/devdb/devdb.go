@@ -43,10 +43,11 @@ func (c *Cluster) GetDatabaseName() string {
 	return strings.TrimPrefix(c.databaseURL.Path, "/")
 }
 
-// BuildURL returns the URL of another database on the same server.
-func (c *Cluster) BuildURL(databaseName string) string {
+// BuildURL returns the URL of another database on the same server, with more "name=value" options.
+func (c *Cluster) BuildURL(databaseName string, options ...string) string {
 	databaseURL := c.databaseURL
 	databaseURL.Path = "/" + databaseName
+	databaseURL.RawQuery = strings.Trim(strings.Join(options, "&")+"&"+databaseURL.RawQuery, "&")
 	return databaseURL.String()
 }
 

@@ -6,6 +6,7 @@ import (
 	"io"
 	"net/http"
 	"net/http/httptest"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -25,6 +26,13 @@ type Client struct {
 // NewAnonymousClient returns a client without a token.
 func (s *Server) NewAnonymousClient() *Client {
 	return &Client{server: s}
+}
+
+// WithTest returns a copy of the client that reports its failures to the subtest t.
+func (c *Client) WithTest(t testing.TB) *Client {
+	client := *c
+	client.server = &Server{App: c.server.App, t: t}
+	return &client
 }
 
 // Get requests path, which is relative to the API's base path.

@@ -3,25 +3,24 @@ package testserver
 
 import (
 	"context"
-	"crypto/rand"
-	"strings"
+	"log/slog"
 	"sync"
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
 	"katouri/server/dev/devapp"
 	"katouri/server/dev/devdb"
 	"katouri/server/dev/fakes"
 	"katouri/server/internal/clock"
-	"katouri/server/internal/database"
 )
 
 // StartTime is the clock's time at the start of every test: Tuesday 12 January 2027, noon in Cayenne.
 var StartTime = time.Date(2027, time.January, 12, 12, 0, 0, 0, clock.Cayenne).UTC()
 
-var ensureTemplate = sync.OnceValues(func() (string, error) { return devdb.EnsureTemplate(context.Background()) })
+var loadAllocator = sync.OnceValues(func() (*devdb.Allocator, error) { return devdb.NewAllocator(context.Background()) })
 
 // Server is the application under test. Its jobs run only through RunJob.
 type Server struct {
@@ -30,32 +29,34 @@ type Server struct {
 }
 
 // New returns a server on an empty database. environment overrides settings, as "NAME=value".
+// Later tests reuse the database, so a test must not change its schema.
 func New(t testing.TB, environment ...string) *Server {
 	t.Helper()
-	environment = append([]string{"DATABASE_URL=" + createDatabase(t), "PHOTO_DIRECTORY=" + t.TempDir()}, environment...)
-	settings, err := devapp.ParseConfig(environment)
+	pool := acquirePool(t)
+	defaults := []string{"DATABASE_URL=" + pool.Config().ConnString(), "PHOTO_DIRECTORY=" + t.TempDir()}
+	settings, err := devapp.ParseConfig(append(defaults, environment...))
 	require.NoError(t, err)
-	pool, err := database.Connect(t.Context(), settings.DatabaseURL)
-	require.NoError(t, err)
-	t.Cleanup(pool.Close)
+	slog.SetLogLoggerLevel(settings.LogLevel)
 	app, err := devapp.New(t.Context(), settings, pool, fakes.NewFrozenClock(StartTime))
 	require.NoError(t, err)
 	return &Server{App: app, t: t}
 }
 
-func createDatabase(t testing.TB) (databaseURL string) {
-	ctx := context.Background() // The test's own context ends before its cleanup.
-	templateName, err := ensureTemplate()
+// NewReplica returns a second server that shares only the database, the settings and the clock.
+func (s *Server) NewReplica() *Server {
+	s.t.Helper()
+	app, err := devapp.New(s.t.Context(), s.Config, s.Pool, s.Clock)
+	require.NoError(s.t, err)
+	return &Server{App: app, t: s.t}
+}
+
+func acquirePool(t testing.TB) *pgxpool.Pool {
+	allocator, err := loadAllocator()
 	require.NoError(t, err)
-	cluster, err := devdb.ConnectCluster(ctx)
+	pool, err := allocator.AcquirePool(t.Context())
 	require.NoError(t, err)
-	name := "katouri_test_" + strings.ToLower(rand.Text())
-	t.Cleanup(func() {
-		defer cluster.Close(ctx)
-		require.NoError(t, cluster.DropDatabase(ctx, name))
-	})
-	require.NoError(t, cluster.EnsureDatabase(ctx, name, templateName))
-	return cluster.BuildURL(name)
+	t.Cleanup(func() { allocator.ReleasePool(context.Background(), pool) }) // t.Context ends before the cleanup.
+	return pool
 }
 
 // RunJob runs a scheduled job and requires it to succeed.
