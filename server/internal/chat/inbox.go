@@ -1,0 +1,90 @@
+package chat
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/database"
+)
+
+// Conversation is a conversation as one of its parties sees it. The correspondent is the other party.
+type Conversation struct {
+	ID uuid.UUID
+
+	CustomerID               uuid.UUID
+	CustomerName             string
+	CustomerMunicipalityCode string
+	PartnerID                uuid.UUID
+	PartnerType              string
+	PartnerName              string
+	PartnerMunicipalityCode  string
+	PartnerPhotoID           uuid.UUID
+
+	UnreadCount               int
+	CorrespondentReadSequence int
+	LastSequence              int
+
+	// The last activity is nil in a conversation without messages.
+	LastActivityAt *time.Time
+	LastSenderID   *uuid.UUID
+	LastBody       *string
+	// The last order is set if the last activity is its card or a change of its status.
+	LastOrderID     *uuid.UUID
+	LastOrderStatus *string
+}
+
+const selectConversations = `
+	SELECT conversations.id, conversations.last_sequence, conversations.last_order_id,
+		users.id AS customer_id, users.display_name AS customer_name,
+		users.municipality_code AS customer_municipality_code,
+		partners.id AS partner_id, partners.type AS partner_type, partners.name AS partner_name,
+		partners.municipality_code AS partner_municipality_code, partners.photo_id AS partner_photo_id,
+		member.unread_count, member.last_activity_at,
+		(SELECT read_sequence FROM conversation_members WHERE conversation_id = conversations.id AND user_id <> $1)
+			AS correspondent_read_sequence,
+		messages.sender_id AS last_sender_id, messages.body AS last_body,
+		(SELECT status FROM orders WHERE id = conversations.last_order_id) AS last_order_status
+	FROM conversation_members member
+	JOIN conversations ON conversations.id = member.conversation_id
+	JOIN users ON users.id = conversations.customer_id
+	JOIN partners ON partners.id = conversations.partner_id
+	LEFT JOIN messages ON messages.conversation_id = conversations.id AND messages.sequence = conversations.last_sequence
+	WHERE member.user_id = $1 `
+
+// GetConversation returns a conversation to one of its parties. For any other user it does not exist.
+func (s *Service) GetConversation(ctx context.Context, userID, conversationID uuid.UUID) (Conversation, error) {
+	conversation, err := database.QueryOne[Conversation](ctx, s.pool,
+		selectConversations+`AND member.conversation_id = $2`, userID, conversationID)
+	if err != nil {
+		return Conversation{}, fmt.Errorf("get conversation %s: %w", conversationID, err)
+	}
+	return conversation, nil
+}
+
+// ListConversations returns a user's conversations that have a message, latest activity first.
+func (s *Service) ListConversations(ctx context.Context, userID uuid.UUID, page database.PageRequest) (database.Page[Conversation], error) {
+	conversations, err := database.QueryAll[Conversation](ctx, s.pool, selectConversations+`
+		AND (member.last_activity_at, member.conversation_id) < ($2, $3)
+		ORDER BY member.last_activity_at DESC, member.conversation_id DESC LIMIT $4`,
+		userID, page.Before.Time, page.Before.ID, page.RowLimit)
+	if err != nil {
+		return database.Page[Conversation]{}, fmt.Errorf("list conversations of user %s: %w", userID, err)
+	}
+	return database.NewPage(conversations, page, func(conversation Conversation) database.Cursor {
+		return database.Cursor{Time: *conversation.LastActivityAt, ID: conversation.ID}
+	}), nil
+}
+
+// CountUnread returns the number of messages and order changes that a user has not read.
+func (s *Service) CountUnread(ctx context.Context, userID uuid.UUID) (unreadCount int, err error) {
+	err = s.pool.QueryRow(ctx, `
+		SELECT coalesce(sum(unread_count), 0) FROM conversation_members WHERE user_id = $1 AND unread_count > 0`,
+		userID).Scan(&unreadCount)
+	if err != nil {
+		return 0, fmt.Errorf("count unread messages of user %s: %w", userID, err)
+	}
+	return unreadCount, nil
+}
