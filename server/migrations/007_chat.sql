@@ -4,23 +4,21 @@ CREATE TABLE conversations (
     customer_id   uuid NOT NULL REFERENCES users,
     partner_id    uuid NOT NULL REFERENCES partners,
     last_sequence integer NOT NULL DEFAULT 0,
-    -- Set while the latest activity is an order card or a change of its order.
-    last_order_id uuid REFERENCES orders,
     created_at    timestamptz NOT NULL,
     UNIQUE (customer_id, partner_id)
 );
 
 -- One row per party, so that one index serves an inbox that holds both sides.
 CREATE TABLE conversation_members (
-    conversation_id  uuid NOT NULL REFERENCES conversations,
-    user_id          uuid NOT NULL REFERENCES users,
-    read_sequence    integer NOT NULL DEFAULT 0,
-    unread_count     integer NOT NULL DEFAULT 0,
+    conversation_id uuid NOT NULL REFERENCES conversations,
+    user_id         uuid NOT NULL REFERENCES users,
+    read_sequence   integer NOT NULL DEFAULT 0,
+    unread_count    integer NOT NULL DEFAULT 0,
     -- NULL until the first message.
-    last_activity_at timestamptz,
+    last_message_at timestamptz,
     PRIMARY KEY (conversation_id, user_id)
 );
-CREATE INDEX conversation_members_inbox ON conversation_members (user_id, last_activity_at, conversation_id);
+CREATE INDEX conversation_members_inbox ON conversation_members (user_id, last_message_at, conversation_id);
 CREATE INDEX conversation_members_unread ON conversation_members (user_id) WHERE unread_count > 0;
 
 CREATE TABLE messages (
@@ -38,4 +36,4 @@ CREATE TABLE messages (
     UNIQUE (sender_id, conversation_id, client_id),
     CONSTRAINT messages_order_matches_kind CHECK ((kind = 'orderCard') = (order_id IS NOT NULL))
 );
-CREATE UNIQUE INDEX messages_one_card_per_order ON messages (order_id) WHERE order_id IS NOT NULL;
+CREATE INDEX messages_by_order ON messages (order_id) WHERE order_id IS NOT NULL;

@@ -8,12 +8,14 @@ import (
 
 	"katouri/server/internal/clock"
 	"katouri/server/internal/ratelimit"
+	"katouri/server/internal/realtime"
 )
 
 // Dependencies holds what the service needs from outside.
 type Dependencies struct {
 	Pool             *pgxpool.Pool
 	Clock            clock.Clock
+	Publisher        *realtime.Publisher
 	TokenSecret      []byte
 	PasswordHashCost int
 }

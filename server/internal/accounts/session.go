@@ -81,11 +81,12 @@ func (s *Service) parseToken(token string) (sessionID uuid.UUID, err error) {
 	return uuid.Parse(claims.ID)
 }
 
-// SignOut revokes a session.
-func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
-	if _, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, sessionID); err != nil {
-		return fmt.Errorf("revoke session %s: %w", sessionID, err)
+// SignOut revokes a session and closes its sockets.
+func (s *Service) SignOut(ctx context.Context, session Session) error {
+	if _, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, session.ID); err != nil {
+		return fmt.Errorf("revoke session %s: %w", session.ID, err)
 	}
+	s.Publisher.DisconnectSession(session.UserID, session.ID)
 	return nil
 }
 

@@ -31,7 +31,7 @@ func (h *Handlers) SignIn(ctx context.Context, request SignInRequestObject) (Sig
 }
 
 func (h *Handlers) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutResponseObject, error) {
-	return SignOut204Response{}, h.Accounts.SignOut(ctx, getSession(ctx).ID)
+	return SignOut204Response{}, h.Accounts.SignOut(ctx, getSession(ctx))
 }
 
 func (h *Handlers) GetCurrentUser(ctx context.Context, _ GetCurrentUserRequestObject) (GetCurrentUserResponseObject, error) {

@@ -7,6 +7,7 @@ import (
 
 	"katouri/server/internal/accounts"
 	"katouri/server/internal/catalog"
+	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
 	"katouri/server/internal/mail"
@@ -14,6 +15,7 @@ import (
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
+	"katouri/server/internal/realtime"
 	"katouri/server/internal/sms"
 )
 
@@ -35,10 +37,13 @@ type Dependencies struct {
 // Application is the wired server.
 type Application struct {
 	Dependencies
-	Router *gin.Engine
+	Router    *gin.Engine
+	Hub       *realtime.Hub
+	Publisher *realtime.Publisher
 
 	Accounts *accounts.Service
 	Catalog  *catalog.Service
+	Chat     *chat.Service
 	Mail     *mail.Service
 	Orders   *orders.Service
 	Partners *partners.Service
@@ -59,6 +64,8 @@ func New(dependencies Dependencies) (*Application, error) {
 }
 
 func (a *Application) createServices() (err error) {
+	a.Hub = realtime.NewHub(a.Pool)
+	a.Publisher = realtime.NewPublisher(a.Pool)
 	if a.Photos, err = photos.NewService(a.Pool, a.Clock, a.Config.PhotoDirectory); err != nil {
 		return err
 	}
@@ -66,12 +73,21 @@ func (a *Application) createServices() (err error) {
 	a.Accounts = accounts.NewService(accounts.Dependencies{
 		Pool:             a.Pool,
 		Clock:            a.Clock,
+		Publisher:        a.Publisher,
 		TokenSecret:      []byte(a.Config.TokenSecret),
 		PasswordHashCost: a.PasswordHashCost,
 	})
 	a.Partners = &partners.Service{Pool: a.Pool}
 	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}
 	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock}
-	a.Orders = &orders.Service{Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Payments: a.Payments}
+	a.Chat = chat.NewService(a.Pool, a.Clock, a.Publisher)
+	a.Orders = &orders.Service{
+		Pool:      a.Pool,
+		Clock:     a.Clock,
+		Catalog:   a.Catalog,
+		Payments:  a.Payments,
+		Chat:      a.Chat,
+		Publisher: a.Publisher,
+	}
 	return nil
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"sync"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -16,10 +17,25 @@ const shutdownTimeout = 15 * time.Second
 
 // Serve answers requests and runs the jobs until ctx ends, then lets running requests finish.
 func (a *Application) Serve(ctx context.Context) error {
+	stopRealtime := a.StartRealtime()
+	defer stopRealtime()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.runScheduler(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, fmt.Sprintf(":%d", a.Config.Port), a.Router) })
 	return group.Wait()
+}
+
+// StartRealtime publishes and delivers events until stop is called. stop sends the queued events
+// and closes the sockets.
+func (a *Application) StartRealtime() (stop func()) {
+	ctx, cancel := context.WithCancel(context.Background())
+	var group sync.WaitGroup
+	group.Go(func() { a.Publisher.Run(ctx) })
+	group.Go(func() { a.Hub.Run(ctx) })
+	return func() {
+		cancel()
+		group.Wait()
+	}
 }
 
 func serveHTTP(ctx context.Context, address string, handler http.Handler) error {

@@ -40,8 +40,8 @@ type readReceipt struct {
 	Sequence       int       `json:"sequence"`
 }
 
-// MarkConversationRead records that a user has read the messages up to sequence, and every order
-// change. The read position never moves back.
+// MarkConversationRead records that a user has read the messages up to sequence. The read position
+// never moves back.
 func (s *Service) MarkConversationRead(ctx context.Context, userID, conversationID uuid.UUID, sequence int) error {
 	err := database.RunTransaction(ctx, s.pool, func(tx *database.Tx) error {
 		parties, err := lockConversation(ctx, tx, userID, conversationID)

@@ -27,26 +27,25 @@ type Conversation struct {
 	CorrespondentReadSequence int
 	LastSequence              int
 
-	// The last activity is nil in a conversation without messages.
-	LastActivityAt *time.Time
-	LastSenderID   *uuid.UUID
-	LastBody       *string
-	// The last order is set if the last activity is its card or a change of its status.
-	LastOrderID     *uuid.UUID
+	// The fields of the last message are nil in a conversation without messages.
+	LastMessageAt *time.Time
+	LastSenderID  *uuid.UUID
+	LastBody      *string
+	// LastOrderStatus is set if the last message is an order card.
 	LastOrderStatus *string
 }
 
 const selectConversations = `
-	SELECT conversations.id, conversations.last_sequence, conversations.last_order_id,
+	SELECT conversations.id, conversations.last_sequence,
 		users.id AS customer_id, users.display_name AS customer_name,
 		users.municipality_code AS customer_municipality_code,
 		partners.id AS partner_id, partners.type AS partner_type, partners.name AS partner_name,
 		partners.municipality_code AS partner_municipality_code, partners.photo_id AS partner_photo_id,
-		member.unread_count, member.last_activity_at,
+		member.unread_count, member.last_message_at,
 		(SELECT read_sequence FROM conversation_members WHERE conversation_id = conversations.id AND user_id <> $1)
 			AS correspondent_read_sequence,
 		messages.sender_id AS last_sender_id, messages.body AS last_body,
-		(SELECT status FROM orders WHERE id = conversations.last_order_id) AS last_order_status
+		(SELECT status FROM orders WHERE id = messages.order_id) AS last_order_status
 	FROM conversation_members member
 	JOIN conversations ON conversations.id = member.conversation_id
 	JOIN users ON users.id = conversations.customer_id
@@ -64,21 +63,21 @@ func (s *Service) GetConversation(ctx context.Context, userID, conversationID uu
 	return conversation, nil
 }
 
-// ListConversations returns a user's conversations that have a message, latest activity first.
+// ListConversations returns a user's conversations that have a message, latest first.
 func (s *Service) ListConversations(ctx context.Context, userID uuid.UUID, page database.PageRequest) (database.Page[Conversation], error) {
 	conversations, err := database.QueryAll[Conversation](ctx, s.pool, selectConversations+`
-		AND (member.last_activity_at, member.conversation_id) < ($2, $3)
-		ORDER BY member.last_activity_at DESC, member.conversation_id DESC LIMIT $4`,
+		AND (member.last_message_at, member.conversation_id) < ($2, $3)
+		ORDER BY member.last_message_at DESC, member.conversation_id DESC LIMIT $4`,
 		userID, page.Before.Time, page.Before.ID, page.RowLimit)
 	if err != nil {
 		return database.Page[Conversation]{}, fmt.Errorf("list conversations of user %s: %w", userID, err)
 	}
 	return database.NewPage(conversations, page, func(conversation Conversation) database.Cursor {
-		return database.Cursor{Time: *conversation.LastActivityAt, ID: conversation.ID}
+		return database.Cursor{Time: *conversation.LastMessageAt, ID: conversation.ID}
 	}), nil
 }
 
-// CountUnread returns the number of messages and order changes that a user has not read.
+// CountUnread returns the number of messages that a user has not read.
 func (s *Service) CountUnread(ctx context.Context, userID uuid.UUID) (unreadCount int, err error) {
 	err = s.pool.QueryRow(ctx, `
 		SELECT coalesce(sum(unread_count), 0) FROM conversation_members WHERE user_id = $1 AND unread_count > 0`,

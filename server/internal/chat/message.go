@@ -41,10 +41,9 @@ const messageColumns = `id, conversation_id, sequence, sender_id, client_id, kin
 func (s *Service) insertMessage(ctx context.Context, tx *database.Tx, parties parties, draft Message) error {
 	message, err := database.QueryOne[Message](ctx, tx, `
 		WITH conversation AS (
-			UPDATE conversations SET last_sequence = last_sequence + 1, last_order_id = $7
-			WHERE id = $2 RETURNING last_sequence
+			UPDATE conversations SET last_sequence = last_sequence + 1 WHERE id = $2 RETURNING last_sequence
 		), members AS (
-			UPDATE conversation_members SET last_activity_at = $8, unread_count = unread_count + (user_id <> $3)::int
+			UPDATE conversation_members SET last_message_at = $8, unread_count = unread_count + (user_id <> $3)::int
 			WHERE conversation_id = $2)
 		INSERT INTO messages (id, conversation_id, sequence, sender_id, client_id, kind, body, order_id, sent_at)
 		SELECT $1, $2, last_sequence, $3, $4, $5, $6, $7, $8 FROM conversation

@@ -14,6 +14,17 @@ func (s *Service) AppendOrderCard(ctx context.Context, tx *database.Tx, conversa
 	return s.appendMessage(ctx, tx, Message{ConversationID: conversationID, SenderID: senderID, Kind: KindOrderCard, OrderID: &orderID})
 }
 
+// RepostOrderCard appends the card of an order that has changed, which moves its conversation up
+// and makes it unread for the other party. The app shows only the latest card of each order.
+func (s *Service) RepostOrderCard(ctx context.Context, tx *database.Tx, senderID, orderID uuid.UUID) error {
+	var conversationID uuid.UUID
+	err := tx.QueryRow(ctx, `SELECT conversation_id FROM messages WHERE order_id = $1 LIMIT 1`, orderID).Scan(&conversationID)
+	if err != nil {
+		return fmt.Errorf("find the card of order %s: %w", orderID, err)
+	}
+	return s.AppendOrderCard(ctx, tx, conversationID, senderID, orderID)
+}
+
 // AppendText adds a text that accompanies an order operation, such as the note of a request.
 func (s *Service) AppendText(ctx context.Context, tx *database.Tx, conversationID, senderID uuid.UUID, body string) error {
 	return s.appendMessage(ctx, tx, Message{ConversationID: conversationID, SenderID: senderID, Kind: KindText, Body: body})
@@ -26,19 +37,4 @@ func (s *Service) appendMessage(ctx context.Context, tx *database.Tx, draft Mess
 	}
 	draft.ClientID = uuid.NewString()
 	return s.insertMessage(ctx, tx, parties, draft)
-}
-
-// RecordOrderChange moves the conversation that holds an order's card to the top of both inboxes.
-// The change is unread for every party but actorID, which is uuid.Nil if neither party caused it.
-func (s *Service) RecordOrderChange(ctx context.Context, tx *database.Tx, orderID, actorID uuid.UUID) error {
-	_, err := tx.Exec(ctx, `
-		WITH conversation AS (
-			UPDATE conversations SET last_order_id = $1
-			WHERE id = (SELECT conversation_id FROM messages WHERE order_id = $1) RETURNING id)
-		UPDATE conversation_members SET last_activity_at = $3, unread_count = unread_count + (user_id <> $2)::int
-		WHERE conversation_id = (SELECT id FROM conversation)`, orderID, actorID, s.clock.Now())
-	if err != nil {
-		return fmt.Errorf("record change of order %s in its conversation: %w", orderID, err)
-	}
-	return nil
 }

@@ -22,12 +22,16 @@ func (s *Service) publishOrderUpdate(tx *database.Tx, order Order) {
 	s.Publisher.PublishAfterCommit(tx, event, order.CustomerID, order.PartnerUserID)
 }
 
-// announceTransition publishes a new status, and records it in the conversation of a farm order.
+// announceTransition publishes a new status, and reposts the card of a farm order. A change that
+// neither party made is unread for the customer.
 func (s *Service) announceTransition(ctx context.Context, tx *database.Tx, order Order, actor Actor) error {
 	s.publishOrderUpdate(tx, order)
 	if order.Area == AreaSurplus {
 		return nil
 	}
-	userIDsByActor := map[Actor]uuid.UUID{ActorCustomer: order.CustomerID, ActorPartner: order.PartnerUserID}
-	return s.Chat.RecordOrderChange(ctx, tx, order.ID, userIDsByActor[actor])
+	senderID := order.PartnerUserID
+	if actor == ActorCustomer {
+		senderID = order.CustomerID
+	}
+	return s.Chat.RepostOrderCard(ctx, tx, senderID, order.ID)
 }

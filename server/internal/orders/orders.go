@@ -6,14 +6,18 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"katouri/server/internal/catalog"
+	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/payments"
+	"katouri/server/internal/realtime"
 )
 
 // Service provides the order operations.
 type Service struct {
-	Pool     *pgxpool.Pool
-	Clock    clock.Clock
-	Catalog  *catalog.Service
-	Payments *payments.Service
+	Pool      *pgxpool.Pool
+	Clock     clock.Clock
+	Catalog   *catalog.Service
+	Payments  *payments.Service
+	Chat      *chat.Service
+	Publisher *realtime.Publisher
 }

@@ -99,5 +99,5 @@ func (s *Service) applyTransition(ctx context.Context, tx *database.Tx, order *O
 	if err != nil {
 		return fmt.Errorf("save status %s of order %s: %w", order.Status, order.ID, err)
 	}
-	return nil
+	return s.announceTransition(ctx, tx, *order, change.actor)
 }
