@@ -1,6 +1,7 @@
 package api
 
 import (
+	"encoding/json"
 	"errors"
 	"net/http"
 
@@ -35,5 +36,9 @@ func WriteError(c *gin.Context, err error) {
 
 // writeBindingError answers a value that satisfies its schema but does not fit its Go type.
 func writeBindingError(c *gin.Context, err error) {
+	if typeErr, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		WriteError(c, apperror.NewFieldError(typeErr.Field, apperror.Invalid))
+		return
+	}
 	WriteError(c, apperror.New(apperror.InvalidInput, "decode request: %v", err))
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"errors"
 	"net/http"
+	"slices"
 	"strconv"
 	"strings"
 	"unicode/utf8"
@@ -16,7 +17,11 @@ import (
 	"katouri/server/internal/photos"
 )
 
-const maxJSONBodyBytes = 64 << 10
+const (
+	maxJSONBodyBytes = 64 << 10
+	// maxViolationCount keeps the response to a long array of invalid items small.
+	maxViolationCount = 100
+)
 
 // validateRequest checks the parameters and the JSON body against the operation's schemas.
 // An upload's body is left to its handler, which streams it.
@@ -45,7 +50,7 @@ func validateRequest(c *gin.Context, operation operation) error {
 		}
 		collectViolations(err, "body", violations)
 		if validated, ok := c.Request.Body.(interface{ ValidatedValue() any }); ok {
-			validateText(validated.ValidatedValue(), "", violations)
+			validateText(validated.ValidatedValue(), violations)
 		}
 	}
 	return violations.Err()
@@ -58,13 +63,15 @@ func validateParameters(c *gin.Context, input *openapi3filter.RequestValidationI
 		}
 	}
 	for name, values := range input.GetQueryParams() {
-		validateText(strings.Join(values, ","), name, violations)
+		if slices.ContainsFunc(values, isInvalidText) {
+			violations.Add(name, apperror.Invalid)
+		}
 	}
 }
 
 // collectViolations files each error of the validator under its field, or else under rootField.
 func collectViolations(err error, rootField string, violations apperror.Violations) {
-	if err == nil {
+	if err == nil || len(violations) >= maxViolationCount {
 		return
 	}
 	if multiErr, ok := errors.AsType[openapi3.MultiError](err); ok {
@@ -105,20 +112,35 @@ func toViolation(err *openapi3.SchemaError) apperror.Violation {
 	}
 }
 
-// validateText refuses the strings that PostgreSQL cannot store: invalid UTF-8 and NUL characters.
-func validateText(value any, path string, violations apperror.Violations) {
+func validateText(body any, violations apperror.Violations) {
+	if path, isFound := findInvalidText(body); isFound {
+		slices.Reverse(path)
+		violations.Add(strings.Join(path, "."), apperror.Invalid)
+	}
+}
+
+// findInvalidText returns the path, innermost key first, of one string that PostgreSQL cannot store:
+// invalid UTF-8 or a NUL character. It builds no other path, so its cost is linear in the input.
+func findInvalidText(value any) (reversedPath []string, isFound bool) {
 	switch value := value.(type) {
 	case string:
-		if !utf8.ValidString(value) || strings.ContainsRune(value, 0) {
-			violations.Add(strings.TrimPrefix(path, "."), apperror.Invalid)
-		}
+		return nil, isInvalidText(value)
 	case []any:
 		for index, item := range value {
-			validateText(item, path+"."+strconv.Itoa(index), violations)
+			if path, isFound := findInvalidText(item); isFound {
+				return append(path, strconv.Itoa(index)), true
+			}
 		}
 	case map[string]any:
 		for key, member := range value {
-			validateText(member, path+"."+key, violations)
+			if path, isFound := findInvalidText(member); isFound {
+				return append(path, key), true
+			}
 		}
 	}
+	return nil, false
+}
+
+func isInvalidText(text string) bool {
+	return !utf8.ValidString(text) || strings.ContainsRune(text, 0)
 }

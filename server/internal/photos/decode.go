@@ -14,7 +14,12 @@ import (
 	"katouri/server/internal/apperror"
 )
 
-const maxPixelCount = 50_000_000
+const (
+	maxPixelCount = 50_000_000
+	// maxSourceEdgePixels is JPEG's own limit. Resizing allocates per pixel of the longer edge, so a
+	// one-row image within maxPixelCount would take gigabytes.
+	maxSourceEdgePixels = 65_535
+)
 
 var (
 	supportedFormats = []string{"jpeg", "png", "webp"}
@@ -36,6 +41,9 @@ func (s *Service) decodeImage(ctx context.Context, content []byte) (image.Image,
 	}
 	if pixelCount > maxPixelCount {
 		return nil, apperror.Violations{"file": {Reason: apperror.TooLarge, Limit: new(maxPixelCount)}}.Err()
+	}
+	if max(header.Width, header.Height) > maxSourceEdgePixels {
+		return nil, apperror.Violations{"file": {Reason: apperror.TooLarge, Limit: new(maxSourceEdgePixels)}}.Err()
 	}
 
 	if err := s.pixelSemaphore.Acquire(ctx, pixelCount); err != nil {
