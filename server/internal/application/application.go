@@ -88,6 +88,8 @@ func (a *Application) createServices() (err error) {
 		Payments:  a.Payments,
 		Chat:      a.Chat,
 		Publisher: a.Publisher,
+
+		PickupCodeLimiter: orders.NewPickupCodeLimiter(),
 	}
 	return nil
 }

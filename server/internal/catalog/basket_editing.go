@@ -124,7 +124,7 @@ func (s *Service) DeleteDraft(ctx context.Context, shopID, basketID uuid.UUID) e
 // StopSale withdraws a live basket as the first step of action, and leaves its row locked.
 func (s *Service) StopSale(ctx context.Context, tx *database.Tx, shopID, basketID uuid.UUID, action BasketAction) error {
 	basket, err := s.lockShopBasket(ctx, tx, shopID, basketID, action)
-	if err != nil || !basket.Status.isLive() {
+	if err != nil || !basket.GetStatusAt(s.Clock.Now()).isLive() {
 		return err
 	}
 	_, err = tx.Exec(ctx, `UPDATE baskets SET status = $2 WHERE id = $1`, basketID, BasketWithdrawn)

@@ -9,6 +9,7 @@ import (
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/payments"
+	"katouri/server/internal/ratelimit"
 	"katouri/server/internal/realtime"
 )
 
@@ -20,4 +21,6 @@ type Service struct {
 	Payments  *payments.Service
 	Chat      *chat.Service
 	Publisher *realtime.Publisher
+
+	PickupCodeLimiter *ratelimit.Limiter
 }

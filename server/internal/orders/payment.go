@@ -135,7 +135,7 @@ func (s *Service) applyCharge(ctx context.Context, tx *database.Tx, attempt paym
 		return order, err
 	}
 	if charge.Status == payments.ChargeFailed {
-		if err := s.restartHold(ctx, tx, order.ID); err != nil {
+		if err := s.restartHold(ctx, tx, order); err != nil {
 			return Order{}, err
 		}
 		return readOrder(ctx, tx, order.ID)

@@ -3,6 +3,7 @@ package orders
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -10,6 +11,7 @@ import (
 	"katouri/server/internal/clock"
 	"katouri/server/internal/database"
 	"katouri/server/internal/digitcode"
+	"katouri/server/internal/ratelimit"
 )
 
 // closedCodeErrors explains the code of an order that closed within the last day.
@@ -19,9 +21,21 @@ var closedCodeErrors = map[Status]apperror.Code{
 	StatusNoShow:    codePickupTimeOver,
 }
 
+// NewPickupCodeLimiter keeps a partner from guessing codes to be paid for orders that nobody collected.
+func NewPickupCodeLimiter() *ratelimit.Limiter {
+	return ratelimit.New("unknown pickup code", 20, 10*time.Minute)
+}
+
 // ValidatePickup completes the partner's paid order that has this pickup code.
-func (s *Service) ValidatePickup(ctx context.Context, partnerID uuid.UUID, pickupCode string) (Order, error) {
-	pickupCode = digitcode.Normalize(pickupCode)
+func (s *Service) ValidatePickup(ctx context.Context, partnerID uuid.UUID, pickupCode string) (order Order, err error) {
+	err = s.PickupCodeLimiter.LimitFailures(partnerID.String(), s.Clock.Now(), codePickupCodeNotFound, func() (err error) {
+		order, err = s.completePickup(ctx, partnerID, digitcode.Normalize(pickupCode))
+		return err
+	})
+	return order, err
+}
+
+func (s *Service) completePickup(ctx context.Context, partnerID uuid.UUID, pickupCode string) (Order, error) {
 	var order Order
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) (err error) {
 		order, err = database.QueryOne[Order](ctx, tx, selectOrders+`

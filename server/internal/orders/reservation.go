@@ -139,9 +139,14 @@ func (s *Service) insertHold(ctx context.Context, tx *database.Tx, reservation R
 }
 
 // restartHold gives a hold its full duration again after its first failed payment only.
-func (s *Service) restartHold(ctx context.Context, tx *database.Tx, orderID uuid.UUID) error {
+// A failure that is resolved after the grace period does not revive the hold.
+func (s *Service) restartHold(ctx context.Context, tx *database.Tx, order Order) error {
+	now := s.Clock.Now()
+	if order.isExpired(now) {
+		return nil
+	}
 	_, err := tx.Exec(ctx, `
 		UPDATE orders SET expires_at = least($2, window_end), is_hold_restarted = true
-		WHERE id = $1 AND status = 'held' AND NOT is_hold_restarted`, orderID, s.Clock.Now().Add(holdDuration))
+		WHERE id = $1 AND status = 'held' AND NOT is_hold_restarted`, order.ID, now.Add(holdDuration))
 	return err
 }

@@ -30,9 +30,27 @@ func New(action string, limit int, period time.Duration) *Limiter {
 // Consume counts one occurrence for key, or returns a RateLimited error.
 func (l *Limiter) Consume(key string, now time.Time) error {
 	if !l.getBucket(key).AllowN(now, 1) {
-		return apperror.New(apperror.RateLimited, "%s exceeds the limit of %d per %s", l.action, l.limit, l.period)
+		return l.newLimitError()
 	}
 	return nil
+}
+
+// LimitFailures runs attempt, and counts an occurrence for key only if it fails with failureCode.
+// Past the limit it returns a RateLimited error without running attempt.
+func (l *Limiter) LimitFailures(key string, now time.Time, failureCode apperror.Code, attempt func() error) error {
+	bucket := l.getBucket(key)
+	if bucket.TokensAt(now) < 1 {
+		return l.newLimitError()
+	}
+	err := attempt()
+	if apperror.HasCode(err, failureCode) {
+		bucket.ReserveN(now, 1) // The balance can become negative, so parallel failures all count.
+	}
+	return err
+}
+
+func (l *Limiter) newLimitError() error {
+	return apperror.New(apperror.RateLimited, "%s exceeds the limit of %d per %s", l.action, l.limit, l.period)
 }
 
 // Reset discards the count of key.
