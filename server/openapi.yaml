@@ -141,6 +141,133 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/BasketDetail' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Farms and partner pages
+  /farms:
+    get:
+      operationId: listFarms
+      summary: Lists the approved farms that have an available product and a handover option.
+      description: A page that has a `nextCursor` can hold fewer than `limit` farms.
+      security: []
+      parameters:
+        - name: municipalityCode
+          in: query
+          description: Matches a farm where it is, has a relay point or delivers.
+          schema: { $ref: '#/components/schemas/MunicipalityCode' }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of farms.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /partners/{partnerId}:
+    get:
+      operationId: getPartnerProfile
+      summary: Returns the public page of an approved shop or farm.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/PartnerId'
+      responses:
+        '200':
+          description: The partner.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PartnerProfile' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Farm catalog management
+  /pro/farm-catalog:
+    get:
+      operationId: getFarmCatalog
+      summary: Returns the farm's own products and handover options.
+      x-partner-types: [farm]
+      responses:
+        '200':
+          description: The catalog.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmCatalog' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/products:
+    post:
+      operationId: createProduct
+      summary: Adds a product. A farm has at most 200.
+      x-partner-types: [farm]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProductInput' } } }
+      responses:
+        '201':
+          description: The product.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/products/{productId}:
+    parameters:
+      - $ref: '#/components/parameters/ProductId'
+    put:
+      operationId: updateProduct
+      summary: Replaces a product's fields.
+      x-partner-types: [farm]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProductInput' } } }
+      responses:
+        '200':
+          description: The product.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeProduct
+      summary: Removes a product from the catalog. Its orders are kept.
+      x-partner-types: [farm]
+      responses:
+        '204': { description: The product is removed. }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/products/{productId}/availability:
+    put:
+      operationId: setProductAvailability
+      summary: Opens or closes a product to new requests.
+      x-partner-types: [farm]
+      parameters:
+        - $ref: '#/components/parameters/ProductId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AvailabilityInput' } } }
+      responses:
+        '200':
+          description: The product.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/relay-points:
+    get:
+      operationId: listRelayPoints
+      summary: Lists every approved relay point by name.
+      x-partner-types: [farm]
+      responses:
+        '200':
+          description: The relay points.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RelayPointList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/handover-options:
+    put:
+      operationId: saveHandoverOption
+      summary: Creates an option, or replaces the farm's option of the same mode and relay point.
+      x-partner-types: [farm]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/HandoverOptionInput' } } }
+      responses:
+        '200':
+          description: The updated catalog.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmCatalog' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/handover-options/{optionId}:
+    delete:
+      operationId: removeHandoverOption
+      summary: Stops offering an option. Answered orders keep it.
+      x-partner-types: [farm]
+      parameters:
+        - { name: optionId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204': { description: The option is removed. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Orders and payments
   /surplus-orders:
     post:
@@ -322,6 +449,8 @@ components:
   parameters:
     BasketId: { name: basketId, in: path, required: true, schema: { type: string, format: uuid } }
     OrderId: { name: orderId, in: path, required: true, schema: { type: string, format: uuid } }
+    PartnerId: { name: partnerId, in: path, required: true, schema: { type: string, format: uuid } }
+    ProductId: { name: productId, in: path, required: true, schema: { type: string, format: uuid } }
     Limit:
       name: limit
       in: query
@@ -382,6 +511,7 @@ components:
         - rate_limited
         - sold_out
         - too_many_holds
+        - too_many_products
         - total_mismatch
         - unauthorized
         - unsupported_media_type
@@ -577,6 +707,146 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Basket' } }
         nextCursor: { type: string, nullable: true }
+
+    # Farms and partner pages
+    ProductUnit: { type: string, enum: [kg, piece, bunch] }
+    Product:
+      type: object
+      required: [id, name, unit, unitPriceCents, photo, isAvailable]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        unit: { $ref: '#/components/schemas/ProductUnit' }
+        unitPriceCents: { type: integer }
+        photo: { $ref: '#/components/schemas/Photo' }
+        isAvailable: { type: boolean }
+        availableFrom:
+          type: string
+          format: date
+          description: The first handover day of a pre-order. Absent once that day has begun.
+    RelayPoint:
+      type: object
+      required: [id, name, location, hours, feeCents]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        location: { $ref: '#/components/schemas/Location' }
+        hours: { type: string, description: The opening hours as free text. }
+        feeCents: { type: integer }
+    HandoverMode: { type: string, enum: [farm, relay, delivery] }
+    WeeklyWindow:
+      type: object
+      description: The minutes count from midnight in America/Cayenne.
+      required: [weekday, startMinute, endMinute]
+      properties:
+        weekday: { type: integer, minimum: 1, maximum: 7, description: 1 is Monday. }
+        startMinute: { type: integer, minimum: 0, maximum: 1439 }
+        endMinute: { type: integer, minimum: 0, maximum: 1439 }
+    HandoverOption:
+      type: object
+      required: [id, mode, feeCents, weeklyWindows, deliveryMunicipalityCodes]
+      properties:
+        id: { type: string, format: uuid }
+        mode: { $ref: '#/components/schemas/HandoverMode' }
+        feeCents: { type: integer }
+        weeklyWindows: { type: array, items: { $ref: '#/components/schemas/WeeklyWindow' } }
+        relayPoint: { $ref: '#/components/schemas/RelayPoint' }
+        deliveryMunicipalityCodes:
+          type: array
+          description: Empty unless the mode is `delivery`.
+          items: { $ref: '#/components/schemas/MunicipalityCode' }
+    ListingRequirement: { type: string, enum: [availableProduct, handoverOption] }
+    FarmCatalog:
+      type: object
+      required: [products, handoverOptions, unmetRequirements]
+      properties:
+        products: { type: array, items: { $ref: '#/components/schemas/Product' } }
+        handoverOptions: { type: array, items: { $ref: '#/components/schemas/HandoverOption' } }
+        unmetRequirements:
+          type: array
+          description: What the farm lacks in order to be listed and to take requests.
+          items: { $ref: '#/components/schemas/ListingRequirement' }
+    FarmSummary:
+      type: object
+      description: Only available products count.
+      required:
+        - id
+        - name
+        - photo
+        - location
+        - productNames
+        - lowestPriceCents
+        - lowestPriceUnit
+        - handoverModes
+        - nextHandover
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        location: { $ref: '#/components/schemas/Location' }
+        productNames: { type: array, items: { type: string } }
+        lowestPriceCents: { type: integer }
+        lowestPriceUnit: { $ref: '#/components/schemas/ProductUnit' }
+        handoverModes: { type: array, items: { $ref: '#/components/schemas/HandoverMode' } }
+        nextHandover: { $ref: '#/components/schemas/TimeWindow' }
+    FarmPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/FarmSummary' } }
+        nextCursor: { type: string, nullable: true }
+    PartnerProfile:
+      type: object
+      required: [id, type, name, description, photo, location, legalName, siret]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/PartnerType' }
+        name: { type: string }
+        description: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        location: { $ref: '#/components/schemas/Location' }
+        legalName: { type: string }
+        siret: { type: string }
+        farm: { $ref: '#/components/schemas/FarmCatalog' }
+
+    # Farm catalog management
+    ProductInput:
+      type: object
+      required: [name, unit, unitPriceCents, photoId, isAvailable]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60 }
+        unit: { $ref: '#/components/schemas/ProductUnit' }
+        unitPriceCents: { type: integer, minimum: 1, maximum: 100000 }
+        photoId: { type: string, format: uuid }
+        isAvailable: { type: boolean }
+        availableFrom: { type: string, format: date, description: From today to 365 days ahead. }
+    AvailabilityInput:
+      type: object
+      required: [isAvailable]
+      properties:
+        isAvailable: { type: boolean }
+    RelayPointList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RelayPoint' } }
+    HandoverOptionInput:
+      type: object
+      description: The mode `relay` takes `relayPointId`, and `delivery` takes both delivery fields.
+      required: [mode, weeklyWindows]
+      properties:
+        mode: { $ref: '#/components/schemas/HandoverMode' }
+        weeklyWindows:
+          type: array
+          minItems: 1
+          maxItems: 28
+          items: { $ref: '#/components/schemas/WeeklyWindow' }
+        relayPointId: { type: string, format: uuid }
+        deliveryFeeCents: { type: integer, minimum: 0, maximum: 10000 }
+        deliveryMunicipalityCodes:
+          type: array
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/MunicipalityCode' }
 
     # Orders and payments
     OrderQuantity: { type: integer, minimum: 1, maximum: 5 }

@@ -32,6 +32,7 @@ func registerControlRoutes(app *devapp.App) {
 	addRoute(http.MethodGet, "/mail/:recipient", listMail)
 	addRoute(http.MethodGet, "/sms/:recipient", listSMS)
 	addRoute(http.MethodPost, "/partners", createPartner)
+	addRoute(http.MethodPost, "/relay-points", createRelayPoint)
 }
 
 // requireLoopback keeps the control endpoints from the local network, where phones reach the API.
@@ -73,4 +74,14 @@ func createPartner(c *gin.Context, app *devapp.App) (_ any, err error) {
 	}
 	partner, err := app.CreateApprovedPartner(ctx, fixture)
 	return gin.H{"id": partner.ID, "photoId": fixture.PhotoID}, err
+}
+
+// createRelayPoint reads a devapp.RelayPointFixture, of which no field is required.
+func createRelayPoint(c *gin.Context, app *devapp.App) (any, error) {
+	fixture := devapp.NewRelayPointFixture()
+	if err := c.ShouldBindJSON(&fixture); err != nil {
+		return nil, err
+	}
+	relayPointID, err := app.InsertRelayPoint(c.Request.Context(), fixture)
+	return gin.H{"id": relayPointID}, err
 }

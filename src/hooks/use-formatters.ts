@@ -4,7 +4,8 @@ import * as dates from '@/lib/dates';
 import { formatDistance } from '@/lib/distance';
 import { formatDuration } from '@/lib/durations';
 import { formatPrice, formatPriceInput } from '@/lib/money';
-import type { Language, TimeWindow } from '@/services/api/generated';
+import * as quantities from '@/lib/quantities';
+import type { Language, ProductUnit, TimeWindow } from '@/services/api/generated';
 import { getServerTime } from '@/services/api/server-clock';
 
 function createFormatters(language: Language) {
@@ -12,6 +13,13 @@ function createFormatters(language: Language) {
     language,
     formatPrice: (cents: number) => formatPrice(cents, language),
     formatPriceInput: (cents: number) => formatPriceInput(cents, language),
+    formatUnit: (unit: ProductUnit) => quantities.formatUnit(unit, language),
+    formatUnitPrice: (cents: number, unit: ProductUnit) =>
+      quantities.formatUnitPrice(cents, unit, language),
+    formatQuantity: (thousandths: number, unit: ProductUnit) =>
+      quantities.formatQuantity(thousandths, unit, language),
+    formatQuantityInput: (thousandths: number) =>
+      quantities.formatQuantityInput(thousandths, language),
     formatDistance: (distanceKm: number) => formatDistance(distanceKm, language),
     formatDuration: (durationMs: number) => formatDuration(durationMs, language),
     formatTime: dates.formatTime,

@@ -6,6 +6,7 @@ var (
 	codeSoldOut           = apperror.NewConflictCode("sold_out")
 	codeBasketUnavailable = apperror.NewConflictCode("basket_unavailable")
 	codeBasketLocked      = apperror.NewConflictCode("basket_locked")
+	codeTooManyProducts   = apperror.NewConflictCode("too_many_products")
 )
 
 const reasonDiscountTooSmall apperror.Reason = "discount_too_small"

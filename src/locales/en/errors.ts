@@ -26,6 +26,7 @@ const codes: typeof fr.errors.codes = {
   sold_out: 'Just sold out',
   timeout: 'This is taking too long. Try again.',
   too_many_holds: 'You already have three unpaid reservations. Pay for one or cancel it.',
+  too_many_products: 'You already have 200 products. Remove one to add another.',
   total_mismatch: 'The total has changed. Check it before you pay.',
   unauthorized: 'Your session has expired. Sign in again.',
   unsupported_media_type: 'Choose a JPEG, PNG or WebP photo.',

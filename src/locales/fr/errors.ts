@@ -27,6 +27,7 @@ const codes: Record<ApiErrorCode, string> = {
   sold_out: 'Tout juste épuisé',
   timeout: 'La réponse met trop de temps à arriver. Réessayez.',
   too_many_holds: 'Vous avez déjà trois réservations à payer. Payez-en une ou annulez-la.',
+  too_many_products: 'Vous avez déjà 200 produits. Retirez-en un pour en ajouter un autre.',
   total_mismatch: 'Le total a changé. Vérifiez-le avant de payer.',
   unauthorized: 'Votre session a expiré. Reconnectez-vous.',
   unsupported_media_type: 'Choisissez une photo au format JPEG, PNG ou WebP.',

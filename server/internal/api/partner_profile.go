@@ -1,0 +1,32 @@
+package api
+
+import (
+	"context"
+
+	"katouri/server/internal/partners"
+)
+
+func (h *Handlers) GetPartnerProfile(ctx context.Context, request GetPartnerProfileRequestObject) (GetPartnerProfileResponseObject, error) {
+	profile, err := partners.GetProfile(ctx, h.Pool, request.PartnerID)
+	if err != nil {
+		return nil, err
+	}
+	response := GetPartnerProfile200JSONResponse{
+		ID:          profile.ID,
+		Type:        PartnerType(profile.Type),
+		Name:        profile.Name,
+		Description: profile.Description,
+		Photo:       toPhoto(profile.PhotoID),
+		Location:    toLocation(profile.Location),
+		LegalName:   profile.LegalName,
+		Siret:       profile.SIRET,
+	}
+	if profile.Type == partners.TypeFarm {
+		farmCatalog, err := h.Catalog.GetFarmCatalog(ctx, profile.ID)
+		if err != nil {
+			return nil, err
+		}
+		response.Farm = new(h.toFarmCatalog(farmCatalog))
+	}
+	return response, nil
+}
