@@ -21,6 +21,7 @@ type step func(ctx context.Context, app *devapp.App) error
 var initialSteps = []step{
 	createCustomers,
 	createShops,
+	createFarms,
 	createSurplusHistory,
 }
 

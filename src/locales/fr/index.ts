@@ -6,6 +6,7 @@ export { checkout } from './checkout';
 export { common } from './common';
 export { designSystem } from './design-system';
 export { errors } from './errors';
+export { farm } from './farm';
 export { home } from './home';
 export { municipalities } from './municipalities';
 export { orders } from './orders';
