@@ -2,8 +2,11 @@ import type { AppServices } from '@/services/app-services';
 
 import { FakeCardTokenizer } from './fake-card-tokenizer';
 import { FakeCrashReporter } from './fake-crash-reporter';
+import { FakeDateTimePicker } from './fake-date-time-picker';
 import { FakeLocation } from './fake-location';
 import { FakeNativeAppearance } from './fake-native-appearance';
+import { FakePhotoPicker } from './fake-photo-picker';
+import { FakeQrScanner } from './fake-qr-scanner';
 import { FakeSecureStorage } from './fake-secure-storage';
 
 /** A stand-in for every service, for the browser preview and for Jest. */
@@ -11,8 +14,11 @@ export function createFakeServices() {
   return {
     cardTokenizer: new FakeCardTokenizer(),
     crashReporter: new FakeCrashReporter(),
+    dateTimePicker: new FakeDateTimePicker(),
     location: new FakeLocation(),
     nativeAppearance: new FakeNativeAppearance(),
+    photoPicker: new FakePhotoPicker(),
+    qrScanner: new FakeQrScanner(),
     secureStorage: new FakeSecureStorage(),
   } satisfies Omit<AppServices, 'serverOrigin'>;
 }

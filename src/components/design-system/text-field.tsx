@@ -16,6 +16,8 @@ export type TextFieldProps = FieldProps &
     icon?: IconName;
     /** A unit shown after the value, such as "€". */
     suffix?: string;
+    /** Marks the field as invalid when its error is shown elsewhere. */
+    isInvalid?: boolean;
   };
 
 export function TextField({
@@ -26,6 +28,7 @@ export function TextField({
   style,
   icon,
   suffix,
+  isInvalid = !!error,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -44,14 +47,14 @@ export function TextField({
         style={[
           boxStyles.box,
           isFocused && boxStyles.focused,
-          !!error && boxStyles.invalid,
+          isInvalid && boxStyles.invalid,
           inputProps.readOnly && boxStyles.disabled,
         ]}
       >
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          aria-invalid={!!error}
+          aria-invalid={isInvalid}
           accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.placeholder}

@@ -12,3 +12,7 @@ export { municipalities } from './municipalities';
 export { orders } from './orders';
 export { payment } from './payment';
 export { shell } from './shell';
+export { fields } from './fields';
+export { photos } from './photos';
+export { pro } from './pro';
+export { pickups } from './pickups';

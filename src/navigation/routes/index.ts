@@ -1,8 +1,10 @@
 import { authRoutes } from './auth-routes';
 import { orderRoutes } from './order-routes';
+import { pickupRoutes } from './pickup-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
 export const routes = {
   ...authRoutes,
   ...orderRoutes,
+  ...pickupRoutes,
 };

@@ -1,11 +1,17 @@
+import { dateTimePicker } from './date-time-picker';
 import { location } from './location';
 import { nativeAppearance } from './native-appearance';
+import { photoPicker } from './photo-picker';
+import { qrScanner } from './qr-scanner';
 import { secureStorage } from './secure-storage';
 
 /** The phone's adapters that need no key. The dev entry point also uses them on a phone. */
 export const deviceServices = {
+  dateTimePicker,
   location,
   nativeAppearance,
+  photoPicker,
+  qrScanner,
   secureStorage,
 };
 

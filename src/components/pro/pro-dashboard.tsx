@@ -1,0 +1,108 @@
+import {
+  Children,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LightStatusBar } from '@/components/common/light-status-bar';
+import { QueryView } from '@/components/common/query-view';
+import {
+  createThemedStyles,
+  ListRow,
+  Notice,
+  RowGroup,
+  ScrollScreen,
+  SectionHeading,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/design-system';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useCurrentUser } from '@/stores/session-store';
+
+import { CountCard, CountCardSkeleton, type Count } from './count-card';
+import { ProHeader } from './pro-header';
+
+type ProDashboardProps<Data> = {
+  query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
+  counts: (data: Data) => Count[];
+  /** A fragment of buttons, which share one row. */
+  actions: ReactElement<PropsWithChildren>;
+  menu: ComponentProps<typeof ListRow>[];
+  children: (data: Data) => ReactNode;
+};
+
+/** The Pro tab of a shop or a farm. `actions` and `menu` stay usable when `query` fails. */
+export function ProDashboard<Data>({
+  query,
+  counts,
+  actions,
+  menu,
+  children,
+}: ProDashboardProps<Data>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const partner = useCurrentUser()?.partner;
+  const canLoad = useIsOnline() && !query.error;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <LightStatusBar />
+      <ScrollScreen onRefresh={query.refetch}>
+        <ProHeader
+          partnerName={partner?.name}
+          card={
+            query.data ? (
+              <CountCard counts={counts(query.data)} />
+            ) : (
+              canLoad && <CountCardSkeleton />
+            )
+          }
+        />
+        {partner?.status === 'suspended' && (
+          <Notice
+            tone="warning"
+            title={t('pro.suspended.title')}
+            message={t('pro.suspended.message')}
+          />
+        )}
+        <View style={styles.actions}>
+          {Children.map(
+            actions.props.children,
+            (button) => button && <View style={styles.action}>{button}</View>,
+          )}
+        </View>
+        <QueryView query={query} skeleton={<ContentSkeleton />}>
+          {children}
+        </QueryView>
+        <SectionHeading title={t('pro.menu')} />
+        <RowGroup>
+          {menu.map((row) => (
+            <ListRow key={row.title} {...row} />
+          ))}
+        </RowGroup>
+      </ScrollScreen>
+    </View>
+  );
+}
+
+function ContentSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="50%" height={24} />
+      <Skeleton height={138} />
+    </SkeletonGroup>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.panel },
+  actions: { flexDirection: 'row', gap: spacing.md },
+  action: { flex: 1 },
+}));

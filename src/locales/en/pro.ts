@@ -1,0 +1,17 @@
+import type * as fr from '../fr';
+
+export const pro: typeof fr.pro = {
+  heading: 'Pro area · {{date}}',
+  scan: 'Scan',
+  menu: 'My business',
+  toHandOver: 'To hand over',
+  suspended: {
+    title: 'Your partner account is suspended',
+    message: 'Your offers are hidden. You can still hand over orders that are already paid.',
+  },
+  reason: {
+    label: 'Reason',
+    hint: 'It is sent with the cancellation.',
+    required: 'Give the reason for the cancellation.',
+  },
+};

@@ -1,0 +1,10 @@
+export const fields = {
+  confirm: 'Valider',
+  chooseDate: 'Choisir une date',
+  startTime: 'De',
+  endTime: 'À',
+  errors: {
+    price: 'Saisissez un montant, par exemple 6,50.',
+    zeroPrice: 'Le montant doit être supérieur à 0 €.',
+  },
+};

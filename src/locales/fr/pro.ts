@@ -1,0 +1,15 @@
+export const pro = {
+  heading: 'Espace pro · {{date}}',
+  scan: 'Scanner',
+  menu: 'Mon activité',
+  toHandOver: 'À remettre',
+  suspended: {
+    title: 'Votre compte partenaire est suspendu',
+    message: 'Vos offres sont masquées. Vous pouvez encore remettre les commandes déjà payées.',
+  },
+  reason: {
+    label: 'Motif',
+    hint: 'Il sera transmis avec l’annulation.',
+    required: 'Indiquez le motif de l’annulation.',
+  },
+};
