@@ -332,6 +332,118 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/PaymentResult' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Farm orders
+  /farm-orders:
+    post:
+      operationId: requestFarmOrder
+      summary: Sends a request to a farm, as an order card in the conversation with it.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FarmRequestInput' } } }
+      responses:
+        '201':
+          description: The order. Repeating `clientId` returns the same one.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /farm-orders/{orderId}/handover:
+    put:
+      operationId: chooseHandover
+      summary: Selects one of the offers of the customer's answered, unpaid order.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/HandoverChoiceInput' } }
+      responses:
+        '200':
+          description: The order with its new quote.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/farm-dashboard:
+    get:
+      operationId: getFarmDashboard
+      summary: Returns the farm's current day, cut in America/Cayenne.
+      x-partner-types: [farm]
+      responses:
+        '200':
+          description: The dashboard.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmDashboard' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/farm-orders:
+    get:
+      operationId: listFarmOrders
+      summary: Lists the farm's open orders, most urgent first, or its completed ones, latest first.
+      x-partner-types: [farm]
+      parameters:
+        - name: stage
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/FarmOrderStage' }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of orders.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/farm-orders/{orderId}/handover-proposal:
+    get:
+      operationId: getHandoverProposal
+      summary: Prefills an answer with the next window of each option that serves the customer.
+      x-partner-types: [farm]
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The proposal.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/HandoverProposal' } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/farm-orders/{orderId}/answer:
+    post:
+      operationId: answerFarmRequest
+      summary: Answers a request. Unchanged quantities accept it, and all zero declines it.
+      x-partner-types: [farm]
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FarmAnswerInput' } } }
+      responses:
+        '200':
+          description: The answered order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/farm-orders/{orderId}/complete:
+    post:
+      operationId: completeFarmOrder
+      summary: Marks a paid order as handed over, without its pickup code.
+      x-partner-types: [farm]
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The completed order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/farm-orders/{orderId}/cancel:
+    post:
+      operationId: cancelFarmOrder
+      summary: Cancels an answered order. A paid order is refunded in full.
+      x-partner-types: [farm]
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CancellationInput' } }
+      responses:
+        '200':
+          description: The cancelled or refunded order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Shop management
   /pro/shop-dashboard:
     get:
@@ -432,7 +544,7 @@ paths:
     post:
       operationId: validatePickup
       summary: Completes the partner's paid order that has this pickup code.
-      x-partner-types: [shop]
+      x-partner-types: [shop, farm]
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PickupInput' } } }
@@ -495,7 +607,10 @@ components:
         - cancellation_closed
         - code_not_found
         - email_taken
+        - farm_unavailable
         - forbidden
+        - handover_required
+        - handover_unavailable
         - internal_error
         - invalid_credentials
         - invalid_input
@@ -508,8 +623,11 @@ components:
         - payment_pending
         - payments_unavailable
         - pickup_time_over
+        - product_unavailable
         - rate_limited
         - sold_out
+        - subtotal_too_large
+        - too_many_farm_requests
         - too_many_holds
         - too_many_products
         - total_mismatch
@@ -524,11 +642,13 @@ components:
     FieldErrorReason:
       type: string
       enum:
+        - before_availability
         - before_start
         - discount_too_small
         - in_past
         - invalid
         - required
+        - too_far_ahead
         - too_large
         - too_long
         - too_short
@@ -850,12 +970,28 @@ components:
 
     # Orders and payments
     OrderQuantity: { type: integer, minimum: 1, maximum: 5 }
-    OrderStatus: { type: string, enum: [held, paid, collected, noShow, cancelled, refunded] }
+    OrderStatus:
+      type: string
+      enum:
+        - held
+        - requested
+        - accepted
+        - partial
+        - declined
+        - paid
+        - collected
+        - handedOver
+        - noShow
+        - cancelled
+        - refunded
     OrderStatusReason:
       type: string
-      description: Why an order was cancelled or refunded.
-      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn]
-    OrderAction: { type: string, enum: [pay, cancel] }
+      description: Why an order was cancelled, refunded or declined without an answer.
+      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn, noAnswer]
+    OrderAction:
+      type: string
+      description: '`answer`, `complete` and `cancelSale` are a farmer''s.'
+      enum: [chooseHandover, pay, cancel, answer, complete, cancelSale]
     Order:
       type: object
       description: An order keeps its own copy of the offer, so later edits never change it.
@@ -903,6 +1039,8 @@ components:
         completedAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
         surplus: { $ref: '#/components/schemas/SurplusOrderItem' }
+        farm: { $ref: '#/components/schemas/FarmOrderDetails' }
+        handover: { $ref: '#/components/schemas/OrderHandover' }
     SurplusOrderItem:
       type: object
       required: [basketId, quantity, unitPriceCents, allergens]
@@ -945,6 +1083,134 @@ components:
         failureCode: { $ref: '#/components/schemas/PaymentFailureCode' }
         pickupCode: { type: string }
         order: { $ref: '#/components/schemas/Order' }
+
+    # Farm orders
+    FarmRequestInput:
+      type: object
+      required: [clientId, farmId, lines]
+      properties:
+        clientId: { type: string, format: uuid, description: The same for every retry. }
+        farmId: { type: string, format: uuid }
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items: { $ref: '#/components/schemas/FarmRequestLine' }
+    FarmRequestLine:
+      type: object
+      required: [productId, quantityThousandths]
+      properties:
+        productId: { type: string, format: uuid }
+        quantityThousandths: { type: integer, minimum: 1, maximum: 1000000 }
+    FarmAnswerInput:
+      type: object
+      required: [lines, offers]
+      properties:
+        lines:
+          type: array
+          description: Every line of the request, once.
+          maxItems: 50
+          items: { $ref: '#/components/schemas/FarmAnswerLine' }
+        offers:
+          type: array
+          description: At least one, unless the answer declines.
+          maxItems: 50
+          items: { $ref: '#/components/schemas/HandoverOfferInput' }
+    FarmAnswerLine:
+      type: object
+      required: [productId, quantityThousandths]
+      properties:
+        productId: { type: string, format: uuid }
+        quantityThousandths: { type: integer, minimum: 0, maximum: 1000000 }
+    HandoverOfferInput:
+      type: object
+      required: [optionId, window]
+      properties:
+        optionId: { type: string, format: uuid }
+        window: { $ref: '#/components/schemas/TimeWindow' }
+    HandoverChoiceInput:
+      type: object
+      required: [optionId]
+      properties:
+        optionId: { type: string, format: uuid }
+        delivery: { $ref: '#/components/schemas/DeliveryInput' }
+    DeliveryInput:
+      type: object
+      description: Required for a delivery. The address lies in the municipality of the offer.
+      required: [address, landmark, phoneNumber]
+      properties:
+        address: { type: string, maxLength: 150 }
+        landmark: { type: string, maxLength: 150 }
+        phoneNumber: { type: string, maxLength: 30 }
+    FarmOrderDetails:
+      type: object
+      required: [conversationId, lines, offers]
+      properties:
+        conversationId: { type: string, format: uuid }
+        lines: { type: array, items: { $ref: '#/components/schemas/FarmOrderLine' } }
+        offers:
+          type: array
+          description: Empty unless the order awaits its payment.
+          items: { $ref: '#/components/schemas/HandoverOffer' }
+    FarmOrderLine:
+      type: object
+      required: [productId, name, unit, unitPriceCents, photo, requestedThousandths, totalCents]
+      properties:
+        productId: { type: string, format: uuid }
+        name: { type: string }
+        unit: { $ref: '#/components/schemas/ProductUnit' }
+        unitPriceCents: { type: integer }
+        photo: { $ref: '#/components/schemas/Photo' }
+        availableFrom: { type: string, format: date-time }
+        requestedThousandths: { type: integer }
+        acceptedThousandths: { type: integer, description: Absent until the farmer accepts. }
+        totalCents: { type: integer, description: 'For the accepted quantity, if there is one.' }
+    HandoverOffer:
+      type: object
+      description: The location of a delivery has an empty address.
+      required: [optionId, mode, feeCents, location, window, isAvailable]
+      properties:
+        optionId: { type: string, format: uuid }
+        mode: { $ref: '#/components/schemas/HandoverMode' }
+        feeCents: { type: integer }
+        relayName: { type: string }
+        location: { $ref: '#/components/schemas/Location' }
+        window: { $ref: '#/components/schemas/TimeWindow' }
+        isAvailable:
+          type: boolean
+          description: False once the window has started, or if the customer left the municipality of a delivery.
+    HandoverProposal:
+      type: object
+      required: [offers]
+      properties:
+        offers: { type: array, items: { $ref: '#/components/schemas/HandoverOffer' } }
+    OrderHandover:
+      type: object
+      description: The chosen offer of a farm order. Its location and window are the order's.
+      required: [optionId, mode]
+      properties:
+        optionId: { type: string, format: uuid }
+        mode: { $ref: '#/components/schemas/HandoverMode' }
+        relayName: { type: string }
+        relayHours: { type: string }
+        phoneNumber: { type: string, description: 'The customer''s, for a delivery.' }
+        landmark: { type: string }
+    FarmOrderStage: { type: string, enum: [toAnswer, awaitingPayment, toHandOver, completed] }
+    FarmDashboard:
+      type: object
+      required: [toAnswerCount, awaitingPaymentCount, toHandOverCount, requests, handovers]
+      properties:
+        toAnswerCount: { type: integer }
+        awaitingPaymentCount: { type: integer }
+        toHandOverCount: { type: integer }
+        requests:
+          type: array
+          description: The three requests that expire first.
+          items: { $ref: '#/components/schemas/Order' }
+        handovers:
+          type: array
+          description: At most 100 orders, those due today or overdue, then those done today.
+          items: { $ref: '#/components/schemas/Order' }
 
     # Shop management
     BasketInput:

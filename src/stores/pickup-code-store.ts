@@ -37,6 +37,7 @@ function summarizeOrder(order: Order): Order {
     paidAt: order.paidAt,
     createdAt: order.createdAt,
     surplus: order.surplus,
+    handover: order.handover,
   };
 }
 

@@ -7,6 +7,9 @@ const (
 	maxPricePercent    = 70
 )
 
+// ThousandthsPerUnit is the scale of quantities: 1.25 kg is 1250.
+const ThousandthsPerUnit = 1000
+
 // Quote lists everything that a customer pays for one order.
 type Quote struct {
 	SubtotalCents    int
@@ -25,6 +28,11 @@ func CalculateQuote(subtotalCents, handoverFeeCents int) Quote {
 		ServiceFeeCents:  serviceFeeCents,
 		TotalCents:       subtotalCents + handoverFeeCents + serviceFeeCents,
 	}
+}
+
+// CalculateLineCents rounds the price of one line half up. A subtotal is the sum of rounded lines.
+func CalculateLineCents(quantityThousandths, unitPriceCents int) int {
+	return divideHalfUp(quantityThousandths*unitPriceCents, ThousandthsPerUnit)
 }
 
 // CalculateMaxPriceCents returns the highest price that is at least 30 % below the original value.

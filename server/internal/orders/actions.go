@@ -9,23 +9,37 @@ import (
 // Action is something that a user can do with an order.
 type Action string
 
-// The order actions.
+// The actions of a customer.
 const (
-	ActionPay    Action = "pay"
-	ActionCancel Action = "cancel"
+	ActionChooseHandover Action = "chooseHandover"
+	ActionPay            Action = "pay"
+	ActionCancel         Action = "cancel"
+)
+
+// The actions of a farmer.
+const (
+	ActionAnswer     Action = "answer"
+	ActionComplete   Action = "complete"
+	ActionCancelSale Action = "cancelSale"
 )
 
 // ListAllowedActions runs the checks of the operations themselves, so the app needs no copy of them.
 func (o Order) ListAllowedActions(userID uuid.UUID, now time.Time) []Action {
 	var actions []Action
-	if userID != o.CustomerID {
-		return actions
+	addAction := func(action Action, refusal error) {
+		if refusal == nil {
+			actions = append(actions, action)
+		}
 	}
-	if o.checkPayable(now) == nil {
-		actions = append(actions, ActionPay)
-	}
-	if o.checkCancellable(now) == nil {
-		actions = append(actions, ActionCancel)
+	switch {
+	case userID == o.CustomerID:
+		addAction(ActionChooseHandover, o.checkHandoverChangeable(now))
+		addAction(ActionPay, o.checkPayable(now))
+		addAction(ActionCancel, o.checkCancellable(now))
+	case userID == o.PartnerUserID && o.Area == AreaFarm:
+		addAction(ActionAnswer, o.checkAnswerable(now))
+		addAction(ActionComplete, o.requireTransition(StatusHandedOver))
+		addAction(ActionCancelSale, o.checkCancellableByFarmer())
 	}
 	return actions
 }

@@ -3,6 +3,7 @@ package orders
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -20,6 +21,15 @@ type closure struct {
 	reason        Reason
 	note          *string
 	shouldRestock bool
+}
+
+// newPartnerClosure requires the reason that the customer will read.
+func newPartnerClosure(reason string) (closure, error) {
+	note := strings.TrimSpace(reason)
+	if note == "" {
+		return closure{}, apperror.NewFieldError("reason", apperror.Required)
+	}
+	return closure{actor: ActorPartner, reason: ReasonPartnerCancelled, note: &note}, nil
 }
 
 func (c closure) toTransition(status Status) transition {

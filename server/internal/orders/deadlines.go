@@ -21,10 +21,15 @@ const (
 var expiryClosure = closure{actor: ActorSystem, reason: ReasonPaymentExpired, shouldRestock: true}
 
 func (o Order) isExpired(now time.Time) bool {
-	if o.IsPaymentPending {
-		now = now.Add(-pendingPaymentGracePeriod)
+	if o.ExpiresAt == nil {
+		return false
 	}
-	return o.ExpiresAt != nil && !now.Before(*o.ExpiresAt)
+	if !o.IsPaymentPending {
+		return !now.Before(*o.ExpiresAt)
+	}
+	// The window that a farm order is being charged for can end before the order's deadline.
+	now = now.Add(-pendingPaymentGracePeriod)
+	return !now.Before(*o.ExpiresAt) || !now.Before(*o.WindowEnd)
 }
 
 func (o Order) isPickupOverdue(now time.Time) bool {
@@ -32,6 +37,7 @@ func (o Order) isPickupOverdue(now time.Time) bool {
 }
 
 // ExpireUnpaidOrders cancels the orders that are past their payment deadline, and returns their stock.
+// It declines the farm requests that are past their answer deadline.
 func (s *Service) ExpireUnpaidOrders(ctx context.Context) error {
 	return s.processDueOrders(ctx, s.expireOrder, `expires_at <= $1`, s.Clock.Now())
 }
@@ -41,6 +47,9 @@ func (s *Service) expireOrder(ctx context.Context, orderID uuid.UUID) error {
 		order, err := lockOrderWithBasket(ctx, tx, orderID)
 		if err != nil || !order.isExpired(s.Clock.Now()) {
 			return err
+		}
+		if order.Status == StatusRequested {
+			return s.applyTransition(ctx, tx, &order, transition{status: StatusDeclined, actor: ActorSystem, reason: new(ReasonNoAnswer)})
 		}
 		return s.closeOrder(ctx, tx, &order, expiryClosure)
 	})

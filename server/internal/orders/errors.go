@@ -22,6 +22,21 @@ var (
 	codeTotalMismatch      = apperror.NewConflictCode("total_mismatch")
 )
 
+// The failures of farm orders.
+var (
+	codeFarmUnavailable     = apperror.NewConflictCode("farm_unavailable")
+	codeHandoverRequired    = apperror.NewConflictCode("handover_required")
+	codeHandoverUnavailable = apperror.NewConflictCode("handover_unavailable")
+	codeProductUnavailable  = apperror.NewConflictCode("product_unavailable")
+	codeSubtotalTooLarge    = apperror.Code{Name: "subtotal_too_large", HTTPStatus: http.StatusBadRequest}
+	codeTooManyFarmRequests = apperror.NewConflictCode("too_many_farm_requests")
+)
+
+const (
+	reasonBeforeAvailability apperror.Reason = "before_availability"
+	reasonTooFarAhead        apperror.Reason = "too_far_ahead"
+)
+
 // TotalMismatchError refuses a payment for another total than the order's, and carries its quote.
 type TotalMismatchError struct {
 	ExpectedTotalCents int

@@ -10,6 +10,12 @@ import (
 	"katouri/server/internal/database"
 )
 
+// lockCustomer serializes the transactions that create orders for one customer.
+func lockCustomer(ctx context.Context, tx *database.Tx, customerID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, customerID)
+	return err
+}
+
 // lockOrder locks an order and returns its current state. It reads in a second statement, because
 // the snapshot of the locking one misses a payment attempt committed while it waited.
 func lockOrder(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (Order, error) {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"katouri/server/internal/apperror"
+	"katouri/server/internal/catalog"
 	"katouri/server/internal/database"
 	"katouri/server/internal/money"
 	"katouri/server/internal/municipalities"
@@ -16,8 +17,11 @@ import (
 // Area is the half of the marketplace that an order belongs to.
 type Area string
 
-// AreaSurplus is the area of shops' baskets.
-const AreaSurplus Area = "surplus"
+// The areas of shops' baskets and of farms' products.
+const (
+	AreaSurplus Area = "surplus"
+	AreaFarm    Area = "farm"
+)
 
 // Order keeps its own copy of the offer, so later edits of the offer never change it.
 type Order struct {
@@ -42,11 +46,16 @@ type Order struct {
 	WindowEnd   *time.Time
 	money.Quote
 	SurplusItem
+	// HandoverOptionID is nil until the customer of a farm order chooses one of its offers.
+	HandoverOptionID *uuid.UUID
+	// Farm is nil in the surplus area.
+	Farm *FarmDetails `db:"-"`
 
-	ExpiresAt   *time.Time
-	PaidAt      *time.Time
-	CompletedAt *time.Time
-	CreatedAt   time.Time
+	StatusChangedAt time.Time
+	ExpiresAt       *time.Time
+	PaidAt          *time.Time
+	CompletedAt     *time.Time
+	CreatedAt       time.Time
 }
 
 // SurplusItem is what a surplus order reserves. BasketID is nil in the other area.
@@ -67,16 +76,20 @@ const selectOrders = `
 		orders.address, orders.municipality_code, orders.latitude, orders.longitude,
 		orders.window_start, orders.window_end,
 		orders.subtotal_cents, orders.handover_fee_cents, orders.service_fee_cents, orders.total_cents,
-		orders.basket_id, orders.quantity, orders.unit_price_cents, orders.allergens,
-		orders.expires_at, orders.paid_at, orders.completed_at, orders.created_at
+		orders.basket_id, orders.quantity, orders.unit_price_cents, orders.allergens, orders.handover_option_id,
+		orders.status_changed_at, orders.expires_at, orders.paid_at, orders.completed_at, orders.created_at
 	FROM orders `
 
-// activeCondition is IsActive in SQL.
-const activeCondition = `(orders.status IN ('held', 'paid'))`
+// IsActive reports whether the order awaits an answer, a payment or its pickup.
+func (o Order) IsActive(now time.Time) bool {
+	isAtRelayPoint := o.Status == StatusHandedOver && o.FindChosenOffer().Mode == catalog.HandoverRelay && o.WindowEnd.After(now)
+	return o.ExpiresAt != nil || o.Status == StatusPaid || isAtRelayPoint
+}
 
-// IsActive reports whether the order still awaits a payment or a handover.
-func (o Order) IsActive() bool {
-	return o.Status == StatusHeld || o.Status == StatusPaid
+// buildActiveCondition returns IsActive in SQL. nowParameter is the placeholder of the current time.
+func buildActiveCondition(nowParameter string) string {
+	return `(expires_at IS NOT NULL OR status = 'paid'
+		OR (status = 'handedOver' AND handover_mode = 'relay' AND window_end > ` + nowParameter + `))`
 }
 
 // GetOrder returns an order to its customer or its partner. For any other user it does not exist.
@@ -91,12 +104,24 @@ func (s *Service) GetOrder(ctx context.Context, userID, orderID uuid.UUID) (Orde
 	return order, nil
 }
 
+// queryOrders reads the orders that clauses select, with the details of the farm orders among them.
+func queryOrders(ctx context.Context, db database.Querier, clauses string, args ...any) ([]Order, error) {
+	orders, err := database.QueryAll[Order](ctx, db, selectOrders+clauses, args...)
+	if err != nil {
+		return nil, err
+	}
+	return orders, attachFarmDetails(ctx, db, orders)
+}
+
 func readOrder(ctx context.Context, db database.Querier, orderID uuid.UUID) (Order, error) {
-	order, err := database.QueryOne[Order](ctx, db, selectOrders+`WHERE orders.id = $1`, orderID)
+	orders, err := queryOrders(ctx, db, `WHERE orders.id = $1`, orderID)
 	if err != nil {
 		return Order{}, fmt.Errorf("read order %s: %w", orderID, err)
 	}
-	return order, nil
+	if len(orders) == 0 {
+		return Order{}, newOrderNotFoundError(orderID)
+	}
+	return orders[0], nil
 }
 
 func newOrderNotFoundError(orderID uuid.UUID) error {
@@ -111,12 +136,12 @@ type ListFilter struct {
 
 // ListCustomerOrders returns a customer's orders, newest first. It leaves out abandoned holds.
 func (s *Service) ListCustomerOrders(ctx context.Context, customerID uuid.UUID, filter ListFilter, page database.PageRequest) (database.Page[Order], error) {
-	orders, err := database.QueryAll[Order](ctx, s.Pool, selectOrders+`
-		WHERE customer_id = $1 AND ($2::text IS NULL OR area = $2) AND `+activeCondition+` = $3
+	orders, err := queryOrders(ctx, s.Pool, `
+		WHERE customer_id = $1 AND ($2::text IS NULL OR area = $2) AND `+buildActiveCondition("$7")+` = $3
 			AND NOT (area = 'surplus' AND status = 'cancelled')
 			AND (created_at, id) < ($4, $5)
 		ORDER BY created_at DESC, id DESC LIMIT $6`,
-		customerID, filter.Area, filter.IsActive, page.Before.Time, page.Before.ID, page.RowLimit)
+		customerID, filter.Area, filter.IsActive, page.Before.Time, page.Before.ID, page.RowLimit, s.Clock.Now())
 	if err != nil {
 		return database.Page[Order]{}, fmt.Errorf("list orders of customer %s: %w", customerID, err)
 	}

@@ -98,6 +98,13 @@ func (s *Service) startPayment(ctx context.Context, payment Payment) (order Orde
 }
 
 func (o Order) checkPayable(now time.Time) error {
+	if err := o.checkAwaitingPayment(now); err != nil || o.Area != AreaFarm {
+		return err
+	}
+	return o.checkHandoverPayable(now)
+}
+
+func (o Order) checkAwaitingPayment(now time.Time) error {
 	switch {
 	case o.IsPaymentPending:
 		return paymentPendingError{o.ID}

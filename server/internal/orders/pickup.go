@@ -14,11 +14,14 @@ import (
 	"katouri/server/internal/ratelimit"
 )
 
+var completedStatuses = map[Area]Status{AreaSurplus: StatusCollected, AreaFarm: StatusHandedOver}
+
 // closedCodeErrors explains the code of an order that closed within the last day.
 var closedCodeErrors = map[Status]apperror.Code{
-	StatusCollected: codeAlreadyCollected,
-	StatusRefunded:  codeOrderRefunded,
-	StatusNoShow:    codePickupTimeOver,
+	StatusCollected:  codeAlreadyCollected,
+	StatusHandedOver: codeAlreadyCollected,
+	StatusRefunded:   codeOrderRefunded,
+	StatusNoShow:     codePickupTimeOver,
 }
 
 // NewPickupCodeLimiter keeps a partner from guessing codes to be paid for orders that nobody collected.
@@ -37,25 +40,30 @@ func (s *Service) ValidatePickup(ctx context.Context, partnerID uuid.UUID, picku
 
 func (s *Service) completePickup(ctx context.Context, partnerID uuid.UUID, pickupCode string) (Order, error) {
 	var order Order
-	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) (err error) {
-		order, err = database.QueryOne[Order](ctx, tx, selectOrders+`
+	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
+		orders, err := queryOrders(ctx, tx, `
 			WHERE partner_id = $1 AND pickup_code = $2 AND status = 'paid' FOR NO KEY UPDATE OF orders`,
 			partnerID, pickupCode)
-		switch {
-		case apperror.HasCode(err, apperror.NotFound):
-			return s.explainInactiveCode(ctx, tx, partnerID, pickupCode)
-		case err != nil:
+		if err != nil {
 			return err
-		case order.isPickupOverdue(s.Clock.Now()):
-			return apperror.New(codePickupTimeOver, "order %s is past its pickup deadline", order.ID)
-		default:
-			return s.applyTransition(ctx, tx, &order, transition{status: StatusCollected, actor: ActorPartner})
 		}
+		if len(orders) == 0 {
+			return s.explainInactiveCode(ctx, tx, partnerID, pickupCode)
+		}
+		order = orders[0]
+		if order.isPickupOverdue(s.Clock.Now()) {
+			return apperror.New(codePickupTimeOver, "order %s is past its pickup deadline", order.ID)
+		}
+		return s.completeOrder(ctx, tx, &order)
 	})
 	if err != nil {
 		return Order{}, fmt.Errorf("validate pickup: %w", err)
 	}
 	return order, nil
+}
+
+func (s *Service) completeOrder(ctx context.Context, tx *database.Tx, order *Order) error {
+	return s.applyTransition(ctx, tx, order, transition{status: completedStatuses[order.Area], actor: ActorPartner})
 }
 
 func (s *Service) explainInactiveCode(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, pickupCode string) error {

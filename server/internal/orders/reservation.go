@@ -73,7 +73,7 @@ func (s *Service) saveHold(ctx context.Context, tx *database.Tx, reservation Res
 
 // lockCustomerHolds serializes one customer's reservations, so that parallel ones cannot pass the limit.
 func (s *Service) lockCustomerHolds(ctx context.Context, tx *database.Tx, reservation Reservation) (customerHolds, error) {
-	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, reservation.CustomerID); err != nil {
+	if err := lockCustomer(ctx, tx, reservation.CustomerID); err != nil {
 		return customerHolds{}, err
 	}
 	return database.QueryOne[customerHolds](ctx, tx, `

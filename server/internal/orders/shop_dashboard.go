@@ -8,7 +8,6 @@ import (
 
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/clock"
-	"katouri/server/internal/database"
 )
 
 // ShopDashboard is a shop's current day. The counts are numbers of baskets.
@@ -38,7 +37,7 @@ func (s *Service) GetShopDashboard(ctx context.Context, shopID uuid.UUID) (dashb
 	if err != nil {
 		return ShopDashboard{}, fmt.Errorf("count reservations of shop %s: %w", shopID, err)
 	}
-	dashboard.Reservations, err = database.QueryAll[Order](ctx, s.Pool, selectOrders+`WHERE`+dayReservationsCondition+`
+	dashboard.Reservations, err = queryOrders(ctx, s.Pool, `WHERE`+dayReservationsCondition+`
 		ORDER BY status <> 'paid', window_start, id LIMIT 100`, shopID, dayStart, dayEnd)
 	if err != nil {
 		return ShopDashboard{}, fmt.Errorf("list reservations of shop %s: %w", shopID, err)

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/database"
@@ -15,15 +16,20 @@ type Status string
 
 // The order statuses. A cancelled order was never charged; a refunded one was charged and fully repaid.
 const (
-	StatusHeld      Status = "held"
-	StatusPaid      Status = "paid"
-	StatusCollected Status = "collected"
-	StatusNoShow    Status = "noShow"
-	StatusCancelled Status = "cancelled"
-	StatusRefunded  Status = "refunded"
+	StatusHeld       Status = "held"
+	StatusRequested  Status = "requested"
+	StatusAccepted   Status = "accepted"
+	StatusPartial    Status = "partial"
+	StatusDeclined   Status = "declined"
+	StatusPaid       Status = "paid"
+	StatusCollected  Status = "collected"
+	StatusHandedOver Status = "handedOver"
+	StatusNoShow     Status = "noShow"
+	StatusCancelled  Status = "cancelled"
+	StatusRefunded   Status = "refunded"
 )
 
-// Reason says why an order was cancelled or refunded.
+// Reason says why an order was cancelled, refunded or declined without an answer.
 type Reason string
 
 // The reasons.
@@ -32,6 +38,7 @@ const (
 	ReasonPartnerCancelled  Reason = "partnerCancelled"
 	ReasonPaymentExpired    Reason = "paymentExpired"
 	ReasonOfferWithdrawn    Reason = "offerWithdrawn"
+	ReasonNoAnswer          Reason = "noAnswer"
 )
 
 // Actor is the party that causes a transition.
@@ -52,6 +59,13 @@ var nextStatuses = map[Area]map[Status][]Status{
 		// A charge can succeed after its order was cancelled.
 		StatusCancelled: {StatusRefunded},
 	},
+	AreaFarm: {
+		StatusRequested: {StatusAccepted, StatusPartial, StatusDeclined, StatusCancelled},
+		StatusAccepted:  {StatusPaid, StatusCancelled},
+		StatusPartial:   {StatusPaid, StatusCancelled},
+		StatusPaid:      {StatusHandedOver, StatusRefunded},
+		StatusCancelled: {StatusRefunded},
+	},
 }
 
 type transition struct {
@@ -59,6 +73,8 @@ type transition struct {
 	actor  Actor
 	reason *Reason
 	note   *string
+	// expiresAt is the deadline of the new status, if it has one.
+	expiresAt *time.Time
 }
 
 func (o Order) canBecome(status Status) bool {
@@ -80,12 +96,12 @@ func (s *Service) applyTransition(ctx context.Context, tx *database.Tx, order *O
 	}
 	now := s.Clock.Now()
 	order.Status, order.StatusReason, order.StatusNote = change.status, change.reason, change.note
-	order.ExpiresAt = nil
+	order.ExpiresAt = change.expiresAt
 	switch change.status {
 	case StatusPaid:
 		order.PaidAt = &now
 		order.PickupCode = new(digitcode.Generate())
-	case StatusCollected:
+	case StatusCollected, StatusHandedOver:
 		order.CompletedAt = &now
 	}
 	_, err := tx.Exec(ctx, `

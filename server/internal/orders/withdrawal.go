@@ -3,11 +3,9 @@ package orders
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
-	"katouri/server/internal/apperror"
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/database"
 )
@@ -30,16 +28,15 @@ func (s *Service) WithdrawBasket(ctx context.Context, shopID, basketID uuid.UUID
 // CancelBasketOrders stops the sale of a basket, cancels its holds and refunds its paid orders.
 // Nothing is restocked, because the shop no longer has the goods.
 func (s *Service) CancelBasketOrders(ctx context.Context, shopID, basketID uuid.UUID, reason string) (catalog.ShopBasket, error) {
-	note := strings.TrimSpace(reason)
-	if note == "" {
-		return catalog.ShopBasket{}, apperror.NewFieldError("reason", apperror.Required)
+	closure, err := newPartnerClosure(reason)
+	if err != nil {
+		return catalog.ShopBasket{}, err
 	}
-	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
+	err = database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
 		if err := s.Catalog.StopSale(ctx, tx, shopID, basketID, catalog.ActionCancelOrders); err != nil {
 			return err
 		}
-		return s.closeBasketOrders(ctx, tx, basketID, []Status{StatusHeld, StatusPaid},
-			closure{actor: ActorPartner, reason: ReasonPartnerCancelled, note: &note})
+		return s.closeBasketOrders(ctx, tx, basketID, []Status{StatusHeld, StatusPaid}, closure)
 	})
 	if err != nil {
 		return catalog.ShopBasket{}, fmt.Errorf("cancel orders of basket %s: %w", basketID, err)
@@ -49,7 +46,7 @@ func (s *Service) CancelBasketOrders(ctx context.Context, shopID, basketID uuid.
 
 // closeBasketOrders also closes a hold whose payment is pending: its charge, if any, is refunded.
 func (s *Service) closeBasketOrders(ctx context.Context, tx *database.Tx, basketID uuid.UUID, statuses []Status, closure closure) error {
-	orders, err := database.QueryAll[Order](ctx, tx, selectOrders+`
+	orders, err := queryOrders(ctx, tx, `
 		WHERE basket_id = $1 AND status IN ('held', 'paid') AND status = ANY($2)
 		ORDER BY id FOR NO KEY UPDATE OF orders`, basketID, statuses)
 	if err != nil {

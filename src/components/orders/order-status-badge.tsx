@@ -5,6 +5,11 @@ import type { Order, OrderStatus } from '@/services/api/generated';
 
 const statusAppearances: Record<OrderStatus, StatusAppearance> = {
   held: { icon: 'timer-outline', tone: 'warning' },
+  requested: { icon: 'time-outline', tone: 'warning' },
+  accepted: { icon: 'checkmark-circle-outline', tone: 'success' },
+  partial: { icon: 'contrast', tone: 'warning' },
+  declined: { icon: 'remove-circle-outline', tone: 'neutral' },
+  handedOver: { icon: 'bag-check-outline', tone: 'neutral' },
   paid: { icon: 'checkmark-circle', tone: 'success' },
   collected: { icon: 'bag-check-outline', tone: 'neutral' },
   noShow: { icon: 'alert-circle-outline', tone: 'danger' },

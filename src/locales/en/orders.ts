@@ -10,7 +10,12 @@ export const orders: typeof fr.orders = {
   partnerNote: '“{{note}}”',
   statuses: {
     held: 'To pay',
+    requested: 'Awaiting answer',
+    accepted: 'Accepted',
+    partial: 'Partly accepted',
+    declined: 'Declined',
     paid: 'Paid',
+    handedOver: 'Handed over',
     collected: 'Collected',
     noShow: 'Not collected',
     cancelled: 'Cancelled',
@@ -20,6 +25,7 @@ export const orders: typeof fr.orders = {
     customerCancelled: 'You cancelled this order',
     partnerCancelled: 'The seller cancelled this order',
     paymentExpired: 'The time to pay has run out',
+    noAnswer: 'The farm did not answer within 48 hours',
     offerWithdrawn: 'This offer was withdrawn',
   },
   outcomes: {

@@ -8,7 +8,12 @@ export const orders = {
   partnerNote: '« {{note}} »',
   statuses: {
     held: 'À payer',
+    requested: 'En attente',
+    accepted: 'Acceptée',
+    partial: 'Acceptée en partie',
+    declined: 'Refusée',
     paid: 'Payée',
+    handedOver: 'Remise',
     collected: 'Retirée',
     noShow: 'Non retirée',
     cancelled: 'Annulée',
@@ -18,6 +23,7 @@ export const orders = {
     customerCancelled: 'Vous avez annulé cette commande',
     partnerCancelled: 'Le vendeur a annulé cette commande',
     paymentExpired: 'Le délai de paiement est écoulé',
+    noAnswer: 'La ferme n’a pas répondu dans les 48 heures',
     offerWithdrawn: 'Cette offre a été retirée de la vente',
   },
   outcomes: {

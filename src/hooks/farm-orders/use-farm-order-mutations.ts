@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { applyOrderUpdate, invalidateOrders } from '@/hooks/orders/order-cache';
+import {
+  answerFarmRequest,
+  cancelFarmOrder,
+  chooseHandover,
+  completeFarmOrder,
+  requestFarmOrder,
+  type FarmAnswerInput,
+  type FarmRequestInput,
+  type HandoverChoiceInput,
+  type Order,
+} from '@/services/api/generated';
+
+function useOrderMutation<Input = void>(sendRequest: (input: Input) => Promise<{ data: Order }>) {
+  return useMutation({
+    mutationFn: async (input: Input) => (await sendRequest(input)).data,
+    onSuccess: applyOrderUpdate,
+    // A refusal means that the order has changed, and a request without a response can have applied.
+    onError: invalidateOrders,
+  });
+}
+
+export function useRequestFarmOrder() {
+  return useOrderMutation((body: FarmRequestInput) => requestFarmOrder({ body }));
+}
+
+export function useChooseHandover(orderId: string) {
+  return useOrderMutation((body: HandoverChoiceInput) =>
+    chooseHandover({ path: { orderId }, body }),
+  );
+}
+
+export function useAnswerFarmRequest(orderId: string) {
+  return useOrderMutation((body: FarmAnswerInput) =>
+    answerFarmRequest({ path: { orderId }, body }),
+  );
+}
+
+export function useCompleteFarmOrder(orderId: string) {
+  return useOrderMutation(() => completeFarmOrder({ path: { orderId } }));
+}
+
+export function useCancelFarmOrder(orderId: string) {
+  return useOrderMutation((reason: string) =>
+    cancelFarmOrder({ path: { orderId }, body: { reason } }),
+  );
+}
