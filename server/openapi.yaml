@@ -444,6 +444,84 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Chat
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: Lists the user's conversations that have a message, as customer and as partner, latest first.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of conversations.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ConversationPage' } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: openConversation
+      summary: Returns the user's one conversation with an approved partner, and creates it if needed.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ConversationInput' } }
+      responses:
+        '200':
+          description: The conversation.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Conversation' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{conversationId}:
+    get:
+      operationId: getConversation
+      summary: Returns a conversation to one of its two parties.
+      parameters:
+        - $ref: '#/components/parameters/ConversationId'
+      responses:
+        '200':
+          description: The conversation.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Conversation' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{conversationId}/messages:
+    get:
+      operationId: listMessages
+      summary: Returns the newest `limit` messages between two exclusive sequence numbers.
+      parameters:
+        - $ref: '#/components/parameters/ConversationId'
+        - name: afterSequence
+          in: query
+          schema: { $ref: '#/components/schemas/MessageSequence' }
+        - name: beforeSequence
+          in: query
+          schema: { $ref: '#/components/schemas/MessageSequence' }
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The messages, oldest first. Older ones exist unless the first has sequence 1.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MessageList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{conversationId}/read:
+    post:
+      operationId: markConversationRead
+      summary: Marks the messages up to `sequence` as read.
+      parameters:
+        - $ref: '#/components/parameters/ConversationId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReadPosition' } } }
+      responses:
+        '204': { description: The read position is saved. }
+        default: { $ref: '#/components/responses/Error' }
+  /messages/unread-count:
+    get:
+      operationId: countUnreadMessages
+      summary: Counts the user's unread messages in all conversations.
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/UnreadMessageCount' } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Shop management
   /pro/shop-dashboard:
     get:
@@ -563,6 +641,8 @@ components:
     OrderId: { name: orderId, in: path, required: true, schema: { type: string, format: uuid } }
     PartnerId: { name: partnerId, in: path, required: true, schema: { type: string, format: uuid } }
     ProductId: { name: productId, in: path, required: true, schema: { type: string, format: uuid } }
+    ConversationId:
+      { name: conversationId, in: path, required: true, schema: { type: string, format: uuid } }
     Limit:
       name: limit
       in: query
@@ -1211,6 +1291,148 @@ components:
           type: array
           description: At most 100 orders, those due today or overdue, then those done today.
           items: { $ref: '#/components/schemas/Order' }
+
+    # Chat
+    ConversationInput:
+      type: object
+      required: [partnerId]
+      properties:
+        partnerId: { type: string, format: uuid }
+    Conversation:
+      type: object
+      required: [id, correspondent, unreadCount, readSequence, correspondentReadSequence]
+      properties:
+        id: { type: string, format: uuid }
+        correspondent: { $ref: '#/components/schemas/Correspondent' }
+        lastMessage: { $ref: '#/components/schemas/MessagePreview' }
+        unreadCount: { type: integer }
+        readSequence: { type: integer, description: 'The last message that the user has read, or 0.' }
+        correspondentReadSequence: { type: integer }
+    Correspondent:
+      type: object
+      description: The other party. It is a customer unless it has `partner`.
+      required: [name, municipalityCode]
+      properties:
+        name: { type: string }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        partner: { $ref: '#/components/schemas/CorrespondentPartner' }
+    CorrespondentPartner:
+      type: object
+      required: [id, type, photo]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/PartnerType' }
+        photo: { $ref: '#/components/schemas/Photo' }
+    MessagePreview:
+      type: object
+      description: It has `orderStatus` if the message is an order card.
+      required: [senderId, body, sentAt]
+      properties:
+        senderId: { type: string, format: uuid }
+        body: { type: string }
+        orderStatus: { $ref: '#/components/schemas/OrderStatus' }
+        sentAt: { type: string, format: date-time }
+    ConversationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Conversation' } }
+        nextCursor: { type: string, nullable: true }
+    UnreadMessageCount:
+      type: object
+      required: [unreadCount]
+      properties:
+        unreadCount: { type: integer }
+    MessageSequence:
+      type: integer
+      description: Numbers the messages of a conversation from 1, without gaps.
+      minimum: 1
+      maximum: 2147483647
+    MessageKind: { type: string, enum: [text, orderCard] }
+    Message:
+      type: object
+      description: Each change of an order appends its card again. The app shows the latest one.
+      x-go-type: chat.Message
+      x-go-type-import: { path: katouri/server/internal/chat }
+      required: [id, conversationId, sequence, senderId, clientId, kind, body, sentAt]
+      properties:
+        id: { type: string, format: uuid }
+        conversationId: { type: string, format: uuid }
+        sequence: { $ref: '#/components/schemas/MessageSequence' }
+        senderId: { type: string, format: uuid }
+        clientId: { type: string }
+        kind: { $ref: '#/components/schemas/MessageKind' }
+        body: { type: string, description: Empty in an order card. }
+        orderId: { type: string, format: uuid, description: Only in an order card. }
+        sentAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time }
+    MessageList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+    ReadPosition:
+      type: object
+      required: [sequence]
+      properties:
+        sequence: { $ref: '#/components/schemas/MessageSequence' }
+
+    # Socket
+    ClientEvents:
+      type: object
+      description: |
+        A frame of the WebSocket at `/socket` is `{type, data}`, of at most 16 KiB. This maps each
+        `type` that a client sends to its `data`. The first frame must be `authenticate`.
+      properties:
+        authenticate: { $ref: '#/components/schemas/SocketCredentials' }
+        message.send: { $ref: '#/components/schemas/MessageInput' }
+        ping: { type: object }
+    ServerEvents:
+      type: object
+      description: Maps each `type` that the server sends to its `data`.
+      properties:
+        message.new: { $ref: '#/components/schemas/Message' }
+        message.rejected: { $ref: '#/components/schemas/MessageRejection' }
+        order.updated: { $ref: '#/components/schemas/OrderUpdate' }
+        pong: { type: object }
+        read: { $ref: '#/components/schemas/ReadReceipt' }
+        ready: { type: object }
+    SocketCredentials:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    MessageInput:
+      type: object
+      required: [conversationId, clientId, body]
+      additionalProperties: false
+      properties:
+        conversationId: { type: string, format: uuid }
+        clientId:
+          type: string
+          description: Chosen by the sender. Sending it again stores nothing new.
+          pattern: '^[A-Za-z0-9_-]{1,64}$'
+        body: { type: string, maxLength: 1000 }
+    MessageRejection:
+      type: object
+      required: [clientId, error]
+      properties:
+        clientId: { type: string }
+        error: { $ref: '#/components/schemas/ErrorBody' }
+    ReadReceipt:
+      type: object
+      required: [conversationId, readerId, sequence]
+      properties:
+        conversationId: { type: string, format: uuid }
+        readerId: { type: string, format: uuid }
+        sequence: { type: integer }
+    OrderUpdate:
+      type: object
+      required: [orderId, area, status]
+      properties:
+        orderId: { type: string, format: uuid }
+        area: { $ref: '#/components/schemas/Area' }
+        status: { $ref: '#/components/schemas/OrderStatus' }
 
     # Shop management
     BasketInput:

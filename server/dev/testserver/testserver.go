@@ -26,6 +26,9 @@ var loadAllocator = sync.OnceValues(func() (*devdb.Allocator, error) { return de
 type Server struct {
 	*devapp.App
 	t testing.TB
+	// DialSocket sets the two fields below.
+	socketURL    string
+	StopRealtime func()
 }
 
 // New returns a server on an empty database. environment overrides settings, as "NAME=value".

@@ -20,6 +20,11 @@ func WriteError(c *gin.Context, err error) {
 		c.AbortWithStatusJSON(http.StatusInternalServerError, ErrorBody{Code: ErrorCodeInternalError, Message: "internal error"})
 		return
 	}
+	c.AbortWithStatusJSON(appErr.Code.HTTPStatus, toErrorBody(err, appErr))
+}
+
+// toErrorBody describes err, which wraps appErr.
+func toErrorBody(err error, appErr *apperror.Error) ErrorBody {
 	body := ErrorBody{Code: ErrorCode(appErr.Code.Name), Message: err.Error()}
 	if len(appErr.Fields) > 0 {
 		fields := map[string]FieldError{}
@@ -31,7 +36,7 @@ func WriteError(c *gin.Context, err error) {
 	if mismatch, ok := errors.AsType[orders.TotalMismatchError](err); ok {
 		body.Quote = new(toQuote(mismatch.Quote))
 	}
-	c.AbortWithStatusJSON(appErr.Code.HTTPStatus, body)
+	return body
 }
 
 // writeBindingError answers a value that satisfies its schema but does not fit its Go type.

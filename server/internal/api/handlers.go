@@ -15,11 +15,13 @@ import (
 
 	"katouri/server/internal/accounts"
 	"katouri/server/internal/catalog"
+	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
+	"katouri/server/internal/realtime"
 )
 
 // BasePath prefixes every operation's path.
@@ -36,8 +38,10 @@ const (
 type Handlers struct {
 	Pool     *pgxpool.Pool
 	Clock    clock.Clock
+	Hub      *realtime.Hub
 	Accounts *accounts.Service
 	Catalog  *catalog.Service
+	Chat     *chat.Service
 	Orders   *orders.Service
 	Partners *partners.Service
 	Payments *payments.Service
@@ -50,6 +54,7 @@ func (h *Handlers) RegisterRoutes(router gin.IRouter) error {
 	if err != nil {
 		return err
 	}
+	router.GET(SocketPath, h.serveSocket)
 	group := router.Group(BasePath,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
 		h.prepareRequest,

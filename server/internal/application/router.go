@@ -30,8 +30,10 @@ func (a *Application) createRouter() error {
 	handlers := &api.Handlers{
 		Pool:     a.Pool,
 		Clock:    a.Clock,
+		Hub:      a.Hub,
 		Accounts: a.Accounts,
 		Catalog:  a.Catalog,
+		Chat:     a.Chat,
 		Orders:   a.Orders,
 		Partners: a.Partners,
 		Payments: a.Payments,

@@ -12,9 +12,9 @@ import (
 
 // Conversation is a conversation as one of its parties sees it. The correspondent is the other party.
 type Conversation struct {
-	ID uuid.UUID
+	ID                 uuid.UUID
+	IsViewedByCustomer bool
 
-	CustomerID               uuid.UUID
 	CustomerName             string
 	CustomerMunicipalityCode string
 	PartnerID                uuid.UUID
@@ -24,8 +24,8 @@ type Conversation struct {
 	PartnerPhotoID           uuid.UUID
 
 	UnreadCount               int
+	ReadSequence              int
 	CorrespondentReadSequence int
-	LastSequence              int
 
 	// The fields of the last message are nil in a conversation without messages.
 	LastMessageAt *time.Time
@@ -36,12 +36,11 @@ type Conversation struct {
 }
 
 const selectConversations = `
-	SELECT conversations.id, conversations.last_sequence,
-		users.id AS customer_id, users.display_name AS customer_name,
-		users.municipality_code AS customer_municipality_code,
+	SELECT conversations.id, conversations.customer_id = $1 AS is_viewed_by_customer,
+		users.display_name AS customer_name, users.municipality_code AS customer_municipality_code,
 		partners.id AS partner_id, partners.type AS partner_type, partners.name AS partner_name,
 		partners.municipality_code AS partner_municipality_code, partners.photo_id AS partner_photo_id,
-		member.unread_count, member.last_message_at,
+		member.unread_count, member.read_sequence, member.last_message_at,
 		(SELECT read_sequence FROM conversation_members WHERE conversation_id = conversations.id AND user_id <> $1)
 			AS correspondent_read_sequence,
 		messages.sender_id AS last_sender_id, messages.body AS last_body,
@@ -77,8 +76,8 @@ func (s *Service) ListConversations(ctx context.Context, userID uuid.UUID, page 
 	}), nil
 }
 
-// CountUnread returns the number of messages that a user has not read.
-func (s *Service) CountUnread(ctx context.Context, userID uuid.UUID) (unreadCount int, err error) {
+// CountUnreadMessages returns the number of messages that a user has not read.
+func (s *Service) CountUnreadMessages(ctx context.Context, userID uuid.UUID) (unreadCount int, err error) {
 	err = s.pool.QueryRow(ctx, `
 		SELECT coalesce(sum(unread_count), 0) FROM conversation_members WHERE user_id = $1 AND unread_count > 0`,
 		userID).Scan(&unreadCount)
