@@ -87,6 +87,136 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Phone sign-in, passwords and identity confirmation
+  /auth/phone-codes:
+    post:
+      operationId: requestSignInCode
+      summary: Sends a sign-in code by SMS, whether or not the number has an account.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInCodeInput' } } }
+      responses:
+        '202':
+          description: The code is on its way.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeDelivery' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/phone-sign-in:
+    post:
+      operationId: signInByPhone
+      summary: Opens a session, and creates the account of a new number.
+      description: A new number without `profile` answers 409 `profile_required`, and the code stays usable.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PhoneSignInInput' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/password-reset-codes:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a reset code. An address without an account gets the same response and no mail.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PasswordResetCodeInput' } } }
+      responses:
+        '202':
+          description: The request is accepted.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeDelivery' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/password-reset:
+    post:
+      operationId: resetPassword
+      summary: Replaces the password, revokes every session and opens a new one.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PasswordResetInput' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/identity-codes:
+    post:
+      operationId: requestIdentityCode
+      summary: Sends the code of an `IdentityProof` to the account's phone.
+      responses:
+        '202':
+          description: The code is on its way.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeDelivery' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Replaces the password and revokes the other sessions.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PasswordChangeInput' } } }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/phone-codes:
+    post:
+      operationId: requestPhoneLinkCode
+      summary: Sends a code to the number to link.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PhoneLinkCodeInput' } } }
+      responses:
+        '202':
+          description: The code is on its way.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CodeDelivery' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/phone:
+    put:
+      operationId: linkPhone
+      summary: Links a number. Replacing a number revokes the other sessions.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PhoneLinkInput' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/phone/unlink:
+    post:
+      operationId: unlinkPhone
+      summary: Removes the number of an email account and revokes the other sessions.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/IdentityProofInput' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Legal texts
+  /legal/{documentName}:
+    get:
+      operationId: getLegalDocument
+      summary: Returns the terms of use or the privacy policy, by default in French.
+      security: []
+      parameters:
+        - name: documentName
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/LegalDocumentName' }
+        - name: language
+          in: query
+          schema: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200':
+          description: The document.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LegalDocument' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Photos
   /photos:
     post:
@@ -685,6 +815,8 @@ components:
         - basket_unavailable
         - body_too_large
         - cancellation_closed
+        - code_expired
+        - code_incorrect
         - code_not_found
         - email_taken
         - farm_unavailable
@@ -695,16 +827,22 @@ components:
         - invalid_credentials
         - invalid_input
         - invalid_transition
+        - mail_unavailable
         - not_found
         - order_expired
         - order_refunded
         - own_offer
         - partner_suspended
+        - password_incorrect
         - payment_pending
         - payments_unavailable
+        - phone_taken
         - pickup_time_over
         - product_unavailable
+        - profile_required
         - rate_limited
+        - sms_limit_reached
+        - sms_unavailable
         - sold_out
         - subtotal_too_large
         - too_many_farm_requests
@@ -727,10 +865,12 @@ components:
         - discount_too_small
         - in_past
         - invalid
+        - not_mobile_number
         - required
         - too_far_ahead
         - too_large
         - too_long
+        - too_many_codes
         - too_short
         - too_small
 
@@ -741,9 +881,12 @@ components:
     MunicipalityCode: { type: string, pattern: '^973[0-9]{2}$', description: The INSEE code. }
     Capabilities:
       type: object
-      required: [paymentsAvailable]
+      required: [paymentsAvailable, phoneSignInAvailable, mailAvailable]
       properties:
         paymentsAvailable: { type: boolean }
+        phoneSignInAvailable: { type: boolean }
+        mailAvailable: { type: boolean }
+        supportEmail: { type: string }
     Photo:
       type: object
       description: The URLs are relative to the server's origin, and their content never changes.
@@ -812,11 +955,101 @@ components:
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
+        phoneNumber: { type: string, description: 'In international format, with spaces.' }
         displayName: { type: string }
         municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
         language: { $ref: '#/components/schemas/Language' }
         lastArea: { $ref: '#/components/schemas/Area' }
         partner: { $ref: '#/components/schemas/OwnPartner' }
+
+    # Phone sign-in, passwords and identity confirmation
+    MobileNumber: { type: string, maxLength: 32, description: 'National or international, with any spacing.' }
+    VerificationCode: { type: string, maxLength: 16, description: Six digits. Spaces are ignored. }
+    CodeDelivery:
+      type: object
+      required: [recipient, resendAt]
+      properties:
+        recipient: { type: string, description: 'The number or the address, for display.' }
+        resendAt: { type: string, format: date-time, description: An earlier request keeps the current code. }
+    IdentityProof:
+      type: object
+      description: |
+        Either the password or a code from `requestIdentityCode`. A refusal is 403 `password_incorrect`,
+        `code_incorrect` or `code_expired`, and leaves the session valid.
+      properties:
+        password: { type: string }
+        code: { $ref: '#/components/schemas/VerificationCode' }
+    IdentityProofInput:
+      type: object
+      required: [proof]
+      properties:
+        proof: { $ref: '#/components/schemas/IdentityProof' }
+    SignInCodeInput:
+      type: object
+      required: [phoneNumber]
+      properties:
+        phoneNumber: { $ref: '#/components/schemas/MobileNumber' }
+        language: { $ref: '#/components/schemas/Language' }
+    NewProfile:
+      type: object
+      required: [displayName, municipalityCode]
+      properties:
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        language: { $ref: '#/components/schemas/Language' }
+    PhoneSignInInput:
+      type: object
+      required: [phoneNumber, code]
+      properties:
+        phoneNumber: { $ref: '#/components/schemas/MobileNumber' }
+        code: { $ref: '#/components/schemas/VerificationCode' }
+        profile: { $ref: '#/components/schemas/NewProfile' }
+    PhoneLinkCodeInput:
+      type: object
+      required: [phoneNumber, proof]
+      properties:
+        phoneNumber: { $ref: '#/components/schemas/MobileNumber' }
+        proof: { $ref: '#/components/schemas/IdentityProof' }
+    PhoneLinkInput:
+      type: object
+      required: [phoneNumber, code]
+      properties:
+        phoneNumber: { $ref: '#/components/schemas/MobileNumber' }
+        code: { $ref: '#/components/schemas/VerificationCode' }
+    PasswordResetCodeInput:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 254 }
+    PasswordResetInput:
+      type: object
+      required: [email, code, newPassword]
+      properties:
+        email: { type: string, maxLength: 254 }
+        code: { $ref: '#/components/schemas/VerificationCode' }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
+    PasswordChangeInput:
+      type: object
+      required: [newPassword, proof]
+      properties:
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
+        proof: { $ref: '#/components/schemas/IdentityProof' }
+
+    # Legal texts
+    LegalDocumentName: { type: string, enum: [terms, privacy] }
+    LegalDocument:
+      type: object
+      required: [title, version, sections]
+      properties:
+        title: { type: string }
+        version: { type: string }
+        sections: { type: array, items: { $ref: '#/components/schemas/LegalSection' } }
+    LegalSection:
+      type: object
+      required: [heading, paragraphs]
+      properties:
+        heading: { type: string }
+        paragraphs: { type: array, items: { type: string } }
 
     # Partners
     PartnerType: { type: string, enum: [shop, farm] }

@@ -2,6 +2,7 @@
 CREATE TABLE users (
     id                uuid PRIMARY KEY,
     email             text UNIQUE,
+    phone_number      text UNIQUE,
     password_hash     text,
     display_name      text NOT NULL,
     municipality_code text NOT NULL,

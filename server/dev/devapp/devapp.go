@@ -43,6 +43,7 @@ func ParseConfig(environment []string) (config.Config, error) {
 		"TOKEN_SECRET=development-only-token-secret-0123456789",
 		"PHOTO_DIRECTORY=data/photos",
 		"LOG_LEVEL=warn",
+		"SUPPORT_EMAIL=aide@example.test",
 	}
 	return config.Parse(slices.Concat(defaults, environment))
 }

@@ -2,13 +2,14 @@
 package accounts
 
 import (
-	"time"
+	"sync"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"katouri/server/internal/clock"
-	"katouri/server/internal/ratelimit"
+	"katouri/server/internal/mail"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/sms"
 )
 
 // Dependencies holds what the service needs from outside.
@@ -18,18 +19,19 @@ type Dependencies struct {
 	Publisher        *realtime.Publisher
 	TokenSecret      []byte
 	PasswordHashCost int
+	Mail             *mail.Service
+	// SMSGateway is nil on a server without SMS settings.
+	SMSGateway    sms.SMSGateway
+	SMSDailyLimit int
 }
 
 // Service provides the account operations.
 type Service struct {
 	Dependencies
-	signInLimiter *ratelimit.Limiter
+	resetMailGroup sync.WaitGroup
 }
 
 // NewService returns the account service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{
-		Dependencies:  dependencies,
-		signInLimiter: ratelimit.New("failed sign-in", 10, 15*time.Minute),
-	}
+	return &Service{Dependencies: dependencies}
 }

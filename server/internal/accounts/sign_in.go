@@ -18,17 +18,35 @@ type credentials struct {
 // SignIn opens a session for the account with this email address and password.
 func (s *Service) SignIn(ctx context.Context, email, password string) (SignedSession, error) {
 	email = normalizeEmail(email)
-	if err := s.signInLimiter.Consume(email, s.Clock.Now()); err != nil {
-		return SignedSession{}, err
-	}
 	stored, err := database.QueryOne[credentials](ctx, s.Pool,
 		`SELECT id AS user_id, password_hash FROM users WHERE email = $1`, email)
 	if err != nil && !apperror.HasCode(err, apperror.NotFound) {
 		return SignedSession{}, fmt.Errorf("read credentials: %w", err)
 	}
-	if !s.isPasswordCorrect(stored.PasswordHash, password) {
+	isCorrect, err := s.attemptPassword(ctx, buildSignInKey(email), stored.PasswordHash, password)
+	if err != nil {
+		return SignedSession{}, err
+	}
+	if !isCorrect {
 		return SignedSession{}, apperror.New(codeInvalidCredentials, "email or password is incorrect")
 	}
-	s.signInLimiter.Reset(email)
-	return s.openSession(ctx, stored.UserID)
+	return s.openPasswordSession(ctx, stored)
+}
+
+// openPasswordSession withholds the token if the password changed while it was being compared,
+// because that change's revocation may have missed the new session.
+func (s *Service) openPasswordSession(ctx context.Context, compared credentials) (SignedSession, error) {
+	session, err := s.openSession(ctx, compared.UserID)
+	if err != nil {
+		return SignedSession{}, err
+	}
+	result, err := s.Pool.Exec(ctx, `SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE`,
+		compared.UserID, compared.PasswordHash)
+	if err != nil {
+		return SignedSession{}, fmt.Errorf("recheck password of user %s: %w", compared.UserID, err)
+	}
+	if result.RowsAffected() == 0 {
+		return SignedSession{}, apperror.New(codeInvalidCredentials, "password changed during sign-in")
+	}
+	return session, nil
 }

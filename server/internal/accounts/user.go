@@ -16,13 +16,14 @@ import (
 type User struct {
 	ID               uuid.UUID
 	Email            *string
+	PhoneNumber      *string
 	DisplayName      string
 	MunicipalityCode string
 	Language         string
 	LastArea         string
 }
 
-const userColumns = `id, email, display_name, municipality_code, language, last_area`
+const userColumns = `id, email, phone_number, display_name, municipality_code, language, last_area`
 
 // ProfileUpdate lists the fields to change. A nil field keeps its value.
 type ProfileUpdate struct {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"katouri/server/internal/accounts"
+	"katouri/server/internal/phonenumber"
 )
 
 func (h *Handlers) SignUp(ctx context.Context, request SignUpRequestObject) (SignUpResponseObject, error) {
@@ -75,6 +76,9 @@ func (h *Handlers) buildUser(ctx context.Context, account accounts.User) (User, 
 		MunicipalityCode: account.MunicipalityCode,
 		Language:         Language(account.Language),
 		LastArea:         Area(account.LastArea),
+	}
+	if account.PhoneNumber != nil {
+		user.PhoneNumber = new(phonenumber.Format(*account.PhoneNumber))
 	}
 	partner, err := h.Partners.FindByUser(ctx, account.ID)
 	if partner != nil {

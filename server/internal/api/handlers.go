@@ -17,6 +17,8 @@ import (
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
+	"katouri/server/internal/config"
+	"katouri/server/internal/mail"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
@@ -38,9 +40,11 @@ const (
 type Handlers struct {
 	Pool     *pgxpool.Pool
 	Clock    clock.Clock
+	Operator config.Operator
 	Hub      *realtime.Hub
 	Accounts *accounts.Service
 	Catalog  *catalog.Service
+	Mail     *mail.Service
 	Chat     *chat.Service
 	Orders   *orders.Service
 	Partners *partners.Service

@@ -13,5 +13,13 @@ func (h *Handlers) GetHealth(ctx context.Context, _ GetHealthRequestObject) (Get
 }
 
 func (h *Handlers) GetCapabilities(context.Context, GetCapabilitiesRequestObject) (GetCapabilitiesResponseObject, error) {
-	return GetCapabilities200JSONResponse{PaymentsAvailable: h.Payments.IsAvailable()}, nil
+	capabilities := GetCapabilities200JSONResponse{
+		PaymentsAvailable:    h.Payments.IsAvailable(),
+		PhoneSignInAvailable: h.Accounts.IsSMSAvailable(),
+		MailAvailable:        h.Mail.IsAvailable(),
+	}
+	if h.Operator.SupportEmail != "" {
+		capabilities.SupportEmail = &h.Operator.SupportEmail
+	}
+	return capabilities, nil
 }

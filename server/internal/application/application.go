@@ -76,6 +76,9 @@ func (a *Application) createServices() (err error) {
 		Publisher:        a.Publisher,
 		TokenSecret:      []byte(a.Config.TokenSecret),
 		PasswordHashCost: a.PasswordHashCost,
+		Mail:             a.Mail,
+		SMSGateway:       a.SMSGateway,
+		SMSDailyLimit:    a.Config.SMSDailyLimit,
 	})
 	a.Partners = &partners.Service{Pool: a.Pool}
 	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}

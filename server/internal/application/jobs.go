@@ -31,6 +31,8 @@ func (a *Application) ListJobs() []Job {
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
+		{"delete-expired-codes", "@hourly", a.Accounts.DeleteExpiredCodes},
+		{"delete-expired-password-attempts", "@hourly", a.Accounts.DeleteExpiredPasswordAttempts},
 	}
 }
 

@@ -30,9 +30,11 @@ func (a *Application) createRouter() error {
 	handlers := &api.Handlers{
 		Pool:     a.Pool,
 		Clock:    a.Clock,
+		Operator: a.Config.Operator,
 		Hub:      a.Hub,
 		Accounts: a.Accounts,
 		Catalog:  a.Catalog,
+		Mail:     a.Mail,
 		Chat:     a.Chat,
 		Orders:   a.Orders,
 		Partners: a.Partners,

@@ -19,6 +19,7 @@ const shutdownTimeout = 15 * time.Second
 func (a *Application) Serve(ctx context.Context) error {
 	stopRealtime := a.StartRealtime()
 	defer stopRealtime()
+	defer a.Accounts.WaitForResetMail()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.runScheduler(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, fmt.Sprintf(":%d", a.Config.Port), a.Router) })

@@ -18,9 +18,11 @@ type Config struct {
 	PhotoDirectory string     `env:"PHOTO_DIRECTORY,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	SMSDailyLimit  int        `env:"SMS_DAILY_LIMIT" envDefault:"1000"`
 
-	SMTP   SMTP
-	Kannel Kannel
+	SMTP     SMTP
+	Kannel   Kannel
+	Operator Operator
 }
 
 // Parse reads the settings from "NAME=value" entries, of which the last one of a name wins.

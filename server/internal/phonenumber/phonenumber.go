@@ -35,3 +35,9 @@ func isMobile(number *phonenumbers.PhoneNumber) bool {
 	numberType := phonenumbers.GetNumberType(number)
 	return numberType == phonenumbers.MOBILE || numberType == phonenumbers.FIXED_LINE_OR_MOBILE
 }
+
+// Format groups the digits of a result of Parse for display: "+594 694 20 12 34".
+func Format(e164 string) string {
+	number, _ := phonenumbers.Parse(e164, "") // A result of Parse always parses.
+	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
+}

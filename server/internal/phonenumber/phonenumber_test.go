@@ -27,3 +27,7 @@ func TestParseAcceptsOnlyMobileNumbers(t *testing.T) {
 		})
 	}
 }
+
+func TestFormatGroupsDigits(t *testing.T) {
+	assert.Equal(t, "+594 694 20 12 34", phonenumber.Format("+594694201234"))
+}
