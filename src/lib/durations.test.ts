@@ -14,10 +14,10 @@ describe('formatDuration', () => {
 
 describe('formatCountdown', () => {
   it.each([
-    [582_000, '9 min 42 s'],
-    [59_001, '1 min 00 s'],
-    [42_000, '42 s'],
-    [-5000, '0 s'],
+    [582_000, '9\u00A0min\u00A042\u00A0s'],
+    [60_999, '1\u00A0min\u00A000\u00A0s'],
+    [42_000, '42\u00A0s'],
+    [-5000, '0\u00A0s'],
   ])('formats %i ms as "%s"', (durationMs, expectedText) => {
     expect(formatCountdown(durationMs)).toBe(expectedText);
   });

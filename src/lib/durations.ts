@@ -8,6 +8,8 @@ import {
 
 import type { Language } from '@/services/api/generated';
 
+import { NO_BREAK_SPACE } from './numbers';
+
 const dayUnits = { fr: 'jours', en: 'days' };
 
 /** Returns "45 min", "3 h 20" or, from 48 hours, "3 jours". Minutes are rounded up. */
@@ -22,12 +24,13 @@ export function formatDuration(durationMs: number, language: Language): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${padTwoDigits(minutes)}`;
 }
 
-/** Returns "9 min 42 s" or "42 s". Seconds are rounded up. */
+/** Returns "9 min 42 s" or "42 s", on one line. Seconds are rounded down. */
 export function formatCountdown(durationMs: number): string {
-  const totalSeconds = Math.max(0, Math.ceil(durationMs / millisecondsInSecond));
+  const totalSeconds = Math.max(0, Math.floor(durationMs / millisecondsInSecond));
   const minutes = Math.floor(totalSeconds / secondsInMinute);
   const seconds = totalSeconds % secondsInMinute;
-  return minutes === 0 ? `${seconds} s` : `${minutes} min ${padTwoDigits(seconds)} s`;
+  const parts = minutes === 0 ? [seconds, 's'] : [minutes, 'min', padTwoDigits(seconds), 's'];
+  return parts.join(NO_BREAK_SPACE);
 }
 
 function padTwoDigits(value: number): string {

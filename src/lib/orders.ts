@@ -9,7 +9,7 @@ export function formatOrderTitle({ surplus, title }: Order): string {
   return surplus ? formatItemLabel(surplus.quantity, title) : title;
 }
 
-/** True from the deadline of an unpaid order, up to a minute before the server's job cancels it. */
+/** True from the deadline of an unpaid order, which is shortly before the server's job cancels it. */
 export function isPaymentOverdue({ expiresAt, isPaymentPending }: Order, now: Date): boolean {
   return expiresAt !== undefined && !isPaymentPending && new Date(expiresAt) <= now;
 }

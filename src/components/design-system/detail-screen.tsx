@@ -23,6 +23,8 @@ const PHOTO_HEIGHT_RATIO = 0.34;
 type DetailScreenProps = {
   /** Undefined while the page loads. */
   photoUri?: string;
+  /** The card size of the photo, which the previous screen has usually cached. */
+  previewUri?: string;
   onBack: () => void;
   /** Icon buttons over the photo, opposite the back button. */
   actions?: ReactNode;
@@ -34,6 +36,7 @@ type DetailScreenProps = {
 /** A page that leads with a photo. Its route sets `headerShown: false`. */
 export function DetailScreen({
   photoUri,
+  previewUri,
   onBack,
   actions,
   footer,
@@ -61,7 +64,7 @@ export function DetailScreen({
         <View style={styles.actions}>{actions}</View>
       </View>
       <Animated.ScrollView onScroll={handleScroll} refreshControl={refreshControl}>
-        <Photo uri={photoUri} style={{ height: photoHeight }} />
+        <Photo uri={photoUri} previewUri={previewUri} style={{ height: photoHeight }} />
         <View style={[styles.panel, !footer && { paddingBottom: spacing.lg + insets.bottom }]}>
           {children}
         </View>

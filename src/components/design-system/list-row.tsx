@@ -10,7 +10,7 @@ import { ScalePressable } from './scale-pressable';
 import { Text } from './text';
 
 /** `trailing` wraps below the lines when it would leave them narrower than this, at 100 % text. */
-const MIN_LINE_WIDTH = 104;
+const MIN_LINE_WIDTH = 120;
 
 export type RowContentProps = {
   title: string;

@@ -44,7 +44,7 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} size={18} color={text} />
+      <Icon name={icon} color={text} />
       <View style={styles.content}>
         <View accessible role={isAnnounced ? 'alert' : undefined}>
           {!!title && (

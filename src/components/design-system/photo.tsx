@@ -1,8 +1,11 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { motion, radius } from '@/constants/theme';
 
-import { useThemeColors } from './theme';
+import { Icon } from './icon';
+import { createThemedStyles } from './theme';
 
 const thumbnailSizes = { small: 44, medium: 56, large: 72 };
 export type ThumbnailSize = keyof typeof thumbnailSizes;
@@ -10,23 +13,33 @@ export type ThumbnailSize = keyof typeof thumbnailSizes;
 type PhotoProps = {
   /** While undefined, only the background shows. */
   uri: string | undefined;
+  /** A smaller size that is probably cached, shown until `uri` has loaded. */
+  previewUri?: string;
   /** The accessible name. Omit it where adjacent text names the subject. */
   label?: string;
-  style?: ImageProps['style'];
+  style?: StyleProp<ViewStyle>;
 };
 
-export function Photo({ uri, label = '', style }: PhotoProps) {
-  const colors = useThemeColors();
+export function Photo({ uri, previewUri, label = '', style }: PhotoProps) {
+  const styles = useStyles();
+  // Not a boolean, because a list reuses this component for other photos.
+  const [failedUri, setFailedUri] = useState<string>();
   return (
-    <Image
-      source={uri}
-      recyclingKey={uri}
-      accessible={label !== ''}
-      accessibilityLabel={label}
-      cachePolicy="memory-disk"
-      transition={motion.durationMs.normal}
-      style={[{ backgroundColor: colors.cardBorder }, style]}
-    />
+    <View style={[styles.frame, style]}>
+      {!!uri && uri === failedUri && <Icon name="image-outline" size={24} color="controlBorder" />}
+      <Image
+        source={uri}
+        placeholder={previewUri}
+        placeholderContentFit="cover"
+        recyclingKey={uri}
+        accessible={label !== ''}
+        accessibilityLabel={label}
+        cachePolicy="memory-disk"
+        transition={motion.durationMs.normal}
+        onError={() => setFailedUri(uri)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
@@ -36,3 +49,12 @@ export function Thumbnail({ size = 'medium', ...props }: ThumbnailProps) {
   const width = thumbnailSizes[size];
   return <Photo style={{ width, height: width, borderRadius: radius.field }} {...props} />;
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.cardBorder,
+  },
+}));

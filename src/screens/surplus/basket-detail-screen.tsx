@@ -15,14 +15,16 @@ import { resolveServerUrl } from '@/services/api/server-url';
 export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: string }>) {
   const { basketId } = route.params;
   const navigation = useNavigation();
-  const [quantity, setQuantity] = useState(1);
   const hold = useBasketHold(basketId);
+  const [chosenQuantity, setChosenQuantity] = useState<number>();
+  const quantity = chosenQuantity ?? hold?.surplus?.quantity ?? 1;
   const query = useBasket(basketId, quantity);
   const { data: basket, quote } = query;
 
   return (
     <DetailScreen
       photoUri={basket && resolveServerUrl(basket.photo.url)}
+      previewUri={basket && resolveServerUrl(basket.photo.cardUrl)}
       onBack={navigation.goBack}
       onRefresh={query.refetch}
       footer={
@@ -31,7 +33,7 @@ export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: stri
             basket={basket}
             quote={quote}
             quantity={quantity}
-            onQuantityChange={setQuantity}
+            onQuantityChange={setChosenQuantity}
           />
         )
       }
