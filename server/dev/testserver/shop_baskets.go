@@ -1,0 +1,47 @@
+package testserver
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/api"
+)
+
+// WithSlot overrides a basket's pickup slot.
+func WithSlot(start, end time.Time) func(*api.BasketInput) {
+	return func(input *api.BasketInput) { input.SlotStart, input.SlotEnd = start, end }
+}
+
+// GetShopBasket reads a basket as its shop.
+func (c *Client) GetShopBasket(basketID uuid.UUID) api.ShopBasket {
+	c.server.t.Helper()
+	return Decode[api.ShopBasket](c.Get("/pro/baskets/" + basketID.String()))
+}
+
+// UpdateBasket sends the basket's own fields with the status published, changed by overrides.
+func (c *Client) UpdateBasket(basket api.ShopBasket, overrides ...func(*api.BasketInput)) *Response {
+	return c.Put("/pro/baskets/"+basket.ID.String(), applyOverrides(api.BasketInput{
+		Title:              basket.Title,
+		Description:        basket.Description,
+		Category:           basket.Category,
+		Allergens:          basket.Allergens,
+		PhotoID:            basket.Photo.ID,
+		OriginalValueCents: basket.OriginalValueCents,
+		PriceCents:         basket.PriceCents,
+		Quantity:           basket.Quantity,
+		SlotStart:          basket.SlotStart,
+		SlotEnd:            basket.SlotEnd,
+		Status:             api.BasketInputStatusPublished,
+	}, overrides))
+}
+
+// WithdrawBasket requests "Stop selling".
+func (c *Client) WithdrawBasket(basketID uuid.UUID) *Response {
+	return c.Post("/pro/baskets/"+basketID.String()+"/withdraw", nil)
+}
+
+// CancelBasketOrders requests "Cancel orders".
+func (c *Client) CancelBasketOrders(basketID uuid.UUID, reason string) *Response {
+	return c.Post("/pro/baskets/"+basketID.String()+"/cancel-orders", api.CancellationInput{Reason: reason})
+}
