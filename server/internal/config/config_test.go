@@ -1,0 +1,63 @@
+package config_test
+
+import (
+	"log/slog"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"katouri/server/internal/config"
+)
+
+func parseWithRequiredSettings(overrides ...string) (config.Config, error) {
+	return config.Parse(append([]string{
+		"DATABASE_URL=postgres://localhost/katouri",
+		"TOKEN_SECRET=0123456789abcdef0123456789abcdef",
+		"PHOTO_DIRECTORY=photos",
+	}, overrides...))
+}
+
+func TestParseAppliesDefaults(t *testing.T) {
+	settings, err := parseWithRequiredSettings()
+
+	require.NoError(t, err)
+	assert.Equal(t, 8080, settings.Port)
+	assert.Equal(t, slog.LevelInfo, settings.LogLevel)
+	assert.Empty(t, settings.TrustedProxies)
+}
+
+func TestParseNamesEveryMissingSetting(t *testing.T) {
+	_, err := config.Parse(nil)
+
+	for _, name := range []string{"DATABASE_URL", "TOKEN_SECRET", "PHOTO_DIRECTORY"} {
+		assert.ErrorContains(t, err, name)
+	}
+}
+
+func TestParseRejectsShortSecretWithoutPrintingIt(t *testing.T) {
+	_, err := parseWithRequiredSettings("TOKEN_SECRET=" + strings.Repeat("s", 31))
+
+	assert.EqualError(t, err, "TOKEN_SECRET has 31 characters, the minimum is 32")
+}
+
+func TestParseRejectsMalformedValue(t *testing.T) {
+	for _, entry := range []string{"PORT=http", "LOG_LEVEL=verbose"} {
+		_, err := parseWithRequiredSettings(entry)
+		assert.Error(t, err, entry)
+	}
+}
+
+func TestEnvExampleListsEverySetting(t *testing.T) {
+	example, err := os.ReadFile("../../.env.example")
+	require.NoError(t, err)
+	fields, err := env.GetFieldParams(&config.Config{})
+	require.NoError(t, err)
+
+	for _, field := range fields {
+		assert.Contains(t, string(example), "\n"+field.Key+"=")
+	}
+}
