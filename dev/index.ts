@@ -1,3 +1,5 @@
+import './browser.css';
+
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/application/register-app';

@@ -4,6 +4,8 @@ import type { Session } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { clearQueryCache } from '@/services/storage/query-persistence';
 
+import { useMessageDraftStore } from './message-draft-store';
+import { useOutboxStore } from './outbox-store';
 import { usePickupCodeStore } from './pickup-code-store';
 import { setPreferences, usePreferencesStore } from './preferences-store';
 import { useSessionStore } from './session-store';
@@ -16,6 +18,8 @@ type PersistedStore = Pick<StoreApi<object>, 'getInitialState' | 'setState'> & {
 const accountStores: Record<string, PersistedStore> = {
   useSessionStore,
   usePickupCodeStore,
+  useOutboxStore,
+  useMessageDraftStore,
 };
 
 export const persistedStores: PersistedStore[] = [

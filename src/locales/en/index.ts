@@ -2,6 +2,7 @@ export { account } from './account';
 export { allergens } from './allergens';
 export { auth } from './auth';
 export { basket } from './basket';
+export { chat } from './chat';
 export { checkout } from './checkout';
 export { common } from './common';
 export { designSystem } from './design-system';

@@ -1,10 +1,12 @@
 import { authRoutes } from './auth-routes';
+import { chatRoutes } from './chat-routes';
 import { orderRoutes } from './order-routes';
 import { pickupRoutes } from './pickup-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
 export const routes = {
   ...authRoutes,
+  ...chatRoutes,
   ...orderRoutes,
   ...pickupRoutes,
 };

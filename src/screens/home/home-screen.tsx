@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessagesButton } from '@/components/chat/messages-button';
 import { AreaToggle } from '@/components/common/area-toggle';
 import { Button, Chip, ChipGroup, EmptyState, TabScreen } from '@/components/design-system';
 import { BasketList } from '@/components/home/basket-list';
@@ -49,7 +50,7 @@ export function HomeScreen() {
   );
 
   return (
-    <TabScreen title="Katouri" header={header}>
+    <TabScreen title="Katouri" actions={<MessagesButton />} header={header}>
       {area === 'surplus' ? (
         <BasketList municipalityCode={municipalityCode} emptyState={emptyState} />
       ) : (

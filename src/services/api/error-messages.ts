@@ -3,15 +3,23 @@ import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook
 import { getLanguage, i18n } from '@/lib/i18n';
 import { formatPrice } from '@/lib/money';
 
-import { ApiError } from './api-error';
-import type { FieldError } from './generated';
+import { ApiError, type ApiErrorCode } from './api-error';
+import type { ErrorBody, FieldError } from './generated';
+
+function getCodeMessage(code: ApiErrorCode): string {
+  // A newer server can answer with a code that this version of the app lacks.
+  return i18n.t(`errors.codes.${code}`, { defaultValue: i18n.t('errors.codes.internal_error') });
+}
 
 /** Translates any error into the user's words. */
 export function getErrorMessage(error: unknown): string {
-  const defaultValue = i18n.t('errors.codes.internal_error');
-  if (!(error instanceof ApiError)) return defaultValue;
-  // A newer server can answer with a code that this version of the app lacks.
-  return i18n.t(`errors.codes.${error.code}`, { defaultValue });
+  return getCodeMessage(error instanceof ApiError ? error.code : 'internal_error');
+}
+
+/** Translates the rejection of an outbox entry, which has no form to show a violation in. */
+export function getRejectionMessage({ code, fields = {} }: ErrorBody): string {
+  const [violation] = Object.entries(fields);
+  return violation ? getFieldErrorMessage(...violation) : getCodeMessage(code);
 }
 
 function getFieldErrorMessage(fieldName: string, { reason, limit = 0 }: FieldError): string {

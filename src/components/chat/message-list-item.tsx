@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/design-system';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+
+import { MessageBubble } from './message-bubble';
+import type { MessageRow } from './message-rows';
+import { UnsentMessage } from './unsent-message';
+
+type MessageListItemProps = {
+  row: MessageRow;
+  userId: string | undefined;
+  correspondentReadSequence: number;
+};
+
+export function MessageListItem({ row, userId, correspondentReadSequence }: MessageListItemProps) {
+  switch (row.type) {
+    case 'day':
+      return <DaySeparator sentAt={row.sentAt} />;
+    case 'orderCard':
+      return null;
+    case 'unsent':
+      return <UnsentMessage entry={row.entry} />;
+    case 'text': {
+      const { body, sentAt, senderId, sequence } = row.message;
+      if (senderId !== userId) return <MessageBubble body={body} sentAt={sentAt} />;
+      const status = sequence <= correspondentReadSequence ? 'read' : 'sent';
+      return <MessageBubble body={body} sentAt={sentAt} status={status} />;
+    }
+  }
+}
+
+function DaySeparator({ sentAt }: { sentAt: string }) {
+  const { formatDay } = useFormatters();
+  return (
+    <View style={styles.daySeparator}>
+      <Badge label={formatDay(sentAt)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  daySeparator: { alignItems: 'center', paddingVertical: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, showToast } from '@/components/design-system';
+import { useRequireAccount } from '@/hooks/account/use-require-account';
+import { useOpenConversation } from '@/hooks/chat/use-conversations';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getErrorMessage } from '@/services/api/error-messages';
+import { useCurrentUser } from '@/stores/session-store';
+
+type WriteToPartnerButtonProps = { partnerId: string; label: string };
+
+/** Opens the conversation with a partner. Its owner sees no button. */
+export function WriteToPartnerButton({ partnerId, label }: WriteToPartnerButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireAccount = useRequireAccount();
+  const isOnline = useIsOnline();
+  const isOwner = useCurrentUser()?.partner?.id === partnerId;
+  const { mutate, isPending } = useOpenConversation();
+
+  function openConversation() {
+    mutate(partnerId, {
+      onSuccess: ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
+      onError: (error) => showToast(getErrorMessage(error), { tone: 'danger' }),
+    });
+  }
+
+  if (isOwner) return null;
+  return (
+    <Button
+      variant="outline"
+      icon="chatbubble-ellipses-outline"
+      label={label}
+      isLoading={isPending}
+      disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+      onPress={() => requireAccount(openConversation)}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { applyNewMessage, applyReadReceipt, invalidateChat } from '@/hooks/chat/chat-events';
+import { invalidateOrders } from '@/hooks/orders/order-cache';
+import { invalidateBaskets } from '@/hooks/surplus/use-basket';
+import { checkConnectivity } from '@/services/api/connectivity';
+import type { OrderUpdate } from '@/services/api/generated';
+import { realtimeClient } from '@/services/realtime/realtime-client';
+import { expireSession } from '@/stores/session-store';
+
+function handleOrderUpdate({ area }: OrderUpdate): void {
+  invalidateOrders();
+  if (area === 'surplus') void invalidateBaskets();
+}
+
+/** Connects each event to its effect. Whatever an event updates is also fetched again on `ready`. */
+export function subscribeToEvents(): (() => void)[] {
+  return [
+    realtimeClient.subscribe('message.new', applyNewMessage),
+    realtimeClient.subscribe('read', applyReadReceipt),
+    realtimeClient.subscribe('ready', invalidateChat),
+
+    realtimeClient.subscribe('order.updated', handleOrderUpdate),
+    realtimeClient.subscribe('ready', invalidateOrders),
+
+    realtimeClient.subscribe('closed', checkConnectivity),
+    realtimeClient.subscribe('unauthorized', expireSession),
+  ];
+}
