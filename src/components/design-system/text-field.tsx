@@ -16,8 +16,8 @@ export type TextFieldProps = FieldProps &
     icon?: IconName;
     /** A unit shown after the value, such as "€". */
     suffix?: string;
-    /** Marks the field as invalid when its error is shown elsewhere. */
-    isInvalid?: boolean;
+    /** Keeps only the invalid border of an `error` that is shown elsewhere. */
+    isErrorHidden?: boolean;
   };
 
 export function TextField({
@@ -28,7 +28,7 @@ export function TextField({
   style,
   icon,
   suffix,
-  isInvalid = !!error,
+  isErrorHidden,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -42,19 +42,25 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={isErrorHidden ? undefined : error}
+      style={style}
+    >
       <View
         style={[
           boxStyles.box,
           isFocused && boxStyles.focused,
-          isInvalid && boxStyles.invalid,
+          !!error && boxStyles.invalid,
           inputProps.readOnly && boxStyles.disabled,
         ]}
       >
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          aria-invalid={isInvalid}
+          aria-invalid={!!error}
           accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.placeholder}

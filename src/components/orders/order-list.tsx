@@ -1,18 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SignInPrompt } from '@/components/account/sign-in-prompt';
+import { LoadFailure } from '@/components/common/load-failure';
 import { QueryView } from '@/components/common/query-view';
-import {
-  Button,
-  ListSkeleton,
-  Notice,
-  RefreshableList,
-  SectionHeading,
-} from '@/components/design-system';
-import { spacing } from '@/constants/theme';
+import { ListSkeleton, RefreshableList, SectionHeading } from '@/components/design-system';
 import { useActiveOrders, usePastOrders } from '@/hooks/orders/use-order-lists';
-import { getErrorMessage } from '@/services/api/error-messages';
 import type { Area } from '@/services/api/generated';
 import { useIsSignedIn } from '@/stores/session-store';
 
@@ -79,17 +71,3 @@ export function OrderList({ area }: { area: Area }) {
     </QueryView>
   );
 }
-
-function LoadFailure({ error, onRetry }: { error: Error; onRetry: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.failure}>
-      <Notice tone="danger" message={getErrorMessage(error)} />
-      <Button variant="text" label={t('common.retry')} onPress={onRetry} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  failure: { paddingTop: spacing.md },
-});

@@ -17,3 +17,5 @@ export { fields } from './fields';
 export { photos } from './photos';
 export { pro } from './pro';
 export { pickups } from './pickups';
+export { basketForm } from './basket-form';
+export { shop } from './shop';

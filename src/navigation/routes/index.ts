@@ -2,6 +2,7 @@ import { authRoutes } from './auth-routes';
 import { chatRoutes } from './chat-routes';
 import { orderRoutes } from './order-routes';
 import { pickupRoutes } from './pickup-routes';
+import { shopRoutes } from './shop-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
 export const routes = {
@@ -9,4 +10,5 @@ export const routes = {
   ...chatRoutes,
   ...orderRoutes,
   ...pickupRoutes,
+  ...shopRoutes,
 };

@@ -1,7 +1,7 @@
-import { TabScreen } from '@/components/design-system';
+import { ShopDashboard } from '@/components/shop/shop-dashboard';
 import { useCurrentUser } from '@/stores/session-store';
 
 export function ProScreen() {
-  const partner = useCurrentUser()?.partner;
-  return partner && <TabScreen title={partner.name}>{null}</TabScreen>;
+  const partnerType = useCurrentUser()?.partner?.type;
+  return partnerType === 'shop' ? <ShopDashboard /> : null;
 }

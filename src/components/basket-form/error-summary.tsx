@@ -1,0 +1,22 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/design-system';
+
+/** Names the invalid fields beside the submit button, because they can be scrolled out of view. */
+export function ErrorSummary() {
+  const { t } = useTranslation();
+  const { errors, isSubmitted } = useFormState();
+  const invalidLabels = Object.entries(t('basketForm.labels', { returnObjects: true }))
+    .filter(([fieldName]) => errors[fieldName])
+    .map(([, label]) => label.toLowerCase());
+
+  if (errors.root?.message) return <Notice tone="danger" message={errors.root.message} />;
+  if (!isSubmitted || invalidLabels.length === 0) return null;
+  return (
+    <Notice
+      tone="danger"
+      message={t('basketForm.errors.summary', { labels: invalidLabels.join(', ') })}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PriceField } from '@/components/common/price-field';
+import { Notice } from '@/components/design-system';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { BasketContentValues } from '@/lib/basket-schema';
+import { calculateMaxPriceCents, parsePrice } from '@/lib/money';
+
+export function PriceFields({ isLocked }: { isLocked?: boolean }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const { control, trigger } = useFormContext<BasketContentValues>();
+  const priceError = useFormState({ control }).errors.priceCents;
+  const [originalValue, price] = useWatch({ control, name: ['originalValueCents', 'priceCents'] });
+  const maxPriceCents = calculateMaxPriceCents(parsePrice(originalValue) ?? 0);
+  const maxPriceMessage = t('basketForm.maxPrice', { price: formatPrice(maxPriceCents) });
+  // The discount rule is the only custom check of this field.
+  const discountError = priceError?.type === 'custom' ? priceError.message : undefined;
+
+  // The discount depends on both fields, and is reported while typing.
+  useEffect(() => {
+    if (parsePrice(price)) void trigger('priceCents');
+  }, [originalValue, price, trigger]);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <PriceField
+          control={control}
+          name="originalValueCents"
+          label={t('basketForm.labels.originalValueCents')}
+          readOnly={isLocked}
+          style={styles.field}
+        />
+        <PriceField
+          control={control}
+          name="priceCents"
+          label={t('basketForm.labels.priceCents')}
+          hint={maxPriceCents > 0 && !priceError && !isLocked ? maxPriceMessage : undefined}
+          readOnly={isLocked}
+          isErrorHidden={!!discountError}
+          style={styles.field}
+        />
+      </View>
+      {!!discountError && (
+        <Notice tone="danger" message={discountError} emphasis={maxPriceMessage} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+});

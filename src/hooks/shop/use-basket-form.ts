@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { createBasketSchema } from '@/lib/basket-schema';
+import { createDefaultSlot, getBasketSlot, toSlotValues } from '@/lib/basket-slot';
+import { getLanguage } from '@/lib/i18n';
+import { toBasketInput, toContentValues } from '@/lib/shop-baskets';
+import { setFormErrors } from '@/services/api/error-messages';
+import type { BasketInput, ShopBasket } from '@/services/api/generated';
+import { getServerTime } from '@/services/api/server-clock';
+
+import { useSaveBasket } from './use-basket-mutations';
+
+const formFieldNames = { photoId: 'photo', slotStart: 'startTime', slotEnd: 'endTime' } as const;
+const lockedFieldNames = [
+  'originalValueCents',
+  'priceCents',
+  'day',
+  'startTime',
+  'endTime',
+  'endsNextDay',
+] as const;
+
+export type BasketFormOptions = {
+  /** The basket to edit. Without it the form creates one. */
+  basket?: ShopBasket;
+  /** The basket that a new one is copied from. */
+  template?: ShopBasket;
+};
+
+function getDefaultValues({ basket, template }: BasketFormOptions) {
+  const slot = basket ? getBasketSlot(basket) : template?.republishSlot;
+  return {
+    ...toContentValues(basket ?? template, getLanguage()),
+    ...toSlotValues(slot ?? createDefaultSlot(getServerTime())),
+  };
+}
+
+export function useBasketForm(options: BasketFormOptions) {
+  const { basket } = options;
+  const saveBasket = useSaveBasket(basket?.id);
+  const form = useForm({
+    resolver: zodResolver(createBasketSchema(getServerTime, basket)),
+    defaultValues: getDefaultValues(options),
+    mode: 'onTouched',
+  });
+  const { resetField } = form;
+  const isLocked = Boolean(basket?.activeOrderCount);
+
+  // An order can arrive during the edit. Changes to fields that it locks could never be saved.
+  useEffect(() => {
+    if (isLocked) lockedFieldNames.forEach((name) => resetField(name));
+  }, [isLocked, resetField]);
+
+  function submitForm(status: BasketInput['status']) {
+    return form.handleSubmit((values) =>
+      saveBasket.mutate(toBasketInput(values, values.slot, status), {
+        onError: (error) => setFormErrors(form, error, formFieldNames),
+      }),
+    )();
+  }
+
+  return { form, isLocked, saveBasket, submitForm };
+}

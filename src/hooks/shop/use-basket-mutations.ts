@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { invalidateOrders } from '@/hooks/orders/order-cache';
+import { invalidateBaskets } from '@/hooks/surplus/use-basket';
+import {
+  cancelBasketOrders,
+  createBasket,
+  deleteDraftBasket,
+  updateBasket,
+  withdrawBasket,
+  type BasketInput,
+} from '@/services/api/generated';
+import { queryClient } from '@/services/api/query-client';
+
+import { shopBasketKeys } from './use-shop-queries';
+
+/** Also runs after a refusal, which usually means that the basket on screen is stale. */
+function invalidateShopQueries(): void {
+  void queryClient.invalidateQueries({ queryKey: shopBasketKeys.all });
+  invalidateBaskets();
+  invalidateOrders();
+}
+
+/** Updates the basket `basketId`, or creates one without it. */
+export function useSaveBasket(basketId?: string) {
+  return useMutation({
+    mutationFn: async (body: BasketInput) => {
+      const request = basketId
+        ? updateBasket({ path: { basketId }, body })
+        : createBasket({ body });
+      return (await request).data;
+    },
+    onSettled: invalidateShopQueries,
+  });
+}
+
+export function useDeleteDraft(basketId: string) {
+  return useMutation({
+    mutationFn: () => deleteDraftBasket({ path: { basketId } }),
+    onSettled: invalidateShopQueries,
+  });
+}
+
+export function useWithdrawBasket(basketId: string) {
+  return useMutation({
+    mutationFn: () => withdrawBasket({ path: { basketId } }),
+    onSettled: invalidateShopQueries,
+  });
+}
+
+export function useCancelBasketOrders(basketId: string) {
+  return useMutation({
+    mutationFn: (reason: string) => cancelBasketOrders({ path: { basketId }, body: { reason } }),
+    onSettled: invalidateShopQueries,
+  });
+}
