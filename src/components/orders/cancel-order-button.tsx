@@ -8,12 +8,8 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { Order } from '@/services/api/generated';
 
-/** Cancels the customer's order after a confirmation. It renders nothing if the server forbids it. */
+/** Cancels the customer's order after a confirmation. The button shows if the server allows it. */
 export function CancelOrderButton({ order }: { order: Order }) {
-  return order.allowedActions.includes('cancel') ? <CancellationControls order={order} /> : null;
-}
-
-function CancellationControls({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const isOnline = useIsOnline();
@@ -29,11 +25,13 @@ function CancellationControls({ order }: { order: Order }) {
 
   return (
     <>
-      <Button
-        variant="text"
-        label={t(`orders.cancellation.${subject}.action`)}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {order.allowedActions.includes('cancel') && (
+        <Button
+          variant="text"
+          label={t(`orders.cancellation.${subject}.action`)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       <ConfirmSheet
         isOpen={isSheetOpen}
         title={t(`orders.cancellation.${subject}.question`)}
@@ -48,7 +46,7 @@ function CancellationControls({ order }: { order: Order }) {
         isLoading={cancelOrder.isPending}
         disabledReason={isOnline ? undefined : t('common.requiresConnection')}
         error={cancelOrder.error ? getErrorMessage(cancelOrder.error) : undefined}
-        onConfirm={() => cancelOrder.mutate()}
+        onConfirm={() => cancelOrder.mutate(undefined, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />
     </>
