@@ -1,5 +1,5 @@
 import { registerApp } from '@/application/register-app';
-import { startCrashReporter } from '@/services/device/crash-reporter';
+import { createCrashReporter } from '@/services/device/crash-reporter';
 import { deviceServices } from '@/services/device/device-services';
 
 const serverOrigin = process.env.EXPO_PUBLIC_API_URL;
@@ -8,5 +8,5 @@ if (!serverOrigin) throw new Error('EXPO_PUBLIC_API_URL is not set; see .env.exa
 registerApp({
   ...deviceServices,
   serverOrigin,
-  crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
 });

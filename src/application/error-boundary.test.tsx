@@ -16,7 +16,7 @@ function Content() {
 beforeEach(() => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
-  setUpAppState({ services: { crashReporter: { reportError } } });
+  setUpAppState({ services: { crashReporter: { startMonitoring: jest.fn(), reportError } } });
   getContent.mockImplementation(() => {
     throw renderError;
   });

@@ -19,6 +19,8 @@ function handleAppStateChange(status: AppStateStatus): void {
 export async function startApp(): Promise<void> {
   configureApiClient({ getToken: getSessionToken, onTokenRejected: expireSession });
   monitorConnectivity();
+  // Bugsnag subscribes to NetInfo, which probes a Google address until it is configured.
+  getAppServices().crashReporter?.startMonitoring();
   AppState.addEventListener('change', handleAppStateChange);
 
   const results = await Promise.allSettled([loadFonts(), restoreStores(), startQueryPersistence()]);

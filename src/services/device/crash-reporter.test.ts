@@ -1,36 +1,40 @@
 import Bugsnag from '@bugsnag/expo';
 
-import { startCrashReporter } from './crash-reporter';
+import { createCrashReporter } from './crash-reporter';
 
-const mockNotify = jest.fn();
-jest.mock('@bugsnag/expo', () => ({ start: jest.fn(() => ({ notify: mockNotify })) }));
+jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn() }));
 
+const crashReporter = createCrashReporter('api-key');
 const error = new Error('render failed');
 
 function throwReporterError(): never {
   throw new Error('reporter failed');
 }
 
-it('sends an error to Bugsnag', () => {
-  startCrashReporter('api-key')?.reportError(error);
+it('starts Bugsnag with the key', () => {
+  crashReporter?.startMonitoring();
 
-  expect(mockNotify).toHaveBeenCalledWith(error);
+  expect(Bugsnag.start).toHaveBeenCalledWith(expect.objectContaining({ apiKey: 'api-key' }));
 });
 
-it('does not start without a key', () => {
-  startCrashReporter('');
+it('sends an error to Bugsnag', () => {
+  crashReporter?.reportError(error);
 
-  expect(Bugsnag.start).not.toHaveBeenCalled();
+  expect(Bugsnag.notify).toHaveBeenCalledWith(error);
+});
+
+it('is absent without a key', () => {
+  expect(createCrashReporter('')).toBeUndefined();
 });
 
 it('ignores a failure to start', () => {
   jest.mocked(Bugsnag.start).mockImplementationOnce(throwReporterError);
 
-  expect(startCrashReporter('api-key')).toBeUndefined();
+  expect(() => crashReporter?.startMonitoring()).not.toThrow();
 });
 
 it('ignores a failure to report', () => {
-  mockNotify.mockImplementationOnce(throwReporterError);
+  jest.mocked(Bugsnag.notify).mockImplementationOnce(throwReporterError);
 
-  expect(() => startCrashReporter('api-key')?.reportError(error)).not.toThrow();
+  expect(() => crashReporter?.reportError(error)).not.toThrow();
 });

@@ -1,25 +1,27 @@
 import Bugsnag from '@bugsnag/expo';
 
 export type CrashReporter = {
+  /** Starts reporting uncaught errors and unhandled rejections. */
+  startMonitoring(): void;
   reportError(error: Error): void;
 };
 
-/** A failure of the reporter must never affect the app, and has nowhere to be reported. */
-function ignoreFailure<Result>(operation: () => Result): Result | undefined {
+function ignoreFailure(operation: () => void): void {
   try {
-    return operation();
+    operation();
   } catch {
-    return undefined;
+    // A failure of the reporter must never affect the app, and has nowhere to be reported.
   }
 }
 
-/** Starts Bugsnag, which also reports uncaught errors and unhandled rejections. */
-export function startCrashReporter(apiKey: string | undefined): CrashReporter | undefined {
+export function createCrashReporter(apiKey: string | undefined): CrashReporter | undefined {
   if (!apiKey) return undefined;
 
-  const client = ignoreFailure(() =>
-    // Log and request breadcrumbs are left out because they can contain text that a user typed.
-    Bugsnag.start({ apiKey, logger: null, enabledBreadcrumbTypes: ['error', 'state'] }),
-  );
-  return client && { reportError: (error) => ignoreFailure(() => client.notify(error)) };
+  // Log and request breadcrumbs are left out because they can contain text that a user typed.
+  const startBugsnag = () =>
+    Bugsnag.start({ apiKey, logger: null, enabledBreadcrumbTypes: ['error', 'state'] });
+  return {
+    startMonitoring: () => ignoreFailure(startBugsnag),
+    reportError: (error) => ignoreFailure(() => Bugsnag.notify(error)),
+  };
 }
