@@ -462,6 +462,19 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/PaymentResult' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Receipts
+  /orders/{orderId}/receipt:
+    get:
+      operationId: getReceipt
+      summary: Returns the receipt of a paid order to its customer.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The receipt.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Receipt' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Farm orders
   /farm-orders:
     post:
@@ -1396,6 +1409,48 @@ components:
         failureCode: { $ref: '#/components/schemas/PaymentFailureCode' }
         pickupCode: { type: string }
         order: { $ref: '#/components/schemas/Order' }
+
+    # Receipts
+    Receipt:
+      type: object
+      required: [number, paidAt, customerName, seller, lines, quote, refunds, legalLine]
+      properties:
+        number: { type: string }
+        paidAt: { type: string, format: date-time }
+        customerName: { type: string }
+        seller: { $ref: '#/components/schemas/ReceiptSeller' }
+        lines: { type: array, items: { $ref: '#/components/schemas/ReceiptLine' } }
+        handoverMode: { $ref: '#/components/schemas/HandoverMode' }
+        quote: { $ref: '#/components/schemas/Quote' }
+        refunds: { type: array, items: { $ref: '#/components/schemas/ReceiptRefund' } }
+        legalLine: { type: string }
+    ReceiptSeller:
+      type: object
+      description: The seller as it was at payment.
+      required: [name, legalName, siret, address, municipalityCode]
+      properties:
+        name: { type: string }
+        legalName: { type: string }
+        siret: { type: string }
+        address: { type: string }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+    ReceiptLine:
+      type: object
+      description: A line without `unit` counts baskets.
+      required: [name, quantityThousandths, unitPriceCents, totalCents]
+      properties:
+        name: { type: string }
+        quantityThousandths: { type: integer }
+        unit: { $ref: '#/components/schemas/ProductUnit' }
+        unitPriceCents: { type: integer }
+        totalCents: { type: integer }
+    ReceiptRefund:
+      type: object
+      required: [amountCents, createdAt, isPending]
+      properties:
+        amountCents: { type: integer }
+        createdAt: { type: string, format: date-time }
+        isPending: { type: boolean, description: True until the payment provider confirms it. }
 
     # Farm orders
     FarmRequestInput:

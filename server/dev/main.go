@@ -62,7 +62,9 @@ func runServer() error {
 			return fmt.Errorf("seed the database: %w", err)
 		}
 	}
-	app.MailSender.Output, app.SMSGateway.Output = os.Stdout, os.Stdout
+	if err := printFutureMessages(ctx, app); err != nil {
+		return err
+	}
 	fmt.Printf("API: http://localhost:%d/api/v1\n", settings.Port)
 	return app.Serve(ctx)
 }

@@ -90,9 +90,11 @@ func (a *Application) createServices() (err error) {
 		Catalog:   a.Catalog,
 		Payments:  a.Payments,
 		Chat:      a.Chat,
+		Mail:      a.Mail,
 		Publisher: a.Publisher,
 
 		PickupCodeLimiter: orders.NewPickupCodeLimiter(),
+		ReceiptLegalLine:  a.Config.Operator.ReceiptLegalLine,
 	}
 	return nil
 }

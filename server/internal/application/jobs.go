@@ -27,6 +27,7 @@ func (a *Application) ListJobs() []Job {
 		{"expire-unpaid-orders", "@every 10s", a.Orders.ExpireUnpaidOrders},
 		{"reconcile-payments", "@every 5s", a.Orders.ReconcilePayments},
 		{"send-refunds", "@every 10s", a.Payments.SendRefunds},
+		{"mail-receipts", "@every 5s", a.Orders.MailReceipts},
 		{"send-mail", "@every 5s", a.Mail.SendQueuedMail},
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},

@@ -8,6 +8,7 @@ import (
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
+	"katouri/server/internal/mail"
 	"katouri/server/internal/payments"
 	"katouri/server/internal/ratelimit"
 	"katouri/server/internal/realtime"
@@ -20,7 +21,9 @@ type Service struct {
 	Catalog   *catalog.Service
 	Payments  *payments.Service
 	Chat      *chat.Service
+	Mail      *mail.Service
 	Publisher *realtime.Publisher
 
 	PickupCodeLimiter *ratelimit.Limiter
+	ReceiptLegalLine  string
 }

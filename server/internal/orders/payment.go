@@ -149,6 +149,9 @@ func (s *Service) applyCharge(ctx context.Context, tx *database.Tx, attempt paym
 	}
 	order.IsPaymentPending = false
 	if order.canBecome(StatusPaid) {
+		if err := issueReceipt(ctx, tx, order); err != nil {
+			return Order{}, err
+		}
 		err = s.applyTransition(ctx, tx, &order, transition{status: StatusPaid, actor: ActorCustomer})
 	} else {
 		err = s.refundOrder(ctx, tx, &order, closure{actor: ActorSystem, reason: *order.StatusReason, note: order.StatusNote})

@@ -1,10 +1,21 @@
 package main
 
 import (
+	"context"
+	"errors"
+	"os"
+
 	"github.com/gin-gonic/gin"
 
 	"katouri/server/dev/devapp"
 )
+
+// printFutureMessages sends the seed's mail unprinted, then copies each new message to the terminal.
+func printFutureMessages(ctx context.Context, app *devapp.App) error {
+	err := errors.Join(app.Orders.MailReceipts(ctx), app.Mail.SendQueuedMail(ctx))
+	app.MailSender.Output, app.SMSGateway.Output = os.Stdout, os.Stdout
+	return err
+}
 
 // listMail returns the email that the address in the path has received, oldest first.
 func listMail(c *gin.Context, app *devapp.App) (any, error) {
