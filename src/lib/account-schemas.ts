@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CODE_LENGTH } from './codes';
 import { translateError } from './i18n';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -20,12 +21,13 @@ const newPasswordSchema = z
     translateError('auth.errors.passwordTooLong', MAX_PASSWORD_BYTES),
   );
 
-export const signInSchema = z.object({
-  email: emailSchema,
+export const passwordProofSchema = z.object({
   password: z.string().min(1, translateError('auth.errors.password')),
 });
 
-export const signUpSchema = z.object({
+export const signInSchema = passwordProofSchema.extend({ email: emailSchema });
+
+export const profileSchema = z.object({
   displayName: z
     .string()
     .trim()
@@ -34,7 +36,25 @@ export const signUpSchema = z.object({
       MAX_DISPLAY_NAME_LENGTH,
       translateError('errors.fields.too_long', MAX_DISPLAY_NAME_LENGTH),
     ),
+  municipalityCode: z.string().min(1, translateError('auth.errors.municipality')),
+});
+
+export type ProfileValues = z.infer<typeof profileSchema>;
+
+export const signUpSchema = profileSchema.extend({
   email: emailSchema,
   password: newPasswordSchema,
-  municipalityCode: z.string().min(1, translateError('auth.errors.municipality')),
+});
+
+// Only the server has the numbering plans that decide whether a number is valid.
+export const phoneNumberSchema = z.object({
+  phoneNumber: z.string().trim().min(1, translateError('errors.fields.not_mobile_number')),
+});
+
+export const forgotPasswordSchema = z.object({ email: emailSchema });
+
+export const changePasswordSchema = z.object({ newPassword: newPasswordSchema });
+
+export const resetPasswordSchema = changePasswordSchema.extend({
+  code: z.string().length(CODE_LENGTH, translateError('verification.incompleteCode')),
 });

@@ -1,17 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, FormTextField, Notice } from '@/components/design-system';
+import { Button, FormTextField } from '@/components/design-system';
+import { spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/account/use-authentication';
+import { useCapabilities } from '@/hooks/use-capabilities';
 import { signInSchema } from '@/lib/account-schemas';
 import { setFormErrors } from '@/services/api/error-messages';
 import { useCurrentUser } from '@/stores/session-store';
 
-import { emailInputProps } from './email-input-props';
+import { FormFooter } from './form-footer';
+import { currentPasswordInputProps, emailInputProps } from './input-props';
 
 export function EmailSignInForm() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isMailAvailable = useCapabilities()?.mailAvailable;
   const expiredUser = useCurrentUser();
   const signIn = useSignIn();
   const form = useForm({
@@ -38,14 +45,28 @@ export function EmailSignInForm() {
         control={form.control}
         name="password"
         label={t('auth.password')}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
+        {...currentPasswordInputProps}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      {!!rootError && <Notice tone="danger" message={rootError} />}
-      <Button label={t('auth.signIn')} isLoading={signIn.isPending} onPress={submitForm} />
+      {isMailAvailable && (
+        <Button
+          variant="text"
+          label={t('auth.reset.link')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          style={styles.resetLink}
+        />
+      )}
+      <FormFooter
+        label={t('auth.signIn')}
+        error={rootError}
+        isLoading={signIn.isPending}
+        onSubmit={submitForm}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  resetLink: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});

@@ -6,6 +6,7 @@ export const auth: typeof fr.auth = {
   displayName: 'Name',
   email: 'Email address',
   password: 'Password',
+  newPassword: 'New password',
   signIn: 'Sign in',
   createAccount: 'Create an account',
   browse: 'See offers without an account',
@@ -21,6 +22,23 @@ export const auth: typeof fr.auth = {
     municipalityHint: 'To show you the offers near you.',
     terms: 'By creating an account, you accept Katouri’s terms of use and privacy policy.',
     submit: 'Create my account',
+  },
+  methods: { label: 'Sign-in method', email: 'Email', phone: 'Phone' },
+  phone: {
+    title: 'Sign in by phone',
+    number: 'Mobile number',
+    hint: 'A code by SMS is all it takes to sign in or create your account.',
+    profileTitle: 'Number verified. Welcome!',
+  },
+  reset: {
+    link: 'Forgot your password?',
+    title: 'Forgotten password',
+    requestTitle: 'Get your account back',
+    requestMessage: 'We will email you a code to choose a new password.',
+    codeTitle: 'Check your email',
+    codeMessage:
+      'If an account uses {{email}}, a code valid for 10 minutes has just been sent there.',
+    submit: 'Save and sign in',
   },
   errors: {
     displayName: 'Enter your name.',

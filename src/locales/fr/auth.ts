@@ -4,6 +4,7 @@ export const auth = {
   displayName: 'Nom',
   email: 'Adresse e-mail',
   password: 'Mot de passe',
+  newPassword: 'Nouveau mot de passe',
   signIn: 'Se connecter',
   createAccount: 'Créer un compte',
   browse: 'Voir les offres sans compte',
@@ -20,6 +21,23 @@ export const auth = {
     terms:
       'En créant un compte, vous acceptez les conditions d’utilisation et la politique de confidentialité de Katouri.',
     submit: 'Créer mon compte',
+  },
+  methods: { label: 'Mode de connexion', email: 'E-mail', phone: 'Téléphone' },
+  phone: {
+    title: 'Connexion par téléphone',
+    number: 'Numéro de mobile',
+    hint: 'Un code par SMS suffit pour vous connecter ou créer votre compte.',
+    profileTitle: 'Numéro vérifié, bienvenue !',
+  },
+  reset: {
+    link: 'Mot de passe oublié ?',
+    title: 'Mot de passe oublié',
+    requestTitle: 'Retrouvez votre compte',
+    requestMessage: 'Nous vous envoyons par e-mail un code pour choisir un nouveau mot de passe.',
+    codeTitle: 'Consultez vos e-mails',
+    codeMessage:
+      'Si un compte utilise {{email}}, un code valable 10 minutes vient d’y être envoyé.',
+    submit: 'Enregistrer et me connecter',
   },
   errors: {
     displayName: 'Saisissez votre nom.',

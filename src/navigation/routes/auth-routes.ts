@@ -1,6 +1,9 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
 
 import { i18n } from '@/lib/i18n';
+import { ForgotPasswordScreen } from '@/screens/auth/forgot-password-screen';
+import { PhoneCodeScreen } from '@/screens/auth/phone-code-screen';
+import { ResetPasswordScreen } from '@/screens/auth/reset-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { SignUpScreen } from '@/screens/auth/sign-up-screen';
 import { useIsSignedIn } from '@/stores/session-store';
@@ -20,5 +23,20 @@ export const authRoutes = {
     if: useIsSignedOut,
     linking: 'sign-up',
     options: () => ({ title: i18n.t('auth.createAccount') }),
+  }),
+  PhoneCode: createNativeStackScreen({
+    screen: PhoneCodeScreen,
+    if: useIsSignedOut,
+    options: () => ({ title: i18n.t('auth.phone.title') }),
+  }),
+  ForgotPassword: createNativeStackScreen({
+    screen: ForgotPasswordScreen,
+    if: useIsSignedOut,
+    options: () => ({ title: i18n.t('auth.reset.title') }),
+  }),
+  ResetPassword: createNativeStackScreen({
+    screen: ResetPasswordScreen,
+    if: useIsSignedOut,
+    options: () => ({ title: i18n.t('auth.reset.title') }),
   }),
 };

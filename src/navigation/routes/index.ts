@@ -1,3 +1,4 @@
+import { accountRoutes } from './account-routes';
 import { authRoutes } from './auth-routes';
 import { chatRoutes } from './chat-routes';
 import { orderRoutes } from './order-routes';
@@ -6,6 +7,7 @@ import { shopRoutes } from './shop-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
 export const routes = {
+  ...accountRoutes,
   ...authRoutes,
   ...chatRoutes,
   ...orderRoutes,

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { InformationSection } from '@/components/account/information-section';
 import { LanguageRow, ThemeRow } from '@/components/account/preference-rows';
 import { ProfileCard, SignedOutCard } from '@/components/account/profile-cards';
+import { SecuritySection } from '@/components/account/security-section';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { RowGroup, ScrollScreen, SectionHeading, TabScreen } from '@/components/design-system';
 import { useCurrentUser } from '@/stores/session-store';
@@ -19,6 +21,8 @@ export function AccountScreen() {
           <LanguageRow />
           <ThemeRow />
         </RowGroup>
+        {user && <SecuritySection user={user} />}
+        <InformationSection />
         {user && <SignOutButton />}
       </ScrollScreen>
     </TabScreen>

@@ -1,16 +1,26 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { Activity, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailSignInForm } from '@/components/account/email-sign-in-form';
+import { PhoneSignInForm } from '@/components/account/phone-sign-in-form';
+import { SignInMethodToggle, type SignInMethod } from '@/components/account/sign-in-method-toggle';
 import { WelcomeLayout } from '@/components/account/welcome-layout';
 import { Button, Notice } from '@/components/design-system';
+import { useCapabilities } from '@/hooks/use-capabilities';
 import { setPreferences } from '@/stores/preferences-store';
-import { useIsSessionExpired } from '@/stores/session-store';
+import { useCurrentUser, useIsSessionExpired } from '@/stores/session-store';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSessionExpired = useIsSessionExpired();
+  const expiredUser = useCurrentUser();
+  const isPhoneAvailable = useCapabilities()?.phoneSignInAvailable;
+  const [method, setMethod] = useState<SignInMethod>(
+    expiredUser && !expiredUser.email ? 'phone' : 'email',
+  );
+  const isPhoneShown = isPhoneAvailable && method === 'phone';
 
   function skipSignIn() {
     setPreferences({ isFirstLaunch: false });
@@ -22,7 +32,14 @@ export function SignInScreen() {
   return (
     <WelcomeLayout>
       {isSessionExpired && <Notice tone="warning" message={t('errors.codes.unauthorized')} />}
-      <EmailSignInForm />
+      {isPhoneAvailable && <SignInMethodToggle value={method} onChange={setMethod} />}
+      {/* A hidden form keeps what was typed. */}
+      <Activity mode={isPhoneShown ? 'hidden' : 'visible'}>
+        <EmailSignInForm />
+      </Activity>
+      <Activity mode={isPhoneShown ? 'visible' : 'hidden'}>
+        <PhoneSignInForm />
+      </Activity>
       <Button
         variant="outline"
         label={t('auth.createAccount')}

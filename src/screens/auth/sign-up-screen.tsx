@@ -1,12 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { emailInputProps } from '@/components/account/email-input-props';
+import { FormFooter } from '@/components/account/form-footer';
+import { emailInputProps, newPasswordInputProps } from '@/components/account/input-props';
+import { PhoneSignInForm } from '@/components/account/phone-sign-in-form';
+import { SignInMethodToggle, type SignInMethod } from '@/components/account/sign-in-method-toggle';
+import { TermsNotice } from '@/components/account/terms-notice';
 import { DiscardChangesSheet } from '@/components/common/discard-changes-sheet';
-import { Button, FormTextField, Notice, ScrollScreen, Text } from '@/components/design-system';
+import { FormTextField, ScrollScreen, Text } from '@/components/design-system';
 import { MunicipalityField } from '@/components/municipalities/municipality-field';
 import { useSignUp } from '@/hooks/account/use-authentication';
+import { useCapabilities } from '@/hooks/use-capabilities';
 import { MIN_PASSWORD_LENGTH, signUpSchema } from '@/lib/account-schemas';
 import { hasErrorCode } from '@/services/api/api-error';
 import { getErrorMessage, setFormErrors } from '@/services/api/error-messages';
@@ -14,6 +20,8 @@ import { getErrorMessage, setFormErrors } from '@/services/api/error-messages';
 export function SignUpScreen() {
   const { t } = useTranslation();
   const signUp = useSignUp();
+  const isPhoneAvailable = useCapabilities()?.phoneSignInAvailable;
+  const [method, setMethod] = useState<SignInMethod>('email');
   const form = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '', municipalityCode: '' },
@@ -30,15 +38,32 @@ export function SignUpScreen() {
   }
 
   const footer = (
+    <FormFooter
+      label={t('auth.signUp.submit')}
+      error={errors.root?.message}
+      isLoading={signUp.isPending}
+      onSubmit={submitForm}
+    />
+  );
+  const header = (
     <>
-      {!!errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
-      <Button label={t('auth.signUp.submit')} isLoading={signUp.isPending} onPress={submitForm} />
+      <Text variant="subtitle">{t('auth.signUp.title')}</Text>
+      {isPhoneAvailable && <SignInMethodToggle value={method} onChange={setMethod} />}
     </>
   );
 
+  if (method === 'phone') {
+    return (
+      <ScrollScreen>
+        {header}
+        <PhoneSignInForm />
+      </ScrollScreen>
+    );
+  }
+
   return (
     <ScrollScreen footer={footer}>
-      <Text variant="subtitle">{t('auth.signUp.title')}</Text>
+      {header}
       <FormTextField
         control={form.control}
         name="displayName"
@@ -64,18 +89,14 @@ export function SignUpScreen() {
         name="password"
         label={t('auth.password')}
         hint={t('errors.fields.too_short', { limit: MIN_PASSWORD_LENGTH })}
-        secureTextEntry
-        autoComplete="new-password"
-        autoCapitalize="none"
+        {...newPasswordInputProps}
       />
       <MunicipalityField
         control={form.control}
         name="municipalityCode"
         hint={t('auth.signUp.municipalityHint')}
       />
-      <Text variant="caption" color="secondaryText">
-        {t('auth.signUp.terms')}
-      </Text>
+      <TermsNotice />
       <DiscardChangesSheet hasChanges={isDirty} />
     </ScrollScreen>
   );

@@ -9,6 +9,7 @@ import { OrderStatusBadge } from '@/components/orders/order-status-badge';
 import { OrderStatusNotice } from '@/components/orders/order-status-notice';
 import { PickupCodePanel } from '@/components/orders/pickup-code';
 import { PickupDetailsCard } from '@/components/orders/pickup-details-card';
+import { ReceiptButton } from '@/components/orders/receipt-button';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
 import { spacing } from '@/constants/theme';
 import { useOrder } from '@/hooks/orders/use-order';
@@ -36,7 +37,10 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
           <OrderStatusNotice order={order} />
           <PickupDetailsCard order={order} />
           <OrderQuoteCard order={order} />
-          <CancelOrderButton order={order} />
+          <View style={styles.links}>
+            <ReceiptButton order={order} />
+            <CancelOrderButton order={order} />
+          </View>
         </ScrollScreen>
       )}
     </QueryView>
@@ -57,4 +61,10 @@ function OrderDetailSkeleton() {
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.lg,
+  },
 });

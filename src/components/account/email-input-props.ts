@@ -1,8 +1,0 @@
-import type { TextInputProps } from 'react-native';
-
-export const emailInputProps = {
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} satisfies TextInputProps;

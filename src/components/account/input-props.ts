@@ -1,0 +1,25 @@
+import type { TextInputProps } from 'react-native';
+
+export const emailInputProps = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies TextInputProps;
+
+export const phoneInputProps = {
+  inputMode: 'tel',
+  autoComplete: 'tel',
+  placeholder: '06 94 00 00 00',
+} satisfies TextInputProps;
+
+export const currentPasswordInputProps = {
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+  autoCapitalize: 'none',
+} satisfies TextInputProps;
+
+export const newPasswordInputProps = {
+  ...currentPasswordInputProps,
+  autoComplete: 'new-password',
+} satisfies TextInputProps;
