@@ -14,8 +14,8 @@ import (
 	"katouri/server/internal/apperror"
 )
 
-// CloseUnauthorized is the close code for a first frame that names no valid session.
-const CloseUnauthorized = 4401
+// closeUnauthorized is the close code for a first frame that names no valid session.
+const closeUnauthorized = 4401
 
 const (
 	maxSocketsPerUser   = 10
@@ -105,7 +105,7 @@ func getCloseCode(ctx context.Context, err error) int {
 	case err == nil:
 		return websocket.CloseTryAgainLater
 	case apperror.HasCode(err, apperror.Unauthorized):
-		return CloseUnauthorized
+		return closeUnauthorized
 	case apperror.HasCode(err, apperror.InvalidInput):
 		return websocket.ClosePolicyViolation
 	default:
