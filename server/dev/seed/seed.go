@@ -23,6 +23,7 @@ var initialSteps = []step{
 	createShops,
 	createFarms,
 	createSurplusHistory,
+	createShopConversation,
 }
 
 // startupSteps run on every start, at the current time, so that the app has content at any hour.

@@ -26,7 +26,12 @@ it('keeps only the latest card of each order', () => {
 
 it('omits an outbox entry that the history already holds', () => {
   const message = createMessage(1, { senderId: 'user-1', clientId: 'entry-1' });
-  const entry = { id: 'entry-1', kind: 'message', conversationId: 'conversation-1', body: 'A' } as const;
+  const entry = {
+    id: 'entry-1',
+    kind: 'message',
+    conversationId: 'conversation-1',
+    body: 'A',
+  } as const;
 
   const rows = buildMessageRows([message], [entry], 'user-1');
 

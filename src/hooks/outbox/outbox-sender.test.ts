@@ -8,7 +8,12 @@ import { createUser } from '@/dev/test-utilities/fixtures/common';
 import { useRealtime } from '@/hooks/realtime/use-realtime';
 import { realtimeClient } from '@/services/realtime/realtime-client';
 import { addOutboxEntry, useOutboxStore } from '@/stores/outbox-store';
-import { clearAccountData, resetStore, restoreStores, startSession } from '@/stores/store-lifecycle';
+import {
+  clearAccountData,
+  resetStore,
+  restoreStores,
+  startSession,
+} from '@/stores/store-lifecycle';
 
 const listSentMessages = () => getLastSocket().listSent('message.send');
 const listSentBodies = () => listSentMessages().map(({ body }) => body);
