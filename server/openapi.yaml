@@ -665,6 +665,117 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/UnreadMessageCount' } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Favourites
+  /favourites:
+    get:
+      operationId: listFavourites
+      summary: Lists the partners that the user follows, latest first, with their live offers.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of favourites.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FavouritePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /favourites/index:
+    get:
+      operationId: getFavouriteIndex
+      summary: Returns the ID of every partner that the user follows.
+      responses:
+        '200':
+          description: The IDs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FavouriteIndex' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /favourites/{partnerId}:
+    put:
+      operationId: addFavourite
+      summary: Follows an approved partner.
+      parameters:
+        - $ref: '#/components/parameters/PartnerId'
+      responses:
+        '204': { description: The user follows the partner. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeFavourite
+      summary: Unfollows a partner.
+      parameters:
+        - $ref: '#/components/parameters/PartnerId'
+      responses:
+        '204': { description: The user does not follow the partner. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Notifications
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Lists the user's notifications of the last 60 days, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of notifications.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NotificationPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/unseen-count:
+    get:
+      operationId: countUnseenNotifications
+      summary: Counts the user's unseen notifications.
+      responses:
+        '200':
+          description: The count.
+          content: { application/json: { schema: { $ref: '#/components/schemas/UnseenNotificationCount' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/seen:
+    post:
+      operationId: markNotificationsSeen
+      summary: Marks the notifications up to `createdUntil`, inclusive, as seen.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SeenPosition' } } }
+      responses:
+        '204': { description: They are seen. }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/{notificationId}/seen:
+    post:
+      operationId: markNotificationSeen
+      summary: Marks one notification as seen. An unknown ID is ignored.
+      parameters:
+        - { name: notificationId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204': { description: It is seen. }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/settings:
+    get:
+      operationId: getNotificationSettings
+      summary: Returns the kinds that the user has switched off.
+      responses:
+        '200':
+          description: The settings.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NotificationSettings' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateNotificationSetting
+      summary: Switches one kind off or on.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NotificationSettingInput' } } }
+      responses:
+        '204': { description: The setting is saved. }
+        default: { $ref: '#/components/responses/Error' }
+  /installations/{installationId}:
+    put:
+      operationId: registerInstallation
+      summary: Registers the push token of the session, and returns what that installation can have missed.
+      parameters:
+        - { name: installationId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The installation is registered.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Installation' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Shop management
   /pro/shop-dashboard:
     get:
@@ -1665,6 +1776,93 @@ components:
       properties:
         sequence: { $ref: '#/components/schemas/MessageSequence' }
 
+    # Favourites
+    Favourite:
+      type: object
+      description: A shop has `baskets`, and a listed farm has `farm`.
+      required: [partner, type, photo, baskets]
+      properties:
+        partner: { $ref: '#/components/schemas/PartnerSummary' }
+        type: { $ref: '#/components/schemas/PartnerType' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        baskets: { type: array, items: { $ref: '#/components/schemas/Basket' } }
+        farm: { $ref: '#/components/schemas/FarmSummary' }
+    FavouritePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Favourite' } }
+        nextCursor: { type: string, nullable: true }
+    FavouriteIndex:
+      type: object
+      required: [partnerIds]
+      properties:
+        partnerIds: { type: array, items: { type: string, format: uuid }, x-go-name: PartnerIDs }
+
+    # Notifications
+    NotificationKind:
+      type: string
+      enum:
+        - newBasket
+        - message
+        - farmAnswer
+        - relayDropOff
+        - payment
+        - cancellation
+        - refund
+        - farmRequest
+        - requestReminder
+    Notification:
+      type: object
+      description: The texts are in the language of the user's profile.
+      x-go-type: notifications.Notification
+      x-go-type-import: { path: katouri/server/internal/notifications }
+      required: [id, kind, title, body, path, isSeen, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        title: { type: string }
+        body: { type: string }
+        path: { type: string, description: The linking path of the screen that a tap opens. }
+        conversationId: { type: string, format: uuid, description: Set if `path` opens one. }
+        isSeen: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    NotificationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { type: string, nullable: true }
+    UnseenNotificationCount:
+      type: object
+      required: [unseenCount]
+      properties:
+        unseenCount: { type: integer }
+    SeenPosition:
+      type: object
+      required: [createdUntil]
+      properties:
+        createdUntil: { type: string, format: date-time }
+    NotificationSettings:
+      type: object
+      required: [mutedKinds]
+      properties:
+        mutedKinds: { type: array, items: { $ref: '#/components/schemas/NotificationKind' } }
+    NotificationSettingInput:
+      type: object
+      required: [kind, isMuted]
+      properties:
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        isMuted: { type: boolean }
+    Installation:
+      type: object
+      required: [missedNotifications]
+      properties:
+        missedNotifications:
+          type: array
+          description: The 10 latest unseen ones since the first registration, newest first.
+          items: { $ref: '#/components/schemas/Notification' }
+
     # Socket
     ClientEvents:
       type: object
@@ -1681,6 +1879,7 @@ components:
       properties:
         message.new: { $ref: '#/components/schemas/Message' }
         message.rejected: { $ref: '#/components/schemas/MessageRejection' }
+        notification.new: { $ref: '#/components/schemas/Notification' }
         order.updated: { $ref: '#/components/schemas/OrderUpdate' }
         pong: { type: object }
         read: { $ref: '#/components/schemas/ReadReceipt' }

@@ -30,6 +30,7 @@ func registerControlRoutes(app *devapp.App) {
 	addRoute(http.MethodDelete, "/clock", resetClock)
 	addRoute(http.MethodPost, "/jobs/:name", runJob)
 	addRoute(http.MethodGet, "/mail/:recipient", listMail)
+	addRoute(http.MethodGet, "/push/:recipient", listPushes)
 	addRoute(http.MethodGet, "/sms/:recipient", listSMS)
 	addRoute(http.MethodPost, "/partners", createPartner)
 	addRoute(http.MethodPost, "/relay-points", createRelayPoint)

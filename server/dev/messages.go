@@ -12,7 +12,7 @@ import (
 
 // printFutureMessages sends the seed's mail unprinted, then copies each new message to the terminal.
 func printFutureMessages(ctx context.Context, app *devapp.App) error {
-	err := errors.Join(app.Orders.MailReceipts(ctx), app.Mail.SendQueuedMail(ctx))
+	err := errors.Join(app.Orders.NotifyOrderEvents(ctx), app.Mail.SendQueuedMail(ctx))
 	app.MailSender.Output, app.SMSGateway.Output = os.Stdout, os.Stdout
 	return err
 }
@@ -25,4 +25,9 @@ func listMail(c *gin.Context, app *devapp.App) (any, error) {
 // listSMS returns the texts that the E.164 number in the path has received, oldest first.
 func listSMS(c *gin.Context, app *devapp.App) (any, error) {
 	return app.SMSGateway.ListMessages(c.Param("recipient")), nil
+}
+
+// listPushes returns the notifications that were pushed to the user ID in the path, oldest first.
+func listPushes(c *gin.Context, app *devapp.App) (any, error) {
+	return app.PushGateway.ListMessages(c.Param("recipient")), nil
 }

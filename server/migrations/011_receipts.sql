@@ -6,7 +6,5 @@ CREATE TABLE receipts (
     seller_legal_name        text NOT NULL,
     seller_siret             text NOT NULL,
     seller_address           text NOT NULL,
-    seller_municipality_code text NOT NULL,
-    is_mail_pending          boolean NOT NULL DEFAULT true
+    seller_municipality_code text NOT NULL
 );
-CREATE INDEX receipts_mail_pending ON receipts (order_id) WHERE is_mail_pending;

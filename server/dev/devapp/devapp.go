@@ -24,6 +24,7 @@ type App struct {
 	Clock          *fakes.FakeClock
 	PaymentGateway *fakes.FakePaymentGateway
 	MailSender     *fakes.FakeMailSender
+	PushGateway    *fakes.FakePushGateway
 	SMSGateway     *fakes.FakeSMSGateway
 }
 
@@ -58,6 +59,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, clock 
 		Clock:          clock,
 		PaymentGateway: paymentGateway,
 		MailSender:     &fakes.FakeMailSender{},
+		PushGateway:    &fakes.FakePushGateway{},
 		SMSGateway:     &fakes.FakeSMSGateway{},
 	}
 	app.Application, err = application.New(application.Dependencies{
@@ -69,6 +71,7 @@ func New(ctx context.Context, settings config.Config, pool *pgxpool.Pool, clock 
 		PaymentGateway:   app.PaymentGateway,
 		MailSender:       app.MailSender,
 		SMSGateway:       app.SMSGateway,
+		WrapPushGateway:  app.PushGateway.WrapGateway,
 	})
 	return app, err
 }

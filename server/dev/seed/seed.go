@@ -24,11 +24,13 @@ var initialSteps = []step{
 	createFarms,
 	createSurplusHistory,
 	createShopConversation,
+	createFavourites,
 }
 
 // startupSteps run on every start, at the current time, so that the app has content at any hour.
 var startupSteps = []step{
 	seedLiveBaskets,
+	skipPastNotifications,
 }
 
 // PopulateDatabase adds the sample data that the database lacks.

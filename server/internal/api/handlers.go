@@ -18,7 +18,9 @@ import (
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
+	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
@@ -38,18 +40,20 @@ const (
 
 // Handlers implements every operation of the contract.
 type Handlers struct {
-	Pool     *pgxpool.Pool
-	Clock    clock.Clock
-	Operator config.Operator
-	Hub      *realtime.Hub
-	Accounts *accounts.Service
-	Catalog  *catalog.Service
-	Mail     *mail.Service
-	Chat     *chat.Service
-	Orders   *orders.Service
-	Partners *partners.Service
-	Payments *payments.Service
-	Photos   *photos.Service
+	Pool          *pgxpool.Pool
+	Clock         clock.Clock
+	Operator      config.Operator
+	Hub           *realtime.Hub
+	Accounts      *accounts.Service
+	Catalog       *catalog.Service
+	Mail          *mail.Service
+	Chat          *chat.Service
+	Favourites    *favourites.Service
+	Notifications *notifications.Service
+	Orders        *orders.Service
+	Partners      *partners.Service
+	Payments      *payments.Service
+	Photos        *photos.Service
 }
 
 // RegisterRoutes adds the API to router.

@@ -22,7 +22,7 @@ func (h *Handlers) GetReceipt(ctx context.Context, request GetReceiptRequestObje
 			Address:          receipt.SellerAddress,
 			MunicipalityCode: receipt.SellerMunicipalityCode,
 		},
-		Lines:     mapSlice(receipt.ListLines(), toReceiptLine),
+		Lines:     mapSlice(receipt.Order.ListLines(), toReceiptLine),
 		Quote:     toQuote(receipt.Order.Quote),
 		Refunds:   mapSlice(receipt.Refunds, func(refund orders.ReceiptRefund) ReceiptRefund { return ReceiptRefund(refund) }),
 		LegalLine: receipt.LegalLine,

@@ -10,7 +10,9 @@ import (
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
+	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
@@ -32,6 +34,8 @@ type Dependencies struct {
 	// MailSender and SMSGateway may be nil. The app then hides what depends on them.
 	MailSender mail.Sender
 	SMSGateway sms.SMSGateway
+	// WrapPushGateway may be nil. It returns the gateway to use in place of the built-in one.
+	WrapPushGateway func(notifications.PushGateway) notifications.PushGateway
 }
 
 // Application is the wired server.
@@ -41,14 +45,16 @@ type Application struct {
 	Hub       *realtime.Hub
 	Publisher *realtime.Publisher
 
-	Accounts *accounts.Service
-	Catalog  *catalog.Service
-	Chat     *chat.Service
-	Mail     *mail.Service
-	Orders   *orders.Service
-	Partners *partners.Service
-	Payments *payments.Service
-	Photos   *photos.Service
+	Accounts      *accounts.Service
+	Catalog       *catalog.Service
+	Chat          *chat.Service
+	Favourites    *favourites.Service
+	Mail          *mail.Service
+	Notifications *notifications.Service
+	Orders        *orders.Service
+	Partners      *partners.Service
+	Payments      *payments.Service
+	Photos        *photos.Service
 }
 
 // New wires the services and the router. Nothing runs until Serve.
@@ -82,19 +88,30 @@ func (a *Application) createServices() (err error) {
 	})
 	a.Partners = &partners.Service{Pool: a.Pool}
 	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}
-	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock}
-	a.Chat = chat.NewService(a.Pool, a.Clock, a.Publisher)
+	a.Notifications = notifications.NewService(a.Pool, a.Clock, a.createPushGateway())
+	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}
+	a.Favourites = &favourites.Service{Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Notifications: a.Notifications}
+	a.Chat = chat.NewService(a.Pool, a.Clock, a.Publisher, a.Notifications)
 	a.Orders = &orders.Service{
-		Pool:      a.Pool,
-		Clock:     a.Clock,
-		Catalog:   a.Catalog,
-		Payments:  a.Payments,
-		Chat:      a.Chat,
-		Mail:      a.Mail,
-		Publisher: a.Publisher,
+		Pool:          a.Pool,
+		Clock:         a.Clock,
+		Catalog:       a.Catalog,
+		Payments:      a.Payments,
+		Chat:          a.Chat,
+		Mail:          a.Mail,
+		Notifications: a.Notifications,
+		Publisher:     a.Publisher,
 
 		PickupCodeLimiter: orders.NewPickupCodeLimiter(),
 		ReceiptLegalLine:  a.Config.Operator.ReceiptLegalLine,
 	}
 	return nil
+}
+
+func (a *Application) createPushGateway() notifications.PushGateway {
+	gateway := notifications.SocketGateway{Pool: a.Pool, Publisher: a.Publisher}
+	if a.WrapPushGateway == nil {
+		return gateway
+	}
+	return a.WrapPushGateway(gateway)
 }

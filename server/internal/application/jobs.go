@@ -27,11 +27,13 @@ func (a *Application) ListJobs() []Job {
 		{"expire-unpaid-orders", "@every 10s", a.Orders.ExpireUnpaidOrders},
 		{"reconcile-payments", "@every 5s", a.Orders.ReconcilePayments},
 		{"send-refunds", "@every 10s", a.Payments.SendRefunds},
-		{"mail-receipts", "@every 5s", a.Orders.MailReceipts},
+		a.getNotificationJob(),
 		{"send-mail", "@every 5s", a.Mail.SendQueuedMail},
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
+		{"remind-farmers", "@every 1m", a.Orders.RemindFarmers},
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
+		{"delete-expired-notifications", "@hourly", a.Notifications.DeleteExpiredNotifications},
 		{"delete-expired-codes", "@hourly", a.Accounts.DeleteExpiredCodes},
 		{"delete-expired-password-attempts", "@hourly", a.Accounts.DeleteExpiredPasswordAttempts},
 	}
@@ -50,7 +52,8 @@ func (a *Application) runScheduler(ctx context.Context) error {
 		}
 	}
 	scheduler.Start()
-	<-ctx.Done()
+	dispatch := cron.Recover(logger)(cron.FuncJob(func() { runJob(ctx, a.getNotificationJob()) }))
+	a.runRequestedDispatches(ctx, dispatch.Run)
 	<-scheduler.Stop().Done()
 	return nil
 }

@@ -28,18 +28,20 @@ func (a *Application) createRouter() error {
 	a.Router.GET(photos.URLPrefix+":fileName", gin.WrapH(a.Photos))
 
 	handlers := &api.Handlers{
-		Pool:     a.Pool,
-		Clock:    a.Clock,
-		Operator: a.Config.Operator,
-		Hub:      a.Hub,
-		Accounts: a.Accounts,
-		Catalog:  a.Catalog,
-		Mail:     a.Mail,
-		Chat:     a.Chat,
-		Orders:   a.Orders,
-		Partners: a.Partners,
-		Payments: a.Payments,
-		Photos:   a.Photos,
+		Pool:          a.Pool,
+		Clock:         a.Clock,
+		Operator:      a.Config.Operator,
+		Hub:           a.Hub,
+		Accounts:      a.Accounts,
+		Catalog:       a.Catalog,
+		Mail:          a.Mail,
+		Chat:          a.Chat,
+		Favourites:    a.Favourites,
+		Notifications: a.Notifications,
+		Orders:        a.Orders,
+		Partners:      a.Partners,
+		Payments:      a.Payments,
+		Photos:        a.Photos,
 	}
 	return handlers.RegisterRoutes(a.Router)
 }

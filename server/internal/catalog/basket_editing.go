@@ -100,12 +100,6 @@ func writeBasketFields(ctx context.Context, tx *database.Tx, basketID uuid.UUID,
 	return err
 }
 
-// publishDraft runs once in a basket's life.
-func (s *Service) publishDraft(ctx context.Context, tx *database.Tx, basketID uuid.UUID) error {
-	_, err := tx.Exec(ctx, `UPDATE baskets SET status = 'published' WHERE id = $1`, basketID)
-	return err
-}
-
 // DeleteDraft removes a basket that was never published.
 func (s *Service) DeleteDraft(ctx context.Context, shopID, basketID uuid.UUID) error {
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {

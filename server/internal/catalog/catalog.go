@@ -5,10 +5,12 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"katouri/server/internal/clock"
+	"katouri/server/internal/notifications"
 )
 
 // Service provides the catalog operations.
 type Service struct {
-	Pool  *pgxpool.Pool
-	Clock clock.Clock
+	Pool          *pgxpool.Pool
+	Clock         clock.Clock
+	Notifications *notifications.Service
 }

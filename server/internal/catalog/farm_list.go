@@ -21,6 +21,10 @@ type Farm struct {
 	municipalities.Location
 }
 
+const selectApprovedFarms = `
+	SELECT id, name, photo_id, created_at, address, municipality_code, latitude, longitude FROM partners
+	WHERE type = 'farm' AND status = 'approved'`
+
 func (f Farm) getCursor() database.Cursor {
 	return database.Cursor{Time: f.CreatedAt, ID: f.ID}
 }
@@ -38,9 +42,8 @@ type FarmSummary struct {
 // has a relay point or delivers, and an empty code selects all. Farms with an unmet listing
 // requirement are dropped after paging, so a page that has a successor can be short.
 func (s *Service) ListFarms(ctx context.Context, municipalityCode string, pageRequest database.PageRequest) (database.Page[FarmSummary], error) {
-	farms, err := database.QueryAll[Farm](ctx, s.Pool, `
-		SELECT id, name, photo_id, created_at, address, municipality_code, latitude, longitude FROM partners
-		WHERE type = 'farm' AND status = 'approved' AND (created_at, id) > ($2, $3)
+	farms, err := database.QueryAll[Farm](ctx, s.Pool, selectApprovedFarms+`
+			AND (created_at, id) > ($2, $3)
 			AND ($1 IN ('', municipality_code) OR id IN (SELECT partner_id`+fromOfferedOptions+`
 				AND (relay_points.municipality_code = $1 OR $1 = ANY(delivery_municipality_codes))))
 		ORDER BY created_at, id LIMIT $4`,

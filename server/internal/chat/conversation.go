@@ -13,7 +13,9 @@ import (
 // parties are the two users of a locked conversation.
 type parties struct {
 	CustomerID    uuid.UUID
+	CustomerName  string
 	PartnerUserID uuid.UUID
+	PartnerName   string
 }
 
 // OpenConversation returns the conversation of a customer with an approved partner, and creates it
@@ -59,7 +61,8 @@ func (s *Service) EnsureConversation(ctx context.Context, tx *database.Tx, custo
 // lockConversation serializes the changes of a conversation. It exists only for its two parties.
 func lockConversation(ctx context.Context, tx *database.Tx, userID, conversationID uuid.UUID) (parties, error) {
 	return database.QueryOne[parties](ctx, tx, `
-		SELECT conversations.customer_id, partners.user_id AS partner_user_id
+		SELECT conversations.customer_id, partners.user_id AS partner_user_id, partners.name AS partner_name,
+			(SELECT display_name FROM users WHERE id = conversations.customer_id) AS customer_name
 		FROM conversations JOIN partners ON partners.id = conversations.partner_id
 		WHERE conversations.id = $1 AND $2 IN (conversations.customer_id, partners.user_id)
 		FOR NO KEY UPDATE OF conversations`, conversationID, userID)

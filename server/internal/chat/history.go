@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"katouri/server/internal/database"
+	"katouri/server/internal/notifications"
 	"katouri/server/internal/realtime"
 )
 
@@ -53,7 +54,7 @@ func (s *Service) MarkConversationRead(ctx context.Context, userID, conversation
 			return err
 		}
 		s.publisher.PublishAfterCommit(tx, realtime.Event{Type: "read", Data: receipt}, parties.CustomerID, parties.PartnerUserID)
-		return nil
+		return notifications.MarkConversationSeen(ctx, tx, userID, conversationID)
 	})
 	if err != nil {
 		return fmt.Errorf("mark conversation %s as read: %w", conversationID, err)

@@ -51,6 +51,9 @@ func (s *Service) saveMessage(ctx context.Context, tx *database.Tx, input Messag
 	if err := s.messageLimiter.Consume(input.SenderID.String(), s.clock.Now()); err != nil {
 		return err
 	}
+	if err := s.notifyRecipient(ctx, tx, parties, input); err != nil {
+		return err
+	}
 	return s.insertMessage(ctx, tx, parties, Message{
 		ConversationID: input.ConversationID,
 		SenderID:       input.SenderID,

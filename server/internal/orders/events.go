@@ -16,10 +16,12 @@ type orderUpdate struct {
 	Status  Status    `json:"status"`
 }
 
-// publishOrderUpdate tells the apps of both parties to fetch the order again.
+// publishOrderUpdate tells the apps of both parties to fetch the order again, and has
+// NotifyOrderEvents read its new history row.
 func (s *Service) publishOrderUpdate(tx *database.Tx, order Order) {
 	event := realtime.Event{Type: "order.updated", Data: orderUpdate{order.ID, order.Area, order.Status}}
 	s.Publisher.PublishAfterCommit(tx, event, order.CustomerID, order.PartnerUserID)
+	s.Notifications.RequestDispatch(tx)
 }
 
 // announceTransition publishes a new status, and reposts the card of a farm order. A change that

@@ -9,6 +9,7 @@ import (
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/notifications"
 	"katouri/server/internal/payments"
 	"katouri/server/internal/ratelimit"
 	"katouri/server/internal/realtime"
@@ -16,13 +17,14 @@ import (
 
 // Service provides the order operations.
 type Service struct {
-	Pool      *pgxpool.Pool
-	Clock     clock.Clock
-	Catalog   *catalog.Service
-	Payments  *payments.Service
-	Chat      *chat.Service
-	Mail      *mail.Service
-	Publisher *realtime.Publisher
+	Pool          *pgxpool.Pool
+	Clock         clock.Clock
+	Catalog       *catalog.Service
+	Payments      *payments.Service
+	Chat          *chat.Service
+	Mail          *mail.Service
+	Notifications *notifications.Service
+	Publisher     *realtime.Publisher
 
 	PickupCodeLimiter *ratelimit.Limiter
 	ReceiptLegalLine  string

@@ -52,12 +52,11 @@ func (r Receipt) FormatNumber() string {
 }
 
 // ListLines leaves out the products of which the farmer accepted nothing.
-func (r Receipt) ListLines() (lines []ReceiptLine) {
-	order := r.Order
-	if order.Farm == nil {
-		return []ReceiptLine{{order.Title, order.Quantity * thousandthsPerBasket, nil, order.UnitPriceCents, order.SubtotalCents}}
+func (o Order) ListLines() (lines []ReceiptLine) {
+	if o.Farm == nil {
+		return []ReceiptLine{{o.Title, o.Quantity * thousandthsPerBasket, nil, o.UnitPriceCents, o.SubtotalCents}}
 	}
-	for _, line := range order.Farm.Lines {
+	for _, line := range o.Farm.Lines {
 		if quantity := line.GetQuantityThousandths(); quantity > 0 {
 			lines = append(lines, ReceiptLine{line.Name, quantity, &line.Unit, line.UnitPriceCents, line.CalculateTotalCents()})
 		}
@@ -65,7 +64,7 @@ func (r Receipt) ListLines() (lines []ReceiptLine) {
 	return lines
 }
 
-// issueReceipt is a single statement, because it runs in every checkout. MailReceipts does the rest.
+// issueReceipt is a single statement, because it runs in every checkout. NotifyOrderEvents does the rest.
 func issueReceipt(ctx context.Context, tx *database.Tx, order Order) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO receipts (order_id, seller_legal_name, seller_siret, seller_address, seller_municipality_code)
@@ -100,13 +99,9 @@ func (s *Service) readReceipts(ctx context.Context, db database.Querier, orderID
 	if err != nil {
 		return nil, err
 	}
-	orders, err := queryOrders(ctx, db, `WHERE orders.id = ANY($1)`, orderIDs)
+	ordersByID, err := readOrdersByID(ctx, db, orderIDs)
 	if err != nil {
 		return nil, err
-	}
-	ordersByID := map[uuid.UUID]Order{}
-	for _, order := range orders {
-		ordersByID[order.ID] = order
 	}
 	for index, receipt := range receipts {
 		receipts[index].Order, receipts[index].LegalLine = ordersByID[receipt.OrderID], s.ReceiptLegalLine

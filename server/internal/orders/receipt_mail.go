@@ -2,7 +2,6 @@ package orders
 
 import (
 	"context"
-	"fmt"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -13,30 +12,7 @@ import (
 	"katouri/server/internal/municipalities"
 )
 
-const receiptBatchSize = 100
-
-// MailReceipts puts each new receipt in the mail outbox, once, if its customer has an email address.
-func (s *Service) MailReceipts(ctx context.Context) error {
-	for claimedCount := receiptBatchSize; claimedCount == receiptBatchSize; {
-		err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-			orderIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
-				UPDATE receipts SET is_mail_pending = false
-				WHERE order_id = ANY(ARRAY(
-					SELECT order_id FROM receipts WHERE is_mail_pending
-					ORDER BY order_id LIMIT $1 FOR UPDATE SKIP LOCKED))
-				RETURNING order_id`, receiptBatchSize)
-			if claimedCount = len(orderIDs); err != nil || claimedCount == 0 {
-				return err
-			}
-			return s.enqueueReceipts(ctx, tx, orderIDs)
-		})
-		if err != nil {
-			return fmt.Errorf("mail receipts: %w", err)
-		}
-	}
-	return nil
-}
-
+// enqueueReceipts skips a customer who has no email address.
 func (s *Service) enqueueReceipts(ctx context.Context, tx *database.Tx, orderIDs []uuid.UUID) error {
 	receipts, err := s.readReceipts(ctx, tx, orderIDs)
 	if err != nil {
@@ -70,13 +46,13 @@ func (r Receipt) buildMessage() mail.Message {
 		Language:   r.CustomerLanguage,
 		Subject:    localizer.Translate("receipts.subject", data),
 		Paragraphs: []string{localizer.Translate("receipts.summary", data), localizer.Translate("receipts.window", data)},
-		Rows:       append(r.buildLineRows(localizer), r.buildAmountRows(localizer)...),
+		Rows:       append(r.Order.buildLineRows(localizer), r.buildAmountRows(localizer)...),
 		Footnotes:  []string{localizer.Translate("receipts.seller", data), r.LegalLine},
 	}
 }
 
-func (r Receipt) buildLineRows(localizer localization.Localizer) (rows []mail.Row) {
-	for _, line := range r.ListLines() {
+func (o Order) buildLineRows(localizer localization.Localizer) (rows []mail.Row) {
+	for _, line := range o.ListLines() {
 		quantity := strconv.Itoa(line.QuantityThousandths / thousandthsPerBasket)
 		if line.Unit != nil {
 			quantity = localizer.FormatQuantity(line.QuantityThousandths, string(*line.Unit))

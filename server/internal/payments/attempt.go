@@ -11,8 +11,8 @@ import (
 	"katouri/server/internal/database"
 )
 
-// staleAttemptAge exceeds gatewayTimeout, so the request that began a stale attempt no longer waits for it.
-const staleAttemptAge = 15 * time.Second
+// StaleAttemptAge exceeds gatewayTimeout, so the request that began a stale attempt no longer waits for it.
+const StaleAttemptAge = 15 * time.Second
 
 // Attempt is one try at charging an order.
 type Attempt struct {
@@ -85,7 +85,7 @@ func (s *Service) ListStaleAttempts(ctx context.Context, orderID *uuid.UUID) ([]
 	attempts, err := database.QueryAll[Attempt](ctx, s.Pool, `
 		SELECT id, order_id, amount_cents FROM payment_attempts
 		WHERE status = 'pending' AND created_at < $1 AND ($2::uuid IS NULL OR order_id = $2)
-		ORDER BY created_at`, s.Clock.Now().Add(-staleAttemptAge), orderID)
+		ORDER BY created_at`, s.Clock.Now().Add(-StaleAttemptAge), orderID)
 	if err != nil {
 		return nil, fmt.Errorf("list stale payment attempts: %w", err)
 	}

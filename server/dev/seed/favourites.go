@@ -1,0 +1,35 @@
+package seed
+
+import (
+	"context"
+
+	"katouri/server/dev/devapp"
+	"katouri/server/internal/clock"
+)
+
+// favouriteOwnerEmails are the owners of the partners that the first customer follows.
+var favouriteOwnerEmails = []string{"traiteur@example.test", "farm@example.test", "shop@example.test"}
+
+func createFavourites(ctx context.Context, app *devapp.App) error {
+	customerID, err := findUserID(ctx, app, customers[0].email)
+	if err != nil {
+		return err
+	}
+	for _, ownerEmail := range favouriteOwnerEmails {
+		partner, err := findApprovedPartner(ctx, app, ownerEmail)
+		if err != nil {
+			return err
+		}
+		if err := app.Favourites.AddFavourite(ctx, customerID, partner.ID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// skipPastNotifications keeps weeks of sample orders from being notified as news.
+func skipPastNotifications(ctx context.Context, app *devapp.App) error {
+	_, err := app.Pool.Exec(ctx, `UPDATE order_history SET is_notified = true WHERE NOT is_notified AND created_at < $1`,
+		app.Clock.Now().Add(-clock.Day))
+	return err
+}
