@@ -64,8 +64,11 @@ export function formatInlineDay(instant: Instant, now: Instant, language: Langua
 
 /** Returns "Demain" or "Mardi 12 janvier". */
 export function formatDay(instant: Instant, now: Instant, language: Language): string {
-  const day = formatInlineDay(instant, now, language);
-  return day.charAt(0).toUpperCase() + day.slice(1);
+  return capitalizeFirstLetter(formatInlineDay(instant, now, language));
+}
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Returns "Aujourd’hui, 18:00". */

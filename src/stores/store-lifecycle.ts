@@ -8,6 +8,7 @@ import { useMessageDraftStore } from './message-draft-store';
 import { useOutboxStore } from './outbox-store';
 import { usePickupCodeStore } from './pickup-code-store';
 import { setPreferences, usePreferencesStore } from './preferences-store';
+import { useRequestDraftStore } from './request-draft-store';
 import { useSessionStore } from './session-store';
 
 type PersistedStore = Pick<StoreApi<object>, 'getInitialState' | 'setState'> & {
@@ -18,6 +19,7 @@ type PersistedStore = Pick<StoreApi<object>, 'getInitialState' | 'setState'> & {
 const accountStores: Record<string, PersistedStore> = {
   useSessionStore,
   usePickupCodeStore,
+  useRequestDraftStore,
   useOutboxStore,
   useMessageDraftStore,
 };

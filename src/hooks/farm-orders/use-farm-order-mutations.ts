@@ -12,6 +12,7 @@ import {
   type HandoverChoiceInput,
   type Order,
 } from '@/services/api/generated';
+import { clearRequestDraft } from '@/stores/request-draft-store';
 
 function useOrderMutation<Input = void>(sendRequest: (input: Input) => Promise<{ data: Order }>) {
   return useMutation({
@@ -23,7 +24,11 @@ function useOrderMutation<Input = void>(sendRequest: (input: Input) => Promise<{
 }
 
 export function useRequestFarmOrder() {
-  return useOrderMutation((body: FarmRequestInput) => requestFarmOrder({ body }));
+  return useOrderMutation(async (body: FarmRequestInput) => {
+    const response = await requestFarmOrder({ body });
+    clearRequestDraft(body.farmId);
+    return response;
+  });
 }
 
 export function useChooseHandover(orderId: string) {

@@ -2,6 +2,8 @@ import type * as fr from '../fr';
 
 export const farm: typeof fr.farm = {
   handoverModes: { farm: 'Farm pickup', relay: 'Relay point', delivery: 'Delivery' },
+  shortHandoverModes: { farm: 'Farm', relay: 'Relay', delivery: 'Delivery' },
+  openingHours: 'Open: {{hours}}',
   free: 'Free',
   unavailable: 'Unavailable',
   preOrder: 'Pre-order · from {{date}}',
@@ -14,7 +16,8 @@ export const farm: typeof fr.farm = {
     add: 'Add {{name}}',
     handover: 'Getting your order',
     handoverHint: 'You choose the handover and pay once the farmer has answered, within 48 hours.',
-    fees: { farm: 'Farm: {{fee}}', relay: 'Relay: {{fee}}', delivery: 'Delivery: {{fee}}' },
+    modeFee: '{{mode}}: {{fee}}',
+    write: 'Write to the farm',
     noFee: 'free',
     lowestFee: 'from {{fee}}',
     noDelivery: 'No delivery to {{municipality}}',
@@ -26,7 +29,8 @@ export const farm: typeof fr.farm = {
     estimate_other: '{{count}} products, before fees',
     empty: 'Choose at least one product',
     tooManyLines: 'At most {{limit}} products in one request',
-    ownFarm: 'You cannot order from your own farm',
+    closed: 'Closed to requests for now',
+    acknowledge: 'Got it',
     dropped_one: '{{names}} is no longer available and was removed from your request.',
     dropped_other: '{{names}} are no longer available and were removed from your request.',
     preOrder: 'With a pre-order, the whole order is handed over from {{date}}.',

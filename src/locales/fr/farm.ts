@@ -1,5 +1,7 @@
 export const farm = {
   handoverModes: { farm: 'À la ferme', relay: 'Point relais', delivery: 'Livraison' },
+  shortHandoverModes: { farm: 'Ferme', relay: 'Relais', delivery: 'Livraison' },
+  openingHours: 'Ouverture : {{hours}}',
   free: 'Gratuit',
   unavailable: 'Indisponible',
   preOrder: 'Précommande · dès le {{date}}',
@@ -9,11 +11,12 @@ export const farm = {
   },
   page: {
     products: 'Récolte de la semaine',
-    add: 'Ajouter : {{name}}',
+    add: 'Ajouter : {{name}}',
     handover: 'Remise de la commande',
     handoverHint:
       'Vous choisissez le mode de remise et vous payez après la réponse du producteur, sous 48 heures.',
-    fees: { farm: 'Ferme : {{fee}}', relay: 'Relais : {{fee}}', delivery: 'Livraison : {{fee}}' },
+    modeFee: '{{mode}} : {{fee}}',
+    write: 'Écrire à la ferme',
     noFee: 'gratuit',
     lowestFee: 'dès {{fee}}',
     noDelivery: 'Pas de livraison à {{municipality}}',
@@ -25,7 +28,8 @@ export const farm = {
     estimate_other: '{{count}} produits, hors frais',
     empty: 'Choisissez au moins un produit',
     tooManyLines: 'Au plus {{limit}} produits par demande',
-    ownFarm: 'Vous ne pouvez pas commander à votre propre ferme',
+    closed: 'Demandes fermées pour le moment',
+    acknowledge: 'Compris',
     dropped_one: '{{names}} n’est plus disponible et ne figure plus dans votre demande.',
     dropped_other: '{{names}} ne sont plus disponibles et ne figurent plus dans votre demande.',
     preOrder: 'Avec une précommande, toute la commande est remise à partir du {{date}}.',

@@ -1,7 +1,9 @@
 import { accountRoutes } from './account-routes';
 import { authRoutes } from './auth-routes';
 import { chatRoutes } from './chat-routes';
+import { farmCatalogRoutes } from './farm-catalog-routes';
 import { orderRoutes } from './order-routes';
+import { partnerProfileRoutes } from './partner-profile-routes';
 import { pickupRoutes } from './pickup-routes';
 import { shopRoutes } from './shop-routes';
 
@@ -10,7 +12,9 @@ export const routes = {
   ...accountRoutes,
   ...authRoutes,
   ...chatRoutes,
+  ...farmCatalogRoutes,
   ...orderRoutes,
+  ...partnerProfileRoutes,
   ...pickupRoutes,
   ...shopRoutes,
 };

@@ -6,6 +6,7 @@ import { MessagesButton } from '@/components/chat/messages-button';
 import { AreaToggle } from '@/components/common/area-toggle';
 import { Button, Chip, ChipGroup, EmptyState, TabScreen } from '@/components/design-system';
 import { BasketList } from '@/components/home/basket-list';
+import { FarmList } from '@/components/home/farm-list';
 import { SortChip } from '@/components/home/sort-chip';
 import { MunicipalitySheet } from '@/components/municipalities/municipality-sheet';
 import { getMunicipality } from '@/constants/municipalities';
@@ -54,7 +55,7 @@ export function HomeScreen() {
       {area === 'surplus' ? (
         <BasketList municipalityCode={municipalityCode} emptyState={emptyState} />
       ) : (
-        emptyState
+        <FarmList municipalityCode={municipalityCode} emptyState={emptyState} />
       )}
       <MunicipalitySheet
         isOpen={isPickerOpen}

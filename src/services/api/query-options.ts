@@ -9,7 +9,7 @@ export function createQueryKeys(subject: string) {
   };
 }
 
-type Page<Item> = { items: Item[]; nextCursor: string | null };
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);

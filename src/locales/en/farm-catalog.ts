@@ -1,0 +1,96 @@
+import type * as fr from '../fr';
+
+export const farmCatalog: typeof fr.farmCatalog = {
+  save: 'Save',
+  listing: {
+    title: 'Your farm is not listed',
+    availableProduct: {
+      reason: 'It needs an available product.',
+      action: 'Manage products',
+    },
+    handoverOption: {
+      reason: 'It needs a handover option.',
+      action: 'Set up handover',
+    },
+  },
+  products: {
+    title: 'Products',
+    menuHint: 'Prices, availability and pre-orders',
+    hint: 'Tap a product to edit it.',
+    add: 'Add a product',
+    available: 'Available',
+    availabilityOf: '{{name}} available',
+    emptyTitle: 'No products yet',
+    emptyMessage:
+      'Add what you harvest. Your farm is listed once it has a product and a handover option.',
+    missing: 'This product was removed',
+  },
+  productForm: {
+    newTitle: 'New product',
+    editTitle: 'Edit product',
+    name: 'Name',
+    unit: 'Sold',
+    units: {
+      kg: 'By the kilo',
+      piece: 'By the piece',
+      bunch: 'By the bunch',
+    },
+    prices: {
+      kg: 'Price per kilo',
+      piece: 'Price per piece',
+      bunch: 'Price per bunch',
+    },
+    availableHint: 'Customers can request it',
+    preOrder: 'Pre-order',
+    preOrderHint: 'The harvest is not ready yet',
+    availableFrom: 'First handover day',
+    saved: 'Product saved',
+    remove: 'Remove product',
+    removeTitle: 'Remove “{{name}}”?',
+    removeMessage: 'It disappears from your page. Open orders do not change.',
+    removed: 'Product removed',
+  },
+  handover: {
+    title: 'Handover settings',
+    menuHint: 'Farm pickup, delivery and time slots',
+    farmDescription: 'Customers come to you',
+    deliveryDescription: 'You set the fee and the municipalities',
+    offered: 'Offered',
+    notOffered: 'Not offered',
+    saved: 'Handover settings saved',
+    remove: 'Stop offering',
+    removeTitle: 'Stop offering this option?',
+    removeMessage:
+      'Its time slots are erased. Orders that you have already answered do not change.',
+  },
+  relayPoints: {
+    title: 'Relay points',
+    menuHint: 'Where you drop orders off',
+    choose: 'Choose a relay point',
+    hint: 'Tap a relay point to set your time slots. The customer pays its fee.',
+    emptyTitle: 'No relay points yet',
+    emptyMessage: 'In the meantime, offer farm pickup or delivery.',
+    missing: 'This relay point is no longer available',
+  },
+  delivery: {
+    fee: 'Delivery fee',
+    feeHint: 'Enter 0 for free delivery.',
+    municipalities: 'Delivery municipalities',
+    chooseMunicipalities: 'Choose municipalities',
+    done: 'Done',
+  },
+  windows: {
+    title: 'Weekly time slots',
+    hint: 'They repeat every week. You can adjust the date when you answer a request.',
+    weekdays: 'Days',
+    add: 'Add a time slot',
+    remove: 'Remove this time slot',
+  },
+  errors: {
+    name: 'Give the product a name.',
+    date: 'Choose the first handover day.',
+    weekdays: 'Choose at least one day.',
+    deliveryFee: 'Enter an amount such as 5.00, or 0.',
+    municipalities: 'Choose at least one municipality.',
+  },
+};

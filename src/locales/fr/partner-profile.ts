@@ -1,0 +1,3 @@
+export const partnerProfile = {
+  legalIdentity: 'Vendu par {{legalName}} · SIRET {{siret}}',
+};

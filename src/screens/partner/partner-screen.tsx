@@ -1,0 +1,39 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+
+import { QueryView } from '@/components/common/query-view';
+import { DetailScreen } from '@/components/design-system';
+import { FarmOverview } from '@/components/farm/farm-overview';
+import { RequestFooter } from '@/components/farm/request-footer';
+import {
+  LegalIdentity,
+  PartnerHeading,
+  PartnerSkeleton,
+} from '@/components/partners/partner-identity';
+import { usePartnerProfile } from '@/hooks/partners/use-partner-profile';
+import { resolveServerUrl } from '@/services/api/server-url';
+
+/** The public page of a shop or a farm. */
+export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }>) {
+  const navigation = useNavigation();
+  const query = usePartnerProfile(route.params.partnerId);
+  const partner = query.data;
+
+  return (
+    <DetailScreen
+      photoUri={partner && resolveServerUrl(partner.photo.url)}
+      onBack={navigation.goBack}
+      onRefresh={query.refetch}
+      footer={partner?.farm && <RequestFooter farmId={partner.id} catalog={partner.farm} />}
+    >
+      <QueryView query={query} skeleton={<PartnerSkeleton />}>
+        {(profile) => (
+          <>
+            <PartnerHeading partner={profile} />
+            {profile.farm && <FarmOverview farm={profile} catalog={profile.farm} />}
+            <LegalIdentity partner={profile} />
+          </>
+        )}
+      </QueryView>
+    </DetailScreen>
+  );
+}
