@@ -3,8 +3,10 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"log/slog"
 	"net/http"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -42,21 +44,29 @@ var upgrader = websocket.Upgrader{
 	CheckOrigin: func(*http.Request) bool { return true },
 }
 
-// ServeSocket upgrades the request and serves the socket until it closes.
+// ServeSocket upgrades the request and returns, which frees the HTTP server's buffers and stack.
 func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, handler SocketHandler) {
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
 		return // Upgrade has answered with an HTTP error.
 	}
-	defer connection.Close()
+	go h.serveConnection(context.Background(), connection, handler)
+}
+
+func (h *Hub) serveConnection(ctx context.Context, connection *websocket.Conn, handler SocketHandler) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			closeConnection(connection, getCloseCode(ctx, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())))
+		}
+	}()
 	connection.SetReadLimit(maxClientFrameBytes)
 	token, err := readToken(connection)
 	if err != nil {
 		closeConnection(connection, websocket.ClosePolicyViolation)
 		return
 	}
-	err = h.serveSession(request.Context(), connection, token, handler)
-	closeConnection(connection, getCloseCode(request.Context(), err))
+	err = h.serveSession(ctx, connection, token, handler)
+	closeConnection(connection, getCloseCode(ctx, err))
 }
 
 func (h *Hub) serveSession(ctx context.Context, connection *websocket.Conn, token string, handler SocketHandler) error {

@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	sendQueueCapacity = 256
+	sendQueueCapacity = 128
 	writeTimeout      = 15 * time.Second
 	closeTimeout      = time.Second
 	pingInterval      = 30 * time.Second
