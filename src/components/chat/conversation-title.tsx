@@ -1,14 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/design-system';
+import { ScalePressable, Text } from '@/components/design-system';
 import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
 import type { Correspondent } from '@/services/api/generated';
 
 import { CorrespondentPicture } from './correspondent-picture';
 
+/** The header of a conversation. A partner's opens its page. */
 export function ConversationTitle({ correspondent }: { correspondent: Correspondent }) {
-  return (
+  const navigation = useNavigation();
+  const partnerId = correspondent.partner?.id;
+  const title = (
     <View style={styles.title}>
       <CorrespondentPicture correspondent={correspondent} size={40} />
       <View style={styles.lines}>
@@ -20,6 +24,17 @@ export function ConversationTitle({ correspondent }: { correspondent: Correspond
         </Text>
       </View>
     </View>
+  );
+
+  if (!partnerId) return title;
+  return (
+    <ScalePressable
+      role="link"
+      hitSlop={spacing.xs}
+      onPress={() => navigation.navigate('Partner', { partnerId })}
+    >
+      {title}
+    </ScalePressable>
   );
 }
 

@@ -21,6 +21,9 @@ jest.mock('react-native-keyboard-controller', () => ({
   KeyboardAvoidingView: 'KeyboardAvoidingView',
 }));
 
+// FlatList updates from a timer. Fake timers advance only inside `act`.
+jest.useFakeTimers();
+
 const MESSAGES_ROUTE = 'GET /conversations/conversation-1/messages';
 const READ_ROUTE = 'POST /conversations/conversation-1/read';
 
