@@ -12,7 +12,7 @@ export const priceSchema = z
   .pipe(
     z
       .number(translateError('fields.errors.price'))
-      .positive(translateError('fields.errors.zeroPrice'))
+      .positive({ ...translateError('fields.errors.zeroPrice'), abort: true })
       .max(MAX_PRICE_CENTS, {
         error: () =>
           i18n.t('errors.fields.too_large', { limit: formatPrice(MAX_PRICE_CENTS, getLanguage()) }),

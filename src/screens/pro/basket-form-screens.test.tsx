@@ -1,0 +1,174 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { setOnline, setServerTime } from '@/dev/test-utilities/app-state';
+import { createShopBasket } from '@/dev/test-utilities/fixtures/shop';
+import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
+import { renderScreen } from '@/dev/test-utilities/render-screen';
+
+import { CopyBasketScreen, EditBasketScreen, NewBasketScreen } from './basket-form-screens';
+
+const pressControl = (role: string, name: string) =>
+  fireEventAsync.press(screen.getByRole(role, { name }));
+const typeText = (label: string, text: string) =>
+  fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+async function renderFilledForm(Screen = CopyBasketScreen, basket = createShopBasket()) {
+  mockApi('GET /pro/baskets/basket-1', basket);
+  const navigation = await renderScreen(Screen, { params: { basketId: 'basket-1' } });
+  await screen.findByLabelText('Title');
+  return navigation;
+}
+
+/** Returns the body of the request. */
+async function submitNewBasket(buttonName = 'Publish the basket') {
+  const createBasket = mockApi('POST /pro/baskets', createShopBasket());
+  await pressControl('button', buttonName);
+  await screen.findByText(/^(Basket published|Draft saved)/);
+  return createBasket.mock.lastCall?.[0].body;
+}
+
+it('names the maximum price while the discount is too small', async () => {
+  await renderScreen(NewBasketScreen);
+
+  await typeText('Original value', '10');
+  await typeText('Selling price', '8');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'The discount must be at least 30 %: 7.00 € at most.',
+  );
+});
+
+it('clears the discount message when the original value rises', async () => {
+  await renderFilledForm();
+  await typeText('Selling price', '8');
+  await screen.findByRole('alert');
+
+  await typeText('Original value', '12');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('names every invalid field beside the submit button', async () => {
+  await renderScreen(NewBasketScreen);
+
+  await pressControl('button', 'Publish the basket');
+
+  expect(
+    await screen.findByText(
+      'To correct: photo, title, original value, selling price, category, possible allergens.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('saves a draft', async () => {
+  await renderFilledForm();
+
+  expect(await submitNewBasket('Save as a draft')).toMatchObject({ status: 'draft' });
+});
+
+it('sends an empty list for "No allergens"', async () => {
+  await renderFilledForm();
+
+  await pressControl('checkbox', 'No allergens');
+
+  expect(await submitNewBasket()).toMatchObject({ allergens: [] });
+});
+
+it('starts "Now" two minutes after submitting, by the server clock', async () => {
+  await renderFilledForm();
+  await pressControl('radio', 'Now');
+
+  setServerTime('2027-01-12T18:30:00Z');
+
+  expect(await submitNewBasket()).toMatchObject({
+    slotStart: expect.stringMatching(/^2027-01-12T18:32:/),
+  });
+});
+
+it('publishes a slot on another date', async () => {
+  await renderFilledForm();
+
+  await pressControl('radio', 'Other date');
+  await pressControl('button', 'Date, Thursday 14 January');
+  await pressControl('radio', 'Saturday 16 January');
+  await pressControl('button', 'Confirm');
+
+  expect(await submitNewBasket()).toMatchObject({ slotStart: '2027-01-16T21:00:00.000Z' });
+});
+
+it('publishes a slot that crosses midnight', async () => {
+  await renderFilledForm();
+
+  await pressControl('button', 'To, 19:00');
+  await pressControl('radio', '01 h');
+  await pressControl('button', 'Confirm');
+  await pressControl('switch', 'Ends the next day');
+
+  expect(await submitNewBasket()).toMatchObject({
+    slotStart: '2027-01-13T21:00:00.000Z',
+    slotEnd: '2027-01-14T04:00:00.000Z',
+  });
+});
+
+it('shows a server violation beside its field', async () => {
+  mockApiError('POST /pro/baskets', 400, {
+    code: 'invalid_input',
+    fields: { slotStart: { reason: 'in_past' } },
+  });
+  await renderFilledForm();
+
+  await pressControl('button', 'Publish the basket');
+
+  expect(await screen.findByText('This time has already passed.')).toBeOnTheScreen();
+});
+
+it.each(['Original value', 'Selling price'])(
+  'locks "%s" while orders are active',
+  async (label) => {
+    await renderFilledForm(EditBasketScreen, createShopBasket({ activeOrderCount: 1 }));
+
+    expect(screen.getByLabelText(label)).toHaveProp('readOnly', true);
+  },
+);
+
+it.each(['From, 18:00', 'To, 19:00'])('disables "%s" while orders are active', async (name) => {
+  await renderFilledForm(EditBasketScreen, createShopBasket({ activeOrderCount: 1 }));
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+it('restores the price when an order locks it during the edit', async () => {
+  mockApiError('PUT /pro/baskets/basket-1', 409, { code: 'basket_locked' });
+  await renderFilledForm(EditBasketScreen);
+  await typeText('Selling price', '5');
+  mockApi('GET /pro/baskets/basket-1', createShopBasket({ activeOrderCount: 1 }));
+
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByDisplayValue('6.00')).toBeOnTheScreen();
+});
+
+it('asks before typed text is lost', async () => {
+  await renderScreen(NewBasketScreen);
+  await typeText('Title', 'Panier du soir');
+
+  await pressControl('button', 'Back');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+it('closes without a question after a save', async () => {
+  const { onGoBack } = await renderFilledForm();
+  await typeText('Title', 'Panier du soir');
+
+  await submitNewBasket();
+
+  expect(onGoBack).toHaveBeenCalled();
+});
+
+it('disables publishing while offline', async () => {
+  setOnline(false);
+  await renderScreen(NewBasketScreen);
+
+  expect(screen.getByRole('button', { name: 'Publish the basket' })).toBeDisabled();
+});
