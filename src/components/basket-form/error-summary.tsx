@@ -1,5 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Notice } from '@/components/design-system';
 
@@ -7,12 +8,14 @@ import { Notice } from '@/components/design-system';
 export function ErrorSummary() {
   const { t } = useTranslation();
   const { errors, isSubmitted } = useFormState();
+  // Above the keyboard, the list would leave no room for the field being corrected.
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const invalidLabels = Object.entries(t('basketForm.labels', { returnObjects: true }))
     .filter(([fieldName]) => errors[fieldName])
     .map(([, label]) => label.toLowerCase());
 
   if (errors.root?.message) return <Notice tone="danger" message={errors.root.message} />;
-  if (!isSubmitted || invalidLabels.length === 0) return null;
+  if (!isSubmitted || isKeyboardOpen || invalidLabels.length === 0) return null;
   return (
     <Notice
       tone="danger"

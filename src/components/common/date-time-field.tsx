@@ -6,11 +6,15 @@ import { Button, PickerField, Sheet, useThemeColors } from '@/components/design-
 import { getAppServices } from '@/services/app-services';
 import type { DateTimePickerOptions } from '@/services/device/date-time-picker';
 
-export type DateTimeFieldProps = Omit<ComponentProps<typeof PickerField>, 'onPress'>;
+export type DateTimeFieldProps = Omit<ComponentProps<typeof PickerField>, 'onPress'> & {
+  /** Defaults to `label`. */
+  sheetTitle?: string;
+};
 
 /** The common part of `DateField` and `TimeField`: it opens the system's picker. */
 export function DateTimeField({
   pickerOptions,
+  sheetTitle,
   ...fieldProps
 }: DateTimeFieldProps & { pickerOptions: DateTimePickerOptions }) {
   const { t } = useTranslation();
@@ -36,7 +40,7 @@ export function DateTimeField({
       <PickerField {...fieldProps} onPress={openPicker} />
       <Sheet
         isOpen={isSheetOpen}
-        title={fieldProps.label}
+        title={sheetTitle ?? fieldProps.label}
         onClose={() => setIsSheetOpen(false)}
         footer={<Button label={t('fields.confirm')} onPress={confirmSelection} />}
       >

@@ -31,8 +31,18 @@ export function TimeRangeFields({ start, end }: TimeRangeFieldsProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <TimeField label={t('fields.startTime')} style={styles.field} {...start} />
-      <TimeField label={t('fields.endTime')} style={styles.field} {...end} />
+      <TimeField
+        label={t('fields.startTime')}
+        sheetTitle={t('fields.startTimeTitle')}
+        style={styles.field}
+        {...start}
+      />
+      <TimeField
+        label={t('fields.endTime')}
+        sheetTitle={t('fields.endTimeTitle')}
+        style={styles.field}
+        {...end}
+      />
     </View>
   );
 }

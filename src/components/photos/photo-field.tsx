@@ -35,7 +35,7 @@ export function PhotoField({
   const upload = usePhotoUpload();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isUploading = upload.isPending;
-  const visibleError = isUploading ? undefined : error;
+  const visibleError = isUploading || upload.isError ? undefined : error;
 
   useEffect(() => {
     onUploadingChange?.(isUploading);

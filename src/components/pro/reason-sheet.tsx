@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,6 +9,7 @@ import { FormTextField, Sheet } from '@/components/design-system';
 import { translateError } from '@/lib/i18n';
 
 import { ConfirmationStep } from './confirmation-step';
+import { useCloseGuard } from './use-close-guard';
 
 const MAX_REASON_LENGTH = 300;
 
@@ -26,10 +28,11 @@ type ReasonFormProps = {
   onConfirm: (reason: string) => Promise<unknown>;
   onSuccess: () => void;
   onBack: () => void;
+  onDirtyChange?: (isDirty: boolean) => void;
 };
 
 /** Asks a partner why it cancels. The customer reads the answer. */
-export function ReasonForm({ onConfirm, onSuccess, ...stepProps }: ReasonFormProps) {
+export function ReasonForm({ onConfirm, onSuccess, onDirtyChange, ...stepProps }: ReasonFormProps) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: '' } });
   const mutation = useMutation({
@@ -37,6 +40,12 @@ export function ReasonForm({ onConfirm, onSuccess, ...stepProps }: ReasonFormPro
     onSuccess: () => onSuccess(),
   });
   const submitForm = form.handleSubmit(({ reason }) => mutation.mutate(reason));
+  const { isDirty } = form.formState;
+
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+    return () => onDirtyChange?.(false);
+  }, [isDirty, onDirtyChange]);
 
   return (
     <ConfirmationStep {...stepProps} isDestructive mutation={mutation} onConfirm={submitForm}>
@@ -51,16 +60,22 @@ export function ReasonForm({ onConfirm, onSuccess, ...stepProps }: ReasonFormPro
   );
 }
 
-type ReasonSheetProps = Omit<ReasonFormProps, 'onSuccess' | 'onBack'> & {
+type ReasonSheetProps = Omit<ReasonFormProps, 'onSuccess' | 'onBack' | 'onDirtyChange'> & {
   title: string;
   onClose: () => void;
 };
 
 /** A `ReasonForm` in a sheet of its own, open while it is mounted. */
 export function ReasonSheet({ title, onClose, ...formProps }: ReasonSheetProps) {
+  const { sheetProps, onDirtyChange } = useCloseGuard(onClose);
   return (
-    <Sheet isOpen title={title} onClose={onClose}>
-      <ReasonForm {...formProps} onSuccess={onClose} onBack={onClose} />
+    <Sheet isOpen title={title} {...sheetProps}>
+      <ReasonForm
+        {...formProps}
+        onSuccess={onClose}
+        onBack={onClose}
+        onDirtyChange={onDirtyChange}
+      />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet, showToast } from '@/components/design-system';
+import { useCloseGuard } from '@/components/pro/use-close-guard';
 import type { ShopBasket } from '@/services/api/generated';
 
 import { BasketActionMenu } from './basket-action-menu';
@@ -17,6 +18,7 @@ export function BasketActionSheet({
 }) {
   const { t } = useTranslation();
   const [step, setStep] = useState<BasketStep>();
+  const { sheetProps, onDirtyChange } = useCloseGuard(onClose);
 
   function renderStep(name: BasketStep) {
     const Step = basketSteps[name];
@@ -24,11 +26,18 @@ export function BasketActionSheet({
       onClose();
       showToast(t(`shop.${name}.success`));
     }
-    return <Step basket={basket} onSuccess={handleSuccess} onBack={() => setStep(undefined)} />;
+    return (
+      <Step
+        basket={basket}
+        onSuccess={handleSuccess}
+        onBack={() => setStep(undefined)}
+        onDirtyChange={onDirtyChange}
+      />
+    );
   }
 
   return (
-    <Sheet isOpen title={step ? t(`shop.actions.${step}`) : basket.title} onClose={onClose}>
+    <Sheet isOpen title={step ? t(`shop.actions.${step}`) : basket.title} {...sheetProps}>
       {step ? (
         renderStep(step)
       ) : (

@@ -14,7 +14,12 @@ import { getBasketSlot } from '@/lib/basket-slot';
 import { getReservedQuantity, toBasketInput } from '@/lib/shop-baskets';
 import type { ShopBasket } from '@/services/api/generated';
 
-type StepProps = { basket: ShopBasket; onSuccess: () => void; onBack: () => void };
+type StepProps = {
+  basket: ShopBasket;
+  onSuccess: () => void;
+  onBack: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
+};
 
 function ChangeQuantityStep({ basket, onSuccess, onBack }: StepProps) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { createBasketSchema } from '@/lib/basket-schema';
 import { createDefaultSlot, getBasketSlot, toSlotValues } from '@/lib/basket-slot';
@@ -54,6 +55,7 @@ export function useBasketForm(options: BasketFormOptions) {
   }, [isLocked, resetField]);
 
   function submitForm(status: BasketInput['status']) {
+    Keyboard.dismiss();
     return form.handleSubmit((values) =>
       saveBasket.mutate(toBasketInput(values, values.slot, status), {
         onError: (error) => setFormErrors(form, error, formFieldNames),

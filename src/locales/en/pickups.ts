@@ -8,7 +8,7 @@ export const pickups: typeof fr.pickups = {
   alreadyPaid: 'Already paid · {{amount}}',
   invalidScan: 'This QR code is not a Katouri pickup code.',
   offline:
-    'Validating a code needs a connection. Write down the customer’s code and validate it once the network is back.',
+    'Validating a code needs a connection. Check your Wi-Fi or mobile data: the scanner resumes by itself.',
   footerLabels: { pending: 'Checking…', success: 'Next customer', error: 'Try another code' },
   camera: {
     instruction: 'Aim at the customer’s QR code',

@@ -22,7 +22,7 @@ export const basketForm = {
   titlePlaceholder: 'Par exemple : Panier boulangerie',
   descriptionHint:
     'Facultative. Ne vendez aucun produit dont la date limite de consommation (DLC) est dépassée.',
-  maxPrice: '{{price}} maximum.',
+  maxPrice: '{{price}} maximum.',
   reservedQuantity_one: 'Dont {{count}} déjà réservé.',
   reservedQuantity_other: 'Dont {{count}} déjà réservés.',
   pickup: 'Retrait',

@@ -6,7 +6,7 @@ export const pickups = {
   alreadyPaid: 'Déjà payé · {{amount}}',
   invalidScan: 'Ce QR code n’est pas un code de retrait Katouri.',
   offline:
-    'Il faut une connexion pour valider un code. Notez celui du client et validez-le dès le retour du réseau.',
+    'Il faut une connexion pour valider un code. Vérifiez le Wi-Fi ou les données mobiles : le scanner reprendra tout seul.',
   footerLabels: {
     pending: 'Vérification…',
     success: 'Client suivant',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { setServerTime } from '@/dev/test-utilities/app-state';
 import { createPage } from '@/dev/test-utilities/fixtures/common';
@@ -129,4 +129,25 @@ it('keeps the reason after a failed cancellation', async () => {
 
   await screen.findByText(/Something went wrong/);
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Panne de four');
+});
+
+it('asks before closing over a typed reason', async () => {
+  await openActionSheet(reservedBasket);
+  pressButton('Cancel orders');
+  await fireEventAsync.changeText(screen.getByLabelText('Reason'), 'Panne de four');
+
+  pressButton('Close');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  const olderBasket = createShopBasket({ id: 'basket-2', title: 'Panier traiteur' });
+  mockApi('GET /pro/baskets', ({ query }) =>
+    query.cursor ? createPage([olderBasket]) : createPage([draft], 'cursor-1'),
+  );
+
+  await renderScreen(ShopOffersScreen);
+
+  expect(await screen.findByText('Panier traiteur')).toBeOnTheScreen();
 });
