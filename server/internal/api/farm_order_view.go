@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"katouri/server/internal/orders"
+	"katouri/server/internal/phonenumber"
 )
 
 // toFarmOrderDetails lists the offers only while the order is unpaid, which keeps lists small.
@@ -55,12 +56,15 @@ func toOrderHandover(order orders.Order) *OrderHandover {
 	if offer == nil {
 		return nil
 	}
-	return &OrderHandover{
-		OptionID:    offer.OptionID,
-		Mode:        HandoverMode(offer.Mode),
-		RelayName:   offer.RelayName,
-		RelayHours:  offer.RelayHours,
-		PhoneNumber: order.Farm.DeliveryPhoneNumber,
-		Landmark:    order.Farm.DeliveryLandmark,
+	handover := &OrderHandover{
+		OptionID:   offer.OptionID,
+		Mode:       HandoverMode(offer.Mode),
+		RelayName:  offer.RelayName,
+		RelayHours: offer.RelayHours,
+		Landmark:   order.Farm.DeliveryLandmark,
 	}
+	if phoneNumber := order.Farm.DeliveryPhoneNumber; phoneNumber != nil {
+		handover.PhoneNumber = new(phonenumber.Format(*phoneNumber))
+	}
+	return handover
 }

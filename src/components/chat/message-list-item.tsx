@@ -1,7 +1,7 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/design-system';
+import { FarmOrderCard } from '@/components/farm-orders/farm-order-card';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 
@@ -20,7 +20,7 @@ export function MessageListItem({ row, userId, correspondentReadSequence }: Mess
     case 'day':
       return <DaySeparator sentAt={row.sentAt} />;
     case 'orderCard':
-      return null;
+      return <FarmOrderCard orderId={row.orderId} />;
     case 'unsent':
       return <UnsentMessage entry={row.entry} />;
     case 'text': {

@@ -16,9 +16,19 @@ type OrderListCardProps = { order: Order };
 
 export const OrderListCard = memo(function OrderListCard({ order }: OrderListCardProps) {
   const navigation = useNavigation();
-  const routeName = order.status === 'held' ? 'Checkout' : 'OrderDetail';
+  const { id: orderId, expiresAt, farm, status } = order;
+
+  /** An order that is still to be paid opens where it is paid. */
+  function openOrder() {
+    if (farm && expiresAt) {
+      navigation.navigate('Conversation', { conversationId: farm.conversationId, orderId });
+    } else {
+      navigation.navigate(status === 'held' ? 'Checkout' : 'OrderDetail', { orderId });
+    }
+  }
+
   return (
-    <Card onPress={() => navigation.navigate(routeName, { orderId: order.id })}>
+    <Card onPress={openOrder}>
       {order.isActive ? <ActiveOrderSummary order={order} /> : <PastOrderSummary order={order} />}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type StatusAppearance } from '@/components/design-system';
+import { isAtRelayPoint } from '@/lib/farm-orders';
 import type { Order, OrderStatus } from '@/services/api/generated';
 
 const statusAppearances: Record<OrderStatus, StatusAppearance> = {
@@ -21,6 +22,12 @@ export function OrderStatusBadge({ order }: { order: Order }) {
   const { t } = useTranslation();
   if (order.isPaymentPending) {
     return <Badge icon="hourglass-outline" tone="warning" label={t('orders.paymentPending')} />;
+  }
+  if (order.statusReason === 'noAnswer') {
+    return <Badge icon="timer-outline" tone="neutral" label={t('farmOrders.badges.noAnswer')} />;
+  }
+  if (isAtRelayPoint(order)) {
+    return <Badge icon="cube" tone="success" label={t('farmOrders.badges.atRelayPoint')} />;
   }
   return (
     <Badge {...statusAppearances[order.status]} label={t(`orders.statuses.${order.status}`)} />

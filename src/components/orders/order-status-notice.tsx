@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/design-system';
 import { useFormatters } from '@/hooks/use-formatters';
+import { isAtRelayPoint } from '@/lib/farm-orders';
 import type { Order } from '@/services/api/generated';
 
 /** Tells the customer how an order ended and what happened to their money. */
@@ -22,6 +23,15 @@ export function OrderStatusNotice({ order }: { order: Order }) {
         isAnnounced
       />
     );
+  }
+  if (status === 'declined') {
+    const title = statusReason
+      ? t(`orders.statusReasons.${statusReason}`)
+      : t('farmOrders.customer.declined');
+    return <Notice tone="primary" title={title} message={t('orders.outcomes.cancelled')} />;
+  }
+  if (isAtRelayPoint(order)) {
+    return <Notice tone="success" message={t('farmOrders.customer.atRelayPoint')} />;
   }
   if (status === 'noShow') return <Notice tone="danger" message={t('orders.outcomes.noShow')} />;
   if (!completedAt || order.isActive) return null;

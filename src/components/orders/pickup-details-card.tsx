@@ -1,19 +1,29 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow } from '@/components/design-system';
+import { handoverModeIcons } from '@/components/farm/handover-mode-icons';
 import { AllergenRow } from '@/components/surplus/allergen-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { useNow } from '@/hooks/use-now';
+import { formatHandoverTitle } from '@/lib/farm-orders';
 import type { Location, Order, TimeWindow } from '@/services/api/generated';
 
 export function PickupDetailsCard({ order }: { order: Order }) {
-  const { isActive, location, surplus, window } = order;
+  const { handover, isActive, location, surplus, window } = order;
   if (!window && !location) return null;
   return (
     <Card>
       {window && <TimeWindowRow window={window} hasCountdown={isActive} />}
-      {location && <AddressRow location={location} />}
+      {handover && location && (
+        <ListRow
+          icon={handoverModeIcons[handover.mode]}
+          title={formatHandoverTitle({ ...handover, location })}
+          subtitle={handover.relayHours ?? handover.landmark}
+          detail={handover.phoneNumber}
+        />
+      )}
+      {location && <AddressRow location={location} isDelivery={handover?.mode === 'delivery'} />}
       {surplus && <AllergenRow allergens={surplus.allergens} />}
     </Card>
   );
@@ -42,7 +52,14 @@ function TimeWindowRow({ window, hasCountdown }: { window: TimeWindow; hasCountd
   );
 }
 
-function AddressRow({ location }: { location: Location }) {
+/** A delivery address has no coordinates of its own, hence no distance. */
+function AddressRow({ location, isDelivery }: { location: Location; isDelivery: boolean }) {
   const locationLabel = useLocationLabel(location);
-  return <ListRow icon="location-outline" title={location.address} subtitle={locationLabel} />;
+  return (
+    <ListRow
+      icon="location-outline"
+      title={location.address}
+      subtitle={isDelivery ? undefined : locationLabel}
+    />
+  );
 }

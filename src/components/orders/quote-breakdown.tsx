@@ -7,8 +7,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import type { Quote } from '@/services/api/generated';
 
 type QuoteBreakdownProps = {
-  /** While undefined, each amount shows as a dash. */
-  quote: Quote | undefined;
+  /** A missing amount shows as a dash. */
+  quote: Partial<Quote> | undefined;
   subtotalLabel?: string;
   /** Adds the line of the handover fee, also when that fee is zero. */
   handoverLabel?: string;

@@ -10,6 +10,7 @@ import {
   useAnnouncement,
   type StatusAppearance,
 } from '@/components/design-system';
+import { FarmOrderLines } from '@/components/farm-orders/farm-order-lines';
 import { spacing, tones } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { formatOrderTitle } from '@/lib/orders';
@@ -52,6 +53,7 @@ export function PickupSuccess({ order }: { order: Order }) {
         subtitle={order.customerName}
         detail={t('pickups.alreadyPaid', { amount: formatPrice(order.quote.subtotalCents) })}
       />
+      {order.farm && <FarmOrderLines lines={order.farm.lines} isCompact />}
     </ResultCard>
   );
 }

@@ -31,13 +31,19 @@ export function PartnerOrderRow({ order, onPress }: { order: Order; onPress?: ()
   );
 }
 
-function PartnerStatusBadge({ order }: { order: Order }) {
+export function PartnerStatusBadge({ order }: { order: Order }) {
   const { t } = useTranslation();
   if (order.status === 'paid') {
     return <Badge icon="time-outline" tone="warning" label={t('pro.toHandOver')} />;
   }
-  if (order.status === 'collected') {
-    return <Badge icon="checkmark-circle" tone="success" label={t('orders.statuses.collected')} />;
+  if (order.status === 'requested') {
+    return (
+      <Badge icon="chatbubble-outline" tone="warning" label={t('farmOrders.badges.toAnswer')} />
+    );
+  }
+  if (order.status === 'collected' || order.status === 'handedOver') {
+    const label = t(`orders.statuses.${order.status}`);
+    return <Badge icon="checkmark-circle" tone="success" label={label} />;
   }
   return <OrderStatusBadge order={order} />;
 }

@@ -13,6 +13,7 @@ export { fields } from './fields';
 export { help } from './help';
 export { farmCatalog } from './farm-catalog';
 export { fields } from './fields';
+export { farmOrders } from './farm-orders';
 export { home } from './home';
 export { municipalities } from './municipalities';
 export { orders } from './orders';

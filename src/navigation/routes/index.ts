@@ -2,6 +2,7 @@ import { accountRoutes } from './account-routes';
 import { authRoutes } from './auth-routes';
 import { chatRoutes } from './chat-routes';
 import { farmCatalogRoutes } from './farm-catalog-routes';
+import { farmOrderRoutes } from './farm-order-routes';
 import { orderRoutes } from './order-routes';
 import { partnerProfileRoutes } from './partner-profile-routes';
 import { pickupRoutes } from './pickup-routes';
@@ -13,6 +14,7 @@ export const routes = {
   ...authRoutes,
   ...chatRoutes,
   ...farmCatalogRoutes,
+  ...farmOrderRoutes,
   ...orderRoutes,
   ...partnerProfileRoutes,
   ...pickupRoutes,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/common/query-view';
 import { Card, ListRow, ScrollScreen, Skeleton, SkeletonGroup } from '@/components/design-system';
+import { FarmOrderContents } from '@/components/farm-orders/farm-order-contents';
 import { CancelOrderButton } from '@/components/orders/cancel-order-button';
 import { OrderQuoteCard } from '@/components/orders/order-quote-card';
 import { OrderStatusBadge } from '@/components/orders/order-status-badge';
@@ -13,6 +14,7 @@ import { ReceiptButton } from '@/components/orders/receipt-button';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
 import { spacing } from '@/constants/theme';
 import { useOrder } from '@/hooks/orders/use-order';
+import { hasFarmDetails } from '@/lib/farm-orders';
 import { formatOrderTitle } from '@/lib/orders';
 import { resolveServerUrl } from '@/services/api/server-url';
 
@@ -36,6 +38,7 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
           {order.status === 'held' && <HoldReminder order={order} />}
           <OrderStatusNotice order={order} />
           <PickupDetailsCard order={order} />
+          {hasFarmDetails(order) && <FarmOrderContents order={order} />}
           <OrderQuoteCard order={order} />
           <View style={styles.links}>
             <ReceiptButton order={order} />

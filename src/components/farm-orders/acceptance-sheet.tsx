@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '@/components/common/query-view';
+import {
+  Button,
+  ListRow,
+  Notice,
+  RowGroup,
+  Sheet,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '@/components/design-system';
+import { useAnswerFarmRequest } from '@/hooks/farm-orders/use-farm-order-mutations';
+import { useHandoverProposal } from '@/hooks/farm-orders/use-farm-order-queries';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { FarmOrder } from '@/lib/farm-orders';
+import { getErrorMessage } from '@/services/api/error-messages';
+import type { HandoverOffer } from '@/services/api/generated';
+
+import { useOfferRowContent } from './handover-rows';
+
+type AcceptanceSheetProps = { order: FarmOrder; onEdit: () => void; onClose: () => void };
+
+/** Accepts the requested quantities with the prefilled windows. It is open while it is mounted. */
+export function AcceptanceSheet({ order, onEdit, onClose }: AcceptanceSheetProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const proposalQuery = useHandoverProposal(order.id);
+  const answerRequest = useAnswerFarmRequest(order.id);
+  const proposedOffers = proposalQuery.data ?? [];
+
+  function acceptRequest() {
+    const lines = order.farm.lines.map(({ productId, requestedThousandths }) => ({
+      productId,
+      quantityThousandths: requestedThousandths,
+    }));
+    const offers = proposedOffers.map(({ optionId, window }) => ({ optionId, window }));
+    answerRequest.mutate({ lines, offers }, { onError: () => proposalQuery.refetch() });
+  }
+
+  const footer = proposedOffers.length > 0 && (
+    <>
+      {answerRequest.error && (
+        <Notice tone="danger" message={getErrorMessage(answerRequest.error)} />
+      )}
+      <Button
+        label={t('farmOrders.acceptance.confirm')}
+        isLoading={answerRequest.isPending}
+        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        onPress={acceptRequest}
+      />
+      <Button variant="outline" label={t('farmOrders.acceptance.editWindows')} onPress={onEdit} />
+    </>
+  );
+
+  return (
+    <Sheet isOpen title={t('farmOrders.acceptance.title')} footer={footer} onClose={onClose}>
+      <QueryView query={proposalQuery} skeleton={<ProposalSkeleton />}>
+        {(offers) => <ProposedOffers offers={offers} customerName={order.customerName} />}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+function ProposedOffers(props: { offers: HandoverOffer[]; customerName: string }) {
+  const { t } = useTranslation();
+  const getRowContent = useOfferRowContent();
+
+  if (props.offers.length === 0) {
+    return <Notice tone="warning" message={t('farmOrders.acceptance.noOption')} />;
+  }
+  return (
+    <>
+      <Text color="secondaryText">
+        {t('farmOrders.acceptance.message', { name: props.customerName })}
+      </Text>
+      <RowGroup>
+        {props.offers.map((offer) => (
+          <ListRow key={offer.optionId} {...getRowContent(offer)} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function ProposalSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton width="80%" />
+      <Skeleton height={132} />
+      <Skeleton height={52} />
+    </SkeletonGroup>
+  );
+}

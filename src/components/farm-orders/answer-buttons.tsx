@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Text } from '@/components/design-system';
+import { spacing } from '@/constants/theme';
+import { useAnswerFarmRequest } from '@/hooks/farm-orders/use-farm-order-mutations';
+import type { FarmOrder } from '@/lib/farm-orders';
+
+import { AcceptanceSheet } from './acceptance-sheet';
+import { ConfirmationSheet } from './confirmation-sheet';
+import { useDeadlineValues } from './use-deadline-values';
+
+export function AnswerButtons({ order }: { order: FarmOrder }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deadline = useDeadlineValues(order);
+  const [openSheet, setOpenSheet] = useState<'acceptance' | 'refusal'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function openAnswerForm() {
+    closeSheet();
+    navigation.navigate('FarmAnswer', { orderId: order.id });
+  }
+
+  return (
+    <>
+      <Button
+        icon="checkmark"
+        label={t('farmOrders.farmer.accept')}
+        onPress={() => setOpenSheet('acceptance')}
+      />
+      <View style={styles.row}>
+        <Button
+          variant="outline"
+          label={t('farmOrders.farmer.acceptPartly')}
+          onPress={openAnswerForm}
+          style={styles.button}
+        />
+        <Button
+          variant="outline"
+          label={t('farmOrders.farmer.decline')}
+          onPress={() => setOpenSheet('refusal')}
+          style={styles.button}
+        />
+      </View>
+      <Text variant="caption" color="secondaryText" align="center">
+        {t('farmOrders.farmer.answerDeadline', deadline)}
+      </Text>
+      {openSheet === 'acceptance' && (
+        <AcceptanceSheet order={order} onEdit={openAnswerForm} onClose={closeSheet} />
+      )}
+      {openSheet === 'refusal' && <RefusalSheet order={order} onClose={closeSheet} />}
+    </>
+  );
+}
+
+function RefusalSheet({ order, onClose }: { order: FarmOrder; onClose: () => void }) {
+  const { t } = useTranslation();
+  const answerRequest = useAnswerFarmRequest(order.id);
+  const lines = order.farm.lines.map(({ productId }) => ({ productId, quantityThousandths: 0 }));
+
+  return (
+    <ConfirmationSheet
+      title={t('farmOrders.refusal.title')}
+      message={t('farmOrders.refusal.message', { name: order.customerName })}
+      confirmLabel={t('farmOrders.refusal.confirm')}
+      isDestructive
+      mutation={answerRequest}
+      onConfirm={() => answerRequest.mutate({ lines, offers: [] })}
+      onClose={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1 },
+});

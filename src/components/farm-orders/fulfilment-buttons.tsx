@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/design-system';
+import { ReasonSheet } from '@/components/pro/reason-sheet';
+import {
+  useCancelFarmOrder,
+  useCompleteFarmOrder,
+} from '@/hooks/farm-orders/use-farm-order-mutations';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { Order } from '@/services/api/generated';
+
+import { ConfirmationSheet } from './confirmation-sheet';
+
+/** A relay order has no code to validate, because the farmer does not meet its customer. */
+export function CompletionButtons({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isRelayOrder = order.handover?.mode === 'relay';
+
+  return (
+    <>
+      {!isRelayOrder && (
+        <Button
+          icon="scan-outline"
+          label={t('farmOrders.farmer.validateCode')}
+          onPress={() => navigation.navigate('Pickups')}
+        />
+      )}
+      <Button
+        variant={isRelayOrder ? 'primary' : 'outline'}
+        icon="checkmark-done"
+        label={t('farmOrders.farmer.complete')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <CompletionSheet order={order} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function CompletionSheet({ order, onClose }: { order: Order; onClose: () => void }) {
+  const { t } = useTranslation();
+  const completeOrder = useCompleteFarmOrder(order.id);
+  const { customerName: name, handover } = order;
+
+  return (
+    <ConfirmationSheet
+      title={t('farmOrders.completion.title')}
+      message={
+        handover?.relayName
+          ? t('farmOrders.completion.relayMessage', { name, relayName: handover.relayName })
+          : t('farmOrders.completion.message', { name })
+      }
+      confirmLabel={t('farmOrders.completion.confirm')}
+      mutation={completeOrder}
+      onConfirm={() => completeOrder.mutate()}
+      onClose={onClose}
+    />
+  );
+}
+
+export function CancelSaleButton({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const cancelOrder = useCancelFarmOrder(order.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="text"
+        label={t(`farmOrders.farmer.${order.paidAt ? 'refund' : 'cancel'}`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ReasonSheet
+          title={t('farmOrders.cancellation.title')}
+          message={t(`farmOrders.cancellation.${order.paidAt ? 'refund' : 'noCharge'}`, {
+            name: order.customerName,
+            total: formatPrice(order.quote.totalCents),
+          })}
+          confirmLabel={t('orders.cancellation.confirm')}
+          onConfirm={cancelOrder.mutateAsync}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Chevron, Divider, ListRow, Text } from '@/components/design-system';
+import { PartnerStatusBadge } from '@/components/pro/partner-order-row';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+import { formatHandoverTitle, type FarmOrder } from '@/lib/farm-orders';
+import { resolveServerUrl } from '@/services/api/server-url';
+
+import { useDeadlineValues } from './use-deadline-values';
+
+/** A farm order in one of its farmer's lists. It opens the order's conversation. */
+export function ReceivedOrderCard({ order }: { order: FarmOrder }) {
+  const { formatPrice } = useFormatters();
+  const navigation = useNavigation();
+  const scheduleLabel = useScheduleLabel(order);
+  const { conversationId } = order.farm;
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('Conversation', { conversationId, orderId: order.id })}
+    >
+      <ListRow
+        photoUri={resolveServerUrl(order.photo.cardUrl)}
+        photoSize="large"
+        title={order.customerName}
+        subtitle={order.title}
+        detail={scheduleLabel}
+        accessory={<Chevron />}
+      />
+      <Divider />
+      <View style={styles.statusLine}>
+        <PartnerStatusBadge order={order} />
+        <Text variant="bodyStrong">{formatPrice(order.quote.subtotalCents)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+/** The deadline of an unpaid order, the handover of a paid one, or else the order's date. */
+function useScheduleLabel(order: FarmOrder): string {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeWindow } = useFormatters();
+  const deadline = useDeadlineValues(order);
+  const { handover, location, window } = order;
+
+  if (order.expiresAt) return t('farmOrders.list.deadline', deadline);
+  if (order.status === 'paid' && handover && location && window) {
+    return `${formatHandoverTitle({ ...handover, location })}\n${formatTimeWindow(window)}`;
+  }
+  return formatDate(order.completedAt ?? order.createdAt);
+}
+
+const styles = StyleSheet.create({
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});
