@@ -20,26 +20,33 @@ type PhotoProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Photo({ uri, previewUri, label = '', style }: PhotoProps) {
+export function Photo({ uri, previewUri, label, style }: PhotoProps) {
   const styles = useStyles();
   // Not a boolean, because a list reuses this component for other photos.
   const [failedUri, setFailedUri] = useState<string>();
   return (
     <View style={[styles.frame, style]}>
       {!!uri && uri === failedUri && <Icon name="image-outline" size={24} color="controlBorder" />}
-      <Image
-        source={uri}
-        placeholder={previewUri}
-        placeholderContentFit="cover"
-        recyclingKey={uri}
-        accessible={label !== ''}
-        accessibilityLabel={label}
-        cachePolicy="memory-disk"
-        transition={motion.durationMs.normal}
-        onError={() => setFailedUri(uri)}
-        style={StyleSheet.absoluteFill}
-      />
+      {!!previewUri && <ImageLayer uri={previewUri} />}
+      <ImageLayer uri={uri} label={label} onError={() => setFailedUri(uri)} />
     </View>
+  );
+}
+
+type ImageLayerProps = Pick<PhotoProps, 'uri' | 'label'> & { onError?: () => void };
+
+function ImageLayer({ uri, label = '', onError }: ImageLayerProps) {
+  return (
+    <Image
+      source={uri}
+      recyclingKey={uri}
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      cachePolicy="memory-disk"
+      transition={motion.durationMs.normal}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
