@@ -27,8 +27,7 @@ func NewSignUpInput(overrides ...func(*api.SignUpInput)) api.SignUpInput {
 // CreateCustomer signs up a new user.
 func (s *Server) CreateCustomer(overrides ...func(*api.SignUpInput)) *Client {
 	s.t.Helper()
-	session := Decode[api.Session](s.NewAnonymousClient().Post("/auth/sign-up", NewSignUpInput(overrides...)))
-	return &Client{server: s, Token: session.Token, User: session.User}
+	return s.NewSessionClient(s.NewAnonymousClient().Post("/auth/sign-up", NewSignUpInput(overrides...)))
 }
 
 // CreatePartner signs up the owner of an approved partner: a shop in Cayenne, unless overridden.

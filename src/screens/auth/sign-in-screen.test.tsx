@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { mockApiError } from '@/dev/test-utilities/mock-api';
+import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
+import { queryClient } from '@/services/api/query-client';
 
 import { SignInScreen } from './sign-in-screen';
 
@@ -31,6 +32,26 @@ it('keeps the email address after a failure', async () => {
 
   await submitCredentials('maelys@example.test', 'secret-password');
   await screen.findByRole('alert');
+
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue('maelys@example.test');
+});
+
+it('hides phone sign-in and password reset on a server that sends no codes', async () => {
+  queryClient.setQueryData(['capabilities'], { phoneSignInAvailable: false, mailAvailable: false });
+
+  await renderScreen(SignInScreen);
+
+  expect(screen.queryByText('Phone')).toBeNull();
+  expect(screen.queryByText('Forgot your password?')).toBeNull();
+});
+
+it('keeps the email address while the phone tab is shown', async () => {
+  mockApi('GET /capabilities', { phoneSignInAvailable: true });
+  await renderScreen(SignInScreen);
+  fireEvent.changeText(screen.getByLabelText('Email address'), 'maelys@example.test');
+
+  fireEvent.press(await screen.findByText('Phone'));
+  fireEvent.press(screen.getByText('Email'));
 
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('maelys@example.test');
 });

@@ -79,3 +79,11 @@ it('goes back once discarding is confirmed', async () => {
 
   expect(onGoBack).toHaveBeenCalled();
 });
+
+it('opens the terms before the account exists', async () => {
+  const { onNavigate } = await renderScreen(SignUpScreen);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Terms of use' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('LegalDocument', { documentName: 'terms' });
+});
