@@ -969,6 +969,7 @@ components:
         - sms_unavailable
         - sold_out
         - subtotal_too_large
+        - too_many_codes
         - too_many_farm_requests
         - too_many_holds
         - too_many_products
@@ -994,7 +995,6 @@ components:
         - too_far_ahead
         - too_large
         - too_long
-        - too_many_codes
         - too_short
         - too_small
 

@@ -106,11 +106,7 @@ func newTooManyCodesError(scope codeScope) error {
 	if scope.isSMS() {
 		field = "phoneNumber"
 	}
-	return &apperror.Error{
-		Code:    apperror.RateLimited,
-		Message: fmt.Sprintf("%s exceeds the limit of %d codes per day", field, maxDailyCodesPerRecipient),
-		Fields:  apperror.Violations{field: {Reason: reasonTooManyCodes, Limit: new(maxDailyCodesPerRecipient)}},
-	}
+	return apperror.New(codeTooManyCodes, "%s exceeds the limit of %d codes per day", field, maxDailyCodesPerRecipient)
 }
 
 // DeleteExpiredCodes removes the codes that are neither usable nor counted by a daily limit.

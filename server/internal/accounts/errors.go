@@ -12,6 +12,7 @@ var (
 	codePasswordIncorrect  = apperror.Code{Name: "password_incorrect", HTTPStatus: http.StatusForbidden}
 	codeIncorrect          = apperror.Code{Name: "code_incorrect", HTTPStatus: http.StatusForbidden}
 	codeExpired            = apperror.Code{Name: "code_expired", HTTPStatus: http.StatusForbidden}
+	codeTooManyCodes       = apperror.Code{Name: "too_many_codes", HTTPStatus: http.StatusTooManyRequests}
 	codeSMSLimitReached    = apperror.Code{Name: "sms_limit_reached", HTTPStatus: http.StatusTooManyRequests}
 	codeSMSUnavailable     = apperror.NewConflictCode("sms_unavailable")
 	codeMailUnavailable    = apperror.NewConflictCode("mail_unavailable")
@@ -19,7 +20,4 @@ var (
 	codeProfileRequired    = apperror.NewConflictCode("profile_required")
 )
 
-const (
-	reasonNotMobileNumber apperror.Reason = "not_mobile_number"
-	reasonTooManyCodes    apperror.Reason = "too_many_codes"
-)
+const reasonNotMobileNumber apperror.Reason = "not_mobile_number"

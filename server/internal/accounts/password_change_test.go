@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 
 	"katouri/server/dev/devapp"
@@ -48,7 +49,7 @@ func TestChangePasswordClosesSocketOfOtherSession(t *testing.T) {
 
 	changePassword(customer, testserver.PasswordProof).RequireSuccess()
 
-	socket.WaitForClose()
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.WaitForClose())
 }
 
 func TestChangePasswordTellsUserByMail(t *testing.T) {

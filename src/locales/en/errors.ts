@@ -38,6 +38,7 @@ const codes: typeof fr.errors.codes = {
   sold_out: 'Just sold out',
   subtotal_too_large: 'A request cannot exceed 10,000 €.',
   timeout: 'This is taking too long. Try again.',
+  too_many_codes: 'At most 5 codes a day. Try again tomorrow.',
   too_many_farm_requests: 'You already have five unanswered requests with this farm.',
   too_many_holds: 'You already have three unpaid reservations. Pay for one or cancel it.',
   too_many_products: 'You already have 200 products. Remove one to add another.',
@@ -57,7 +58,6 @@ const fields: typeof fr.errors.fields = {
   too_far_ahead: 'Choose a date within {{limit}} days.',
   too_large: 'At most {{limit}}.',
   too_long: 'At most {{limit}} characters.',
-  too_many_codes: 'At most {{limit}} codes a day. Try again tomorrow.',
   too_short: 'At least {{limit}} characters.',
   too_small: 'At least {{limit}}.',
 };

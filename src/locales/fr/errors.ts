@@ -39,6 +39,7 @@ const codes: Record<ApiErrorCode, string> = {
   sold_out: 'Tout juste épuisé',
   subtotal_too_large: 'Une demande ne peut pas dépasser 10 000 €.',
   timeout: 'La réponse met trop de temps à arriver. Réessayez.',
+  too_many_codes: '5 codes par jour au maximum. Réessayez demain.',
   too_many_farm_requests: 'Vous avez déjà cinq demandes sans réponse auprès de cette ferme.',
   too_many_holds: 'Vous avez déjà trois réservations à payer. Payez-en une ou annulez-la.',
   too_many_products: 'Vous avez déjà 200 produits. Retirez-en un pour en ajouter un autre.',
@@ -58,7 +59,6 @@ const fields: Record<FieldErrorReason, string> = {
   too_far_ahead: 'Choisissez une date dans les {{limit}} jours.',
   too_large: '{{limit}} au maximum.',
   too_long: '{{limit}} caractères au maximum.',
-  too_many_codes: '{{limit}} codes par jour au maximum. Réessayez demain.',
   too_short: '{{limit}} caractères au minimum.',
   too_small: '{{limit}} au minimum.',
 };
