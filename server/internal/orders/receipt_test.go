@@ -21,7 +21,7 @@ func getReceipt(client *testserver.Client, order api.Order) api.Receipt {
 }
 
 func deliverReceipts(server *testserver.Server) {
-	server.RunJob("mail-receipts")
+	server.RunJob("send-notifications")
 	server.RunJob("send-mail")
 }
 
