@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { openConversation, requestFarmOrder } from '@/services/api/generated';
+import {
+  answerFarmRequest,
+  getHandoverProposal,
+  openConversation,
+  requestFarmOrder,
+} from '@/services/api/generated';
 
 import { createCustomer } from './support/accounts';
 import { addProduct, createFarm } from './support/farms';
@@ -48,12 +53,13 @@ test('a message is unread on the other phone until its conversation is opened', 
 test('messages queued offline survive a restart and arrive once, in order', async ({ openApp }) => {
   const { customer, farm, path } = await createConversation();
   const product = await addProduct(farm);
-  await requestFarmOrder({
+  const lines = [{ productId: product.id, quantityThousandths: 3000 }];
+  const { data: order } = await requestFarmOrder({
     auth: customer.token,
     body: {
       clientId: randomUUID(),
       farmId: farm.partnerId,
-      lines: [{ productId: product.id, quantityThousandths: 3000 }],
+      lines,
     },
   });
   const customerPage = await openApp(path, customer);
@@ -68,7 +74,9 @@ test('messages queued offline survive a restart and arrive once, in order', asyn
   const farmerPage = await openApp(path, farm);
   await sendTexts(farmerPage, 'Text D', 'Text E');
   await expect(farmerPage.getByText('Sent', { exact: true })).toHaveCount(2);
-  // ACCEPT
+  const farmRequest = { auth: farm.token, path: { orderId: order.id } };
+  const { data: proposal } = await getHandoverProposal(farmRequest);
+  await answerFarmRequest({ ...farmRequest, body: { lines, offers: proposal.offers } });
   await reconnectServer(customerPage);
 
   for (const page of [customerPage, farmerPage]) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/design-system';
@@ -8,6 +9,8 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { MessageBubble } from './message-bubble';
 import type { MessageRow } from './message-rows';
 import { UnsentMessage } from './unsent-message';
+
+const MemoizedFarmOrderCard = memo(FarmOrderCard);
 
 type MessageListItemProps = {
   row: MessageRow;
@@ -20,7 +23,7 @@ export function MessageListItem({ row, userId, correspondentReadSequence }: Mess
     case 'day':
       return <DaySeparator sentAt={row.sentAt} />;
     case 'orderCard':
-      return <FarmOrderCard orderId={row.orderId} />;
+      return <MemoizedFarmOrderCard orderId={row.orderId} />;
     case 'unsent':
       return <UnsentMessage entry={row.entry} />;
     case 'text': {

@@ -2,11 +2,11 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, Notice } from '@/components/design-system';
+import { LoadFailure } from '@/components/common/load-failure';
+import { Button, EmptyState } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
 import { useOlderMessages } from '@/hooks/chat/use-messages';
 import { useReadReceipts } from '@/hooks/chat/use-read-receipts';
-import { getErrorMessage } from '@/services/api/error-messages';
 import type { Conversation, Message } from '@/services/api/generated';
 import type { MessageEntry } from '@/stores/outbox-store';
 import { useCurrentUser } from '@/stores/session-store';
@@ -54,16 +54,15 @@ export function MessageList({ conversation, messages, unsentEntries, orderId }: 
     );
   }
 
-  const historyLoader = (
-    <View>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-      <Button
-        variant="text"
-        label={t('chat.olderMessages')}
-        isLoading={isPending}
-        onPress={() => loadOlder(oldestSequence)}
-      />
-    </View>
+  const historyLoader = error ? (
+    <LoadFailure error={error} onRetry={() => loadOlder(oldestSequence)} />
+  ) : (
+    <Button
+      variant="text"
+      label={t('chat.olderMessages')}
+      isLoading={isPending}
+      onPress={() => loadOlder(oldestSequence)}
+    />
   );
   // An inverted list stays on its newest row while the keyboard or a card changes the layout.
   // FlashList cannot invert, and would recycle one order card's state into another.

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConversationCard } from '@/components/chat/conversation-card';
+import { LoadFailure } from '@/components/common/load-failure';
 import { QueryView } from '@/components/common/query-view';
 import { Button, EmptyState, ListSkeleton, RefreshableList } from '@/components/design-system';
 import { useConversations } from '@/hooks/chat/use-conversations';
@@ -22,6 +23,14 @@ export function InboxScreen() {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ConversationCard conversation={item} />}
           ListEmptyComponent={EmptyInbox}
+          ListFooterComponent={
+            query.error && (
+              <LoadFailure
+                error={query.error}
+                onRetry={query.isFetchNextPageError ? loadNextPage : () => query.refetch()}
+              />
+            )
+          }
           isLoadingMore={query.isFetchingNextPage}
           onEndReached={loadNextPage}
           onRefresh={query.refetch}
