@@ -1,0 +1,40 @@
+package pages
+
+import (
+	"fmt"
+	"html/template"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/localization"
+	"katouri/server/internal/municipalities"
+	"katouri/server/internal/photos"
+)
+
+// createFunctions returns the functions that every template can call.
+func createFunctions(localizer localization.Localizer) template.FuncMap {
+	return template.FuncMap{
+		"getLanguage": func() string { return localizer.Language },
+		// {{translate "website.remaining" "Count" 2}}
+		"translate": func(messageID string, namesAndValues ...any) string {
+			data := localization.Data{}
+			for pair := range slices.Chunk(namesAndValues, 2) {
+				data[fmt.Sprint(pair[0])] = pair[1]
+			}
+			return localizer.Translate(messageID, data)
+		},
+		"formatPrice":       localizer.FormatPrice,
+		"formatQuantity":    localizer.FormatQuantity,
+		"formatDate":        localizer.FormatDate,
+		"formatDateTime":    localizer.FormatDateTime,
+		"formatWindow":      localizer.FormatWindow,
+		"buildAssetURL":     buildAssetURL,
+		"buildPhotoURL":     func(photoID uuid.UUID) string { return photos.BuildURL(photoID, photos.SizeFull) },
+		"buildCardPhotoURL": func(photoID uuid.UUID) string { return photos.BuildURL(photoID, photos.SizeCard) },
+		"getMunicipalityName": func(code string) string {
+			municipality, _ := municipalities.Find(code)
+			return municipality.Name
+		},
+	}
+}
