@@ -23,6 +23,7 @@ var initialSteps = []step{
 	createShops,
 	createFarms,
 	createSurplusHistory,
+	createFarmOrders,
 	createShopConversation,
 	createFavourites,
 }

@@ -19,5 +19,3 @@ var (
 	codePhoneTaken         = apperror.NewConflictCode("phone_taken")
 	codeProfileRequired    = apperror.NewConflictCode("profile_required")
 )
-
-const reasonNotMobileNumber apperror.Reason = "not_mobile_number"

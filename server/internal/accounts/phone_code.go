@@ -18,7 +18,7 @@ func (s *Service) IsSMSAvailable() bool {
 func parsePhoneNumber(text string) (e164 string, err error) {
 	e164, ok := phonenumber.Parse(text)
 	if !ok {
-		return "", apperror.NewFieldError("phoneNumber", reasonNotMobileNumber)
+		return "", apperror.NewFieldError("phoneNumber", apperror.NotMobileNumber)
 	}
 	return e164, nil
 }

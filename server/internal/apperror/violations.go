@@ -12,14 +12,15 @@ type Reason string
 
 // The reasons that all subjects share.
 const (
-	Required    Reason = "required"
-	Invalid     Reason = "invalid"
-	TooShort    Reason = "too_short"
-	TooLong     Reason = "too_long"
-	TooSmall    Reason = "too_small"
-	TooLarge    Reason = "too_large"
-	InPast      Reason = "in_past"
-	BeforeStart Reason = "before_start"
+	Required        Reason = "required"
+	Invalid         Reason = "invalid"
+	TooShort        Reason = "too_short"
+	TooLong         Reason = "too_long"
+	TooSmall        Reason = "too_small"
+	TooLarge        Reason = "too_large"
+	InPast          Reason = "in_past"
+	BeforeStart     Reason = "before_start"
+	NotMobileNumber Reason = "not_mobile_number"
 )
 
 // Violation is the rule that one field breaks.

@@ -116,7 +116,7 @@ func parseDelivery(input Delivery) (Delivery, error) {
 	}
 	var isValid bool
 	if delivery.PhoneNumber, isValid = phonenumber.Parse(input.PhoneNumber); !isValid {
-		violations.Add("delivery.phoneNumber", apperror.Invalid)
+		violations.Add("delivery.phoneNumber", apperror.NotMobileNumber)
 	}
 	return delivery, violations.Err()
 }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, SectionHeading } from '@/components/design-system';
+import { ListingNotice } from '@/components/farm-catalog/listing-notice';
+import { useFarmCatalogMenu } from '@/components/farm-catalog/use-farm-catalog-menu';
 import { ProDashboard } from '@/components/pro/pro-dashboard';
 import { ScanButton } from '@/components/pro/scan-button';
 import { useFarmDashboard } from '@/hooks/farm-orders/use-farm-order-queries';
@@ -14,6 +16,7 @@ export function FarmDashboard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useFarmDashboard();
+  const catalogMenu = useFarmCatalogMenu();
   const openOrders = () => navigation.navigate('FarmOrders');
 
   return (
@@ -37,10 +40,12 @@ export function FarmDashboard() {
           subtitle: t('farmOrders.dashboard.ordersHint'),
           onPress: openOrders,
         },
+        ...catalogMenu,
       ]}
     >
       {({ requests, handovers }) => (
         <>
+          <ListingNotice />
           {requests.length > 0 && <SectionHeading title={t('farmOrders.dashboard.requests')} />}
           <OrderCards orders={requests} />
           <SectionHeading title={t('farmOrders.dashboard.handovers')} />
