@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    'expo-background-task',
     ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
@@ -44,6 +45,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { themeColors } from '@/constants/theme';
-import type { CameraPermission, QrPreviewProps, QrScanner } from '@/services/device/qr-scanner';
+import type { Permission } from '@/services/device/permission';
+import type { QrPreviewProps, QrScanner } from '@/services/device/qr-scanner';
 
 const SCAN_EVENT = 'fakeQrScan';
 
@@ -25,7 +26,7 @@ function FakePreview({ onScan }: QrPreviewProps) {
 export class FakeQrScanner implements QrScanner {
   readonly Preview = FakePreview;
 
-  constructor(private permission: CameraPermission = 'granted') {}
+  constructor(private permission: Permission = 'granted') {}
 
   async getPermission() {
     return this.permission;

@@ -1,5 +1,7 @@
 import type { AppServices } from '@/services/app-services';
 
+import { FakeBackgroundTask } from './fake-background-task';
+import { FakeCalendar } from './fake-calendar';
 import { FakeCardTokenizer } from './fake-card-tokenizer';
 import { FakeCrashReporter } from './fake-crash-reporter';
 import { FakeDateTimePicker } from './fake-date-time-picker';
@@ -8,10 +10,13 @@ import { FakeNativeAppearance } from './fake-native-appearance';
 import { FakePhotoPicker } from './fake-photo-picker';
 import { FakeQrScanner } from './fake-qr-scanner';
 import { FakeSecureStorage } from './fake-secure-storage';
+import { FakeSystemNotifications } from './fake-system-notifications';
 
 /** A stand-in for every service, for the browser preview and for Jest. */
 export function createFakeServices() {
   return {
+    backgroundTask: new FakeBackgroundTask(),
+    calendar: new FakeCalendar(),
     cardTokenizer: new FakeCardTokenizer(),
     crashReporter: new FakeCrashReporter(),
     dateTimePicker: new FakeDateTimePicker(),
@@ -20,5 +25,6 @@ export function createFakeServices() {
     photoPicker: new FakePhotoPicker(),
     qrScanner: new FakeQrScanner(),
     secureStorage: new FakeSecureStorage(),
+    systemNotifications: new FakeSystemNotifications(),
   } satisfies Omit<AppServices, 'serverOrigin'>;
 }

@@ -1,12 +1,16 @@
 import { usePreferenceUpload, useProfileRefresh } from '@/hooks/account/use-profile';
+import { useFirstPermissionRequest } from '@/hooks/notifications/use-notification-settings';
 import { usePickupCodeSync } from '@/hooks/orders/use-order-lists';
 import { useRealtime } from '@/hooks/realtime/use-realtime';
+import { useReminderCancellation } from '@/hooks/reminders/use-reminder';
 
 /** Runs the hooks that belong to no screen, in a component whose renders affect no other. */
 export function AppEffects() {
   useProfileRefresh();
   usePreferenceUpload();
   usePickupCodeSync();
+  useReminderCancellation();
   useRealtime();
+  useFirstPermissionRequest();
   return null;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreferencesStore } from '@/stores/preferences-store';
 import { useIsSessionExpired, useIsSignedIn } from '@/stores/session-store';
 
+import { NotificationListener } from './notification-listener';
 import { routes } from './routes';
 import { renderStackHeader } from './stack-header';
 import { Tabs } from './tabs';
@@ -19,7 +20,12 @@ export const RootStack = createNativeStackNavigator({
   const isFirstLaunch = usePreferencesStore((preferences) => preferences.isFirstLaunch);
   const startsWithSignIn = isSessionExpired || (isFirstLaunch && !isSignedIn);
 
-  return <Navigator initialRouteName={startsWithSignIn ? 'SignIn' : 'Tabs'} />;
+  return (
+    <>
+      <Navigator initialRouteName={startsWithSignIn ? 'SignIn' : 'Tabs'} />
+      <NotificationListener />
+    </>
+  );
 });
 
 type RootStackType = typeof RootStack;

@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemeColors } from '@/components/design-system';
+import { UnseenCountBadge } from '@/components/notifications/unseen-count-badge';
 import { spacing, typography } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
 import { AccountScreen } from '@/screens/account/account-screen';
+import { FavouritesScreen } from '@/screens/favourites/favourites-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { OrdersScreen } from '@/screens/orders/orders-screen';
 import { ProScreen } from '@/screens/pro/pro-screen';
@@ -19,14 +21,23 @@ import { requireAccount } from './require-account';
 
 const TAB_BAR_HEIGHT = 60;
 
-const tabIcons = { home: 'home', orders: 'receipt', pro: 'storefront', account: 'person' } as const;
+const tabIcons = {
+  home: 'home',
+  orders: 'receipt',
+  favourites: 'heart',
+  pro: 'storefront',
+  account: 'person',
+} as const;
 
 function getTabOptions(tab: keyof typeof tabIcons): BottomTabNavigationOptions {
   const icon = tabIcons[tab];
   return {
     title: i18n.t(`shell.tabs.${tab}`),
     tabBarIcon: ({ focused, color }) => (
-      <Ionicons name={focused ? icon : `${icon}-outline`} size={24} color={color} aria-hidden />
+      <>
+        <Ionicons name={focused ? icon : `${icon}-outline`} size={24} color={color} aria-hidden />
+        {tab === 'account' && <UnseenCountBadge />}
+      </>
     ),
   };
 }
@@ -40,6 +51,11 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: 'home', options: () => getTabOptions('home') },
     Orders: { screen: OrdersScreen, linking: 'orders', options: () => getTabOptions('orders') },
+    Favourites: {
+      screen: FavouritesScreen,
+      linking: 'favourites',
+      options: () => getTabOptions('favourites'),
+    },
     Pro: {
       screen: ProScreen,
       if: useHasProAccess,

@@ -2,9 +2,12 @@ import type { StoreApi } from 'zustand';
 
 import type { Session } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
+import { getAppServices } from '@/services/app-services';
 import { clearQueryCache } from '@/services/storage/query-persistence';
 
+import { useInstallationStore } from './installation-store';
 import { useMessageDraftStore } from './message-draft-store';
+import { useNotificationStore } from './notification-store';
 import { useOutboxStore } from './outbox-store';
 import { usePickupCodeStore } from './pickup-code-store';
 import { setPreferences, usePreferencesStore } from './preferences-store';
@@ -22,10 +25,12 @@ const accountStores: Record<string, PersistedStore> = {
   useRequestDraftStore,
   useOutboxStore,
   useMessageDraftStore,
+  useNotificationStore,
 };
 
 export const persistedStores: PersistedStore[] = [
   usePreferencesStore,
+  useInstallationStore,
   ...Object.values(accountStores),
 ];
 
@@ -42,6 +47,7 @@ export async function clearAccountData(): Promise<void> {
   Object.values(accountStores).forEach(resetStore);
   setPreferences({ area: undefined, municipalityCode: undefined });
   await clearQueryCache();
+  await getAppServices().systemNotifications.cancelAllNotifications();
 }
 
 /** Completes every kind of sign-in. An expired session's data is kept only for the same user. */

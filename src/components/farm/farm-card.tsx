@@ -12,7 +12,7 @@ import { handoverModeIcons } from './handover-mode-icons';
 
 const MAIN_PRODUCT_COUNT = 3;
 
-function formatMainProducts(productNames: string[]): string {
+export function formatMainProducts(productNames: string[]): string {
   const ellipsis = productNames.length > MAIN_PRODUCT_COUNT ? '…' : '';
   return productNames.slice(0, MAIN_PRODUCT_COUNT).join(', ') + ellipsis;
 }
@@ -25,6 +25,7 @@ export const FarmCard = memo(function FarmCard({ farm }: { farm: FarmSummary }) 
 
   return (
     <OfferCard
+      partner={farm}
       photo={farm.photo}
       badges={farm.handoverModes.map((mode) => (
         <Badge

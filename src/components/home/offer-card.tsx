@@ -10,11 +10,16 @@ import {
   SkeletonGroup,
   Text,
 } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
+import {
+  FavouriteButton,
+  type FavouriteButtonProps,
+} from '@/components/favourites/favourite-button';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import type { Photo as ApiPhoto } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
 
 type OfferCardProps = {
+  partner: FavouriteButtonProps['partner'];
   photo: ApiPhoto;
   isDimmed?: boolean;
   /** Shown over the photo. */
@@ -28,6 +33,16 @@ type OfferCardProps = {
 
 /** The layout of a card in either area of Home. */
 export function OfferCard(props: OfferCardProps) {
+  return (
+    <View>
+      <OfferButton {...props} />
+      {/* A sibling, because a screen reader cannot reach a button inside another. */}
+      <FavouriteButton partner={props.partner} style={styles.heart} />
+    </View>
+  );
+}
+
+function OfferButton(props: OfferCardProps) {
   const { photo, isDimmed, badges, title, subtitle, schedule, price, onPress } = props;
   return (
     <Card isPadded={false} onPress={onPress}>
@@ -78,7 +93,13 @@ export function OfferListSkeleton() {
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9, borderRadius: 0 },
   dimmed: { opacity: 0.45 },
-  badges: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.sm + MIN_TOUCH_TARGET,
+  },
+  heart: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   body: { padding: spacing.md },
   footer: {
     flexDirection: 'row',

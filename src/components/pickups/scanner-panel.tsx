@@ -6,8 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button, createThemedStyles, Icon, Text, type IconName } from '@/components/design-system';
 import { radius, spacing } from '@/constants/theme';
-import { useCameraPermission } from '@/hooks/pickups/use-camera-permission';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { requestPermission, usePermission } from '@/hooks/use-permission';
 import { getAppServices } from '@/services/app-services';
 import type { QrPreviewProps } from '@/services/device/qr-scanner';
 
@@ -33,7 +33,7 @@ function ScannerContent({ targetSize, onScan }: QrPreviewProps & { targetSize: n
   const styles = useStyles();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const { permission, requestPermission } = useCameraPermission();
+  const permission = usePermission('qrScanner');
   const { Preview } = getAppServices().qrScanner;
 
   if (!isOnline) return <Explanation icon="cloud-offline-outline" message={t('pickups.offline')} />;
@@ -41,7 +41,11 @@ function ScannerContent({ targetSize, onScan }: QrPreviewProps & { targetSize: n
   if (permission === 'requestable') {
     return (
       <Explanation icon="camera-outline" message={t('pickups.camera.requestable')}>
-        <Button variant="outline" label={t('pickups.camera.allow')} onPress={requestPermission} />
+        <Button
+          variant="outline"
+          label={t('pickups.camera.allow')}
+          onPress={() => requestPermission('qrScanner')}
+        />
       </Explanation>
     );
   }

@@ -21,6 +21,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '@/components/design-system';
+import { PermissionCard } from '@/components/notifications/permission-card';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentUser } from '@/stores/session-store';
@@ -78,6 +79,7 @@ export function ProDashboard<Data>({
             (button) => button && <View style={styles.action}>{button}</View>,
           )}
         </View>
+        <PermissionCard purpose="pro" />
         <QueryView query={query} skeleton={<ContentSkeleton />}>
           {children}
         </QueryView>

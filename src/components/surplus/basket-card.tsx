@@ -35,6 +35,7 @@ export const BasketCard = memo(function BasketCard({ basket, position }: BasketC
 
   return (
     <OfferCard
+      partner={basket.partner}
       photo={basket.photo}
       isDimmed={basket.remaining === 0}
       badges={<BasketBadges basket={basket} />}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { listOrders, type Area, type Order } from '@/services/api/generated';
+import { queryClient } from '@/services/api/query-client';
 import { createPagedQueryOptions } from '@/services/api/query-options';
 import { replacePickupCodes, usePickupCodeStore } from '@/stores/pickup-code-store';
 import { useIsSignedIn } from '@/stores/session-store';
@@ -31,6 +32,11 @@ const activeOrdersQuery = queryOptions({
 /** Synchronizes the saved pickup codes at start, on sign-in, in the foreground and on reconnect. */
 export function usePickupCodeSync(): void {
   useQuery({ ...activeOrdersQuery, enabled: useIsSignedIn() });
+}
+
+/** The same, for the background task. Offline it fails instead of waiting. */
+export async function synchronizePickupCodes(): Promise<void> {
+  await queryClient.fetchQuery({ ...activeOrdersQuery, networkMode: 'always' });
 }
 
 /** The active orders of `area`, newest first. Those with a saved code need no network or session. */

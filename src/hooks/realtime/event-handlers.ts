@@ -1,4 +1,5 @@
 import { applyNewMessage, applyReadReceipt, invalidateChat } from '@/hooks/chat/chat-events';
+import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
 import { invalidateOrders } from '@/hooks/orders/order-cache';
 import { invalidateBaskets } from '@/hooks/surplus/use-basket';
 import { checkConnectivity } from '@/services/api/connectivity';
@@ -20,6 +21,10 @@ export function subscribeToEvents(): (() => void)[] {
 
     realtimeClient.subscribe('order.updated', handleOrderUpdate),
     realtimeClient.subscribe('ready', invalidateOrders),
+
+    realtimeClient.subscribe('notification.new', invalidateNotifications),
+    realtimeClient.subscribe('read', invalidateNotifications),
+    realtimeClient.subscribe('ready', invalidateNotifications),
 
     realtimeClient.subscribe('closed', checkConnectivity),
     realtimeClient.subscribe('unauthorized', expireSession),

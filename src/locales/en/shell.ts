@@ -1,7 +1,13 @@
 import type * as fr from '../fr';
 
 export const shell: typeof fr.shell = {
-  tabs: { home: 'Home', orders: 'My orders', pro: 'Pro', account: 'Account' },
+  tabs: {
+    home: 'Home',
+    orders: 'My orders',
+    favourites: 'Favourites',
+    pro: 'Pro',
+    account: 'Account',
+  },
   areas: { label: 'Type of offers', surplus: 'Surplus', farm: 'Farm' },
   offline: {
     label: 'Offline',

@@ -1,5 +1,11 @@
 export const shell = {
-  tabs: { home: 'Accueil', orders: 'Commandes', pro: 'Pro', account: 'Compte' },
+  tabs: {
+    home: 'Accueil',
+    orders: 'Commandes',
+    favourites: 'Favoris',
+    pro: 'Pro',
+    account: 'Compte',
+  },
   areas: { label: 'Type d’offres', surplus: 'Invendus', farm: 'Ferme' },
   offline: {
     label: 'Hors ligne',

@@ -3,6 +3,7 @@ import { authRoutes } from './auth-routes';
 import { chatRoutes } from './chat-routes';
 import { farmCatalogRoutes } from './farm-catalog-routes';
 import { farmOrderRoutes } from './farm-order-routes';
+import { notificationRoutes } from './notification-routes';
 import { orderRoutes } from './order-routes';
 import { partnerProfileRoutes } from './partner-profile-routes';
 import { pickupRoutes } from './pickup-routes';
@@ -15,6 +16,7 @@ export const routes = {
   ...chatRoutes,
   ...farmCatalogRoutes,
   ...farmOrderRoutes,
+  ...notificationRoutes,
   ...orderRoutes,
   ...partnerProfileRoutes,
   ...pickupRoutes,

@@ -6,6 +6,7 @@ import { ProfileCard, SignedOutCard } from '@/components/account/profile-cards';
 import { SecuritySection } from '@/components/account/security-section';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { RowGroup, ScrollScreen, SectionHeading, TabScreen } from '@/components/design-system';
+import { NotificationRows } from '@/components/notifications/notification-rows';
 import { useCurrentUser } from '@/stores/session-store';
 
 export function AccountScreen() {
@@ -16,6 +17,7 @@ export function AccountScreen() {
     <TabScreen title={t('account.title')}>
       <ScrollScreen>
         {user ? <ProfileCard user={user} /> : <SignedOutCard />}
+        {user && <NotificationRows />}
         <SectionHeading title={t('account.preferences')} />
         <RowGroup>
           <LanguageRow />

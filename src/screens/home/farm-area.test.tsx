@@ -16,7 +16,7 @@ async function renderFarmArea(farms = [createFarmSummary()]) {
   };
 }
 
-const findFarmCard = () => screen.findByRole('button', { name: /Les Jardins de Cacao/ });
+const findFarmCard = () => screen.findByRole('button', { name: /^Les Jardins de Cacao/ });
 
 it.each([
   ['main products', /Aubergine, Ananas, Concombre…/],

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +16,7 @@ import { setPreferences } from '@/stores/preferences-store';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const area = useSelectedArea();
   const municipalityCode = useSelectedMunicipalityCode();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -47,6 +48,11 @@ export function HomeScreen() {
   const emptyState = (
     <EmptyState title={t('home.empty.title')} message={t('home.empty.message')}>
       <Button label={t('home.empty.changeMunicipality')} onPress={() => setIsPickerOpen(true)} />
+      <Button
+        variant="outline"
+        label={t('favourites.open')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Favourites' })}
+      />
     </EmptyState>
   );
 

@@ -11,6 +11,7 @@ import { OrderStatusNotice } from '@/components/orders/order-status-notice';
 import { PickupCodePanel } from '@/components/orders/pickup-code';
 import { PickupDetailsCard } from '@/components/orders/pickup-details-card';
 import { ReceiptButton } from '@/components/orders/receipt-button';
+import { useReminderFooter } from '@/components/orders/reminder-footer';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
 import { spacing } from '@/constants/theme';
 import { useOrder } from '@/hooks/orders/use-order';
@@ -20,10 +21,11 @@ import { resolveServerUrl } from '@/services/api/server-url';
 
 export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const query = useOrder(route.params.orderId);
+  const footer = useReminderFooter(route.params.orderId);
   return (
     <QueryView query={query} skeleton={<OrderDetailSkeleton />}>
       {(order) => (
-        <ScrollScreen onRefresh={query.refetch}>
+        <ScrollScreen footer={footer} onRefresh={query.refetch}>
           <Card isPadded={false}>
             <View style={styles.summary}>
               <ListRow

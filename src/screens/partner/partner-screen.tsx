@@ -4,6 +4,7 @@ import { QueryView } from '@/components/common/query-view';
 import { DetailScreen } from '@/components/design-system';
 import { FarmOverview } from '@/components/farm/farm-overview';
 import { RequestFooter } from '@/components/farm/request-footer';
+import { FavouriteButton } from '@/components/favourites/favourite-button';
 import {
   LegalIdentity,
   PartnerHeading,
@@ -22,6 +23,7 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
     <DetailScreen
       photoUri={partner && resolveServerUrl(partner.photo.url)}
       onBack={navigation.goBack}
+      actions={partner && <FavouriteButton partner={partner} />}
       onRefresh={query.refetch}
       footer={partner?.farm && <RequestFooter farmId={partner.id} catalog={partner.farm} />}
     >

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { QueryView } from '@/components/common/query-view';
 import { Card, DetailScreen } from '@/components/design-system';
+import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { QuoteBreakdown } from '@/components/orders/quote-breakdown';
 import { BasketOverview, BasketOverviewSkeleton } from '@/components/surplus/basket-overview';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
@@ -26,6 +27,7 @@ export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: stri
       photoUri={basket && resolveServerUrl(basket.photo.url)}
       previewUri={basket && resolveServerUrl(basket.photo.cardUrl)}
       onBack={navigation.goBack}
+      actions={basket && <FavouriteButton partner={basket.partner} />}
       onRefresh={query.refetch}
       footer={
         basket && (

@@ -1,4 +1,9 @@
-import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 /** Every key starts with its `subject`, so invalidating `all` covers the lists and the details. */
 export function createQueryKeys(subject: string) {
@@ -27,4 +32,11 @@ export function createPagedQueryOptions<Item>(
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages<Item>,
   });
+}
+
+type PagedQuery = Pick<UseInfiniteQueryResult, 'fetchNextPage' | 'hasNextPage' | 'isFetching'>;
+
+/** Does nothing during another fetch, which `fetchNextPage` would cancel. */
+export function loadNextPage(query: PagedQuery): void {
+  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
 }

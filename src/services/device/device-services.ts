@@ -1,18 +1,24 @@
+import { backgroundTask } from './background-task';
+import { calendar } from './calendar';
 import { dateTimePicker } from './date-time-picker';
 import { location } from './location';
 import { nativeAppearance } from './native-appearance';
 import { photoPicker } from './photo-picker';
 import { qrScanner } from './qr-scanner';
 import { secureStorage } from './secure-storage';
+import { systemNotifications } from './system-notifications';
 
 /** The phone's adapters that need no key. The dev entry point also uses them on a phone. */
 export const deviceServices = {
+  backgroundTask,
+  calendar,
   dateTimePicker,
   location,
   nativeAppearance,
   photoPicker,
   qrScanner,
   secureStorage,
+  systemNotifications,
 };
 
 export type DeviceServices = typeof deviceServices;

@@ -2,18 +2,14 @@ import { Camera, CameraView } from 'expo-camera';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
-/** Only the system settings can change `blocked`. */
-export type CameraPermission = 'granted' | 'requestable' | 'blocked';
+import { toPermission, type PermissionSource } from './permission';
 
 export type QrPreviewProps = {
   /** Fires for every frame that shows a QR code. */
   onScan: (text: string) => void;
 };
 
-export type QrScanner = {
-  /** Opens no prompt. */
-  getPermission(): Promise<CameraPermission>;
-  requestPermission(): Promise<void>;
+export type QrScanner = PermissionSource & {
   /** The camera's picture, which fills its parent. */
   Preview: ComponentType<QrPreviewProps>;
 };
@@ -29,11 +25,7 @@ function CameraPreview({ onScan }: QrPreviewProps) {
 }
 
 export const qrScanner: QrScanner = {
-  async getPermission() {
-    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'requestable' : 'blocked';
-  },
+  getPermission: async () => toPermission(await Camera.getCameraPermissionsAsync()),
 
   async requestPermission() {
     await Camera.requestCameraPermissionsAsync();
