@@ -1335,6 +1335,7 @@ components:
         - lowestPriceCents
         - lowestPriceUnit
         - handoverModes
+        - handoverDays
         - nextHandover
       properties:
         id: { type: string, format: uuid }
@@ -1345,7 +1346,14 @@ components:
         lowestPriceCents: { type: integer }
         lowestPriceUnit: { $ref: '#/components/schemas/ProductUnit' }
         handoverModes: { type: array, items: { $ref: '#/components/schemas/HandoverMode' } }
+        handoverDays: { type: array, items: { $ref: '#/components/schemas/HandoverDay' } }
         nextHandover: { $ref: '#/components/schemas/TimeWindow' }
+    HandoverDay:
+      type: object
+      required: [mode, weekday]
+      properties:
+        mode: { $ref: '#/components/schemas/HandoverMode' }
+        weekday: { type: integer, description: 1 is Monday. }
     FarmPage:
       type: object
       required: [items, nextCursor]
@@ -1365,6 +1373,10 @@ components:
         legalName: { type: string }
         siret: { type: string }
         farm: { $ref: '#/components/schemas/FarmCatalog' }
+        baskets:
+          description: A shop's live baskets by slot start, with the sold-out ones last.
+          type: array
+          items: { $ref: '#/components/schemas/Basket' }
 
     # Farm catalog management
     ProductInput:

@@ -2,7 +2,9 @@
 package devapp
 
 import (
+	"cmp"
 	"context"
+	"os"
 	"slices"
 	"time"
 
@@ -43,6 +45,7 @@ func ParseConfig(environment []string) (config.Config, error) {
 		"DATABASE_URL=" + devdb.GetDatabaseURL(),
 		"TOKEN_SECRET=development-only-token-secret-0123456789",
 		"PHOTO_DIRECTORY=data/photos",
+		"PUBLIC_URL=http://localhost:" + cmp.Or(os.Getenv("PORT"), "8080"),
 		"LOG_LEVEL=warn",
 		"SUPPORT_EMAIL=aide@example.test",
 	}

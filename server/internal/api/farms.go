@@ -36,8 +36,13 @@ func toFarmSummary(farm catalog.FarmSummary) FarmSummary {
 		LowestPriceCents: farm.CheapestProduct.UnitPriceCents,
 		LowestPriceUnit:  ProductUnit(farm.CheapestProduct.Unit),
 		HandoverModes:    convertStrings[HandoverMode](farm.HandoverModes),
+		HandoverDays:     mapSlice(farm.HandoverDays, toHandoverDay),
 		NextHandover:     TimeWindow{Start: farm.NextHandover.Start, End: farm.NextHandover.End},
 	}
+}
+
+func toHandoverDay(day catalog.HandoverDay) HandoverDay {
+	return HandoverDay{Mode: HandoverMode(day.Mode), Weekday: day.Weekday}
 }
 
 func (h *Handlers) toFarmCatalog(farmCatalog catalog.FarmCatalog) FarmCatalog {

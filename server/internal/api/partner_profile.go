@@ -28,5 +28,12 @@ func (h *Handlers) GetPartnerProfile(ctx context.Context, request GetPartnerProf
 		}
 		response.Farm = new(h.toFarmCatalog(farmCatalog))
 	}
+	if profile.Type == partners.TypeShop {
+		offers, err := h.Catalog.ListPartnerOffers(ctx, profile.ID)
+		if err != nil {
+			return nil, err
+		}
+		response.Baskets = new(mapSlice(offers[profile.ID].Baskets, h.toBasket))
+	}
 	return response, nil
 }

@@ -4,13 +4,16 @@ import (
 	"fmt"
 	"log/slog"
 	"runtime/debug"
+	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"katouri/server/internal/api"
 	"katouri/server/internal/apperror"
+	"katouri/server/internal/pages"
 	"katouri/server/internal/photos"
+	"katouri/server/internal/website"
 )
 
 func (a *Application) createRouter() error {
@@ -22,10 +25,9 @@ func (a *Application) createRouter() error {
 	}
 	a.Router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, handlePanic), disableContentSniffing)
 	a.Router.Use(a.Middleware...)
-	a.Router.NoRoute(func(c *gin.Context) {
-		api.WriteError(c, apperror.New(apperror.NotFound, "no route matches the request"))
-	})
 	a.Router.GET(photos.URLPrefix+":fileName", gin.WrapH(a.Photos))
+	pages.RegisterAssetRoutes(a.Router)
+	a.registerWebsite()
 
 	handlers := &api.Handlers{
 		Pool:          a.Pool,
@@ -44,6 +46,19 @@ func (a *Application) createRouter() error {
 		Photos:        a.Photos,
 	}
 	return handlers.RegisterRoutes(a.Router)
+}
+
+// registerWebsite also answers every unknown path: with an error body under the API, else with a page.
+func (a *Application) registerWebsite() {
+	handlers := &website.Handlers{Config: a.Config, Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog}
+	handlers.RegisterRoutes(a.Router)
+	a.Router.NoRoute(func(c *gin.Context) {
+		if strings.HasPrefix(c.Request.URL.Path, api.BasePath) {
+			api.WriteError(c, apperror.New(apperror.NotFound, "no route matches the request"))
+			return
+		}
+		handlers.ShowNotFound(c)
+	})
 }
 
 // logRequest writes one line per request. It logs the route's pattern, never the URL or the body,

@@ -35,7 +35,14 @@ type FarmSummary struct {
 	ProductNames    []string
 	CheapestProduct Product
 	HandoverModes   []HandoverMode
+	HandoverDays    []HandoverDay
 	NextHandover    TimeWindow
+}
+
+// HandoverDay is a weekday on which a farm offers a handover mode.
+type HandoverDay struct {
+	Mode    HandoverMode
+	Weekday int
 }
 
 // ListFarms returns the listed farms, oldest first. A farm matches municipalityCode where it is,
@@ -78,6 +85,7 @@ func summarizeFarm(farm Farm, catalog FarmCatalog, now time.Time) FarmSummary {
 	products := catalog.listAvailableProducts()
 	summary := FarmSummary{
 		Farm:            farm,
+		HandoverDays:    listHandoverDays(catalog.HandoverOptions),
 		CheapestProduct: slices.MinFunc(products, func(a, b Product) int { return a.UnitPriceCents - b.UnitPriceCents }),
 	}
 	var handoverTimes []time.Time
@@ -95,4 +103,16 @@ func summarizeFarm(farm Farm, catalog FarmCatalog, now time.Time) FarmSummary {
 	summary.HandoverModes = slices.Compact(summary.HandoverModes)
 	summary.NextHandover = slices.MinFunc(windows, compareWindowStarts)
 	return summary
+}
+
+func listHandoverDays(options []HandoverOption) []HandoverDay {
+	var days []HandoverDay
+	for _, option := range options {
+		for _, window := range option.WeeklyWindows {
+			if day := (HandoverDay{option.Mode, window.Weekday}); !slices.Contains(days, day) {
+				days = append(days, day)
+			}
+		}
+	}
+	return days
 }

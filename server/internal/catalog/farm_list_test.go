@@ -108,6 +108,16 @@ func TestFarmSummaryNamesEachHandoverModeOnce(t *testing.T) {
 	assert.Equal(t, []api.HandoverMode{"farm", "relay"}, listFarms(server, "").Items[0].HandoverModes)
 }
 
+func TestFarmSummaryNamesEachWeekdayOfAModeOnce(t *testing.T) {
+	server := testserver.New(t)
+	farm := createListedFarm(server)
+	farm.OfferRelay(server.CreateRelayPoint())
+	farm.OfferRelay(server.CreateRelayPoint())
+
+	expectedDays := []api.HandoverDay{{Mode: "farm", Weekday: 6}, {Mode: "relay", Weekday: 6}}
+	assert.Equal(t, expectedDays, listFarms(server, "").Items[0].HandoverDays)
+}
+
 func TestNextHandoverIsTheEarliestOfAllOptions(t *testing.T) {
 	server := testserver.New(t)
 	createListedFarm(server).OfferRelay(server.CreateRelayPoint())
@@ -164,4 +174,17 @@ func TestSuspendedPartnerHasNoProfile(t *testing.T) {
 	suspendFarm(t, server, farm)
 
 	requestProfile(server, farm).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestShopProfileListsOnlyItsOwnLiveBaskets(t *testing.T) {
+	server := testserver.New(t)
+	shop := server.CreatePartner()
+	liveBasket := shop.CreateBasket()
+	shop.WithdrawBasket(shop.CreateBasket().ID).RequireSuccess()
+	server.CreatePartner().CreateBasket()
+
+	baskets := *testserver.Decode[api.PartnerProfile](requestProfile(server, shop)).Baskets
+
+	require.Len(t, baskets, 1)
+	assert.Equal(t, liveBasket.ID, baskets[0].ID)
 }

@@ -16,13 +16,15 @@ type Config struct {
 	Port           int        `env:"PORT" envDefault:"8080"`
 	TokenSecret    string     `env:"TOKEN_SECRET,notEmpty"`
 	PhotoDirectory string     `env:"PHOTO_DIRECTORY,notEmpty"`
+	PublicURL      string     `env:"PUBLIC_URL,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	SMSDailyLimit  int        `env:"SMS_DAILY_LIMIT" envDefault:"1000"`
 
-	SMTP     SMTP
-	Kannel   Kannel
-	Operator Operator
+	SMTP      SMTP
+	Kannel    Kannel
+	MobileApp MobileApp
+	Operator  Operator
 }
 
 // Parse reads the settings from "NAME=value" entries, of which the last one of a name wins.
@@ -33,6 +35,9 @@ func Parse(environment []string) (Config, error) {
 	}
 	if length := len(settings.TokenSecret); length < minSecretLength {
 		return Config{}, fmt.Errorf("TOKEN_SECRET has %d characters, the minimum is %d", length, minSecretLength)
+	}
+	if settings.PublicURL, err = parsePublicURL(settings.PublicURL); err != nil {
+		return Config{}, err
 	}
 	return settings, nil
 }

@@ -18,6 +18,7 @@ func parseWithRequiredSettings(overrides ...string) (config.Config, error) {
 		"DATABASE_URL=postgres://localhost/katouri",
 		"TOKEN_SECRET=0123456789abcdef0123456789abcdef",
 		"PHOTO_DIRECTORY=photos",
+		"PUBLIC_URL=https://katouri.example",
 	}, overrides...))
 }
 
@@ -33,7 +34,7 @@ func TestParseAppliesDefaults(t *testing.T) {
 func TestParseNamesEveryMissingSetting(t *testing.T) {
 	_, err := config.Parse(nil)
 
-	for _, name := range []string{"DATABASE_URL", "TOKEN_SECRET", "PHOTO_DIRECTORY"} {
+	for _, name := range []string{"DATABASE_URL", "TOKEN_SECRET", "PHOTO_DIRECTORY", "PUBLIC_URL"} {
 		assert.ErrorContains(t, err, name)
 	}
 }
@@ -48,6 +49,13 @@ func TestParseRejectsMalformedValue(t *testing.T) {
 	for _, entry := range []string{"PORT=http", "LOG_LEVEL=verbose"} {
 		_, err := parseWithRequiredSettings(entry)
 		assert.Error(t, err, entry)
+	}
+}
+
+func TestParseRejectsPublicURLThatIsNoOrigin(t *testing.T) {
+	for _, value := range []string{"katouri.example", "https://", "https://katouri.example/app", "ftp://katouri.example"} {
+		_, err := parseWithRequiredSettings("PUBLIC_URL=" + value)
+		assert.ErrorContains(t, err, "PUBLIC_URL", value)
 	}
 }
 
