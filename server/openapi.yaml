@@ -1436,7 +1436,7 @@ components:
     OrderStatusReason:
       type: string
       description: Why an order was cancelled, refunded or declined without an answer.
-      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn, noAnswer]
+      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn, noAnswer, partnerUnavailable, supportRefund]
     OrderAction:
       type: string
       description: '`answer`, `complete` and `cancelSale` are a farmer''s.'

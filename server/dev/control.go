@@ -32,6 +32,7 @@ func registerControlRoutes(app *devapp.App) {
 	addRoute(http.MethodGet, "/mail/:recipient", listMail)
 	addRoute(http.MethodGet, "/push/:recipient", listPushes)
 	addRoute(http.MethodGet, "/sms/:recipient", listSMS)
+	addRoute(http.MethodPost, "/administrators", createAdministrator)
 	addRoute(http.MethodPost, "/partners", createPartner)
 	addRoute(http.MethodPost, "/relay-points", createRelayPoint)
 }
@@ -85,4 +86,12 @@ func createRelayPoint(c *gin.Context, app *devapp.App) (any, error) {
 	}
 	relayPointID, err := app.InsertRelayPoint(c.Request.Context(), fixture)
 	return gin.H{"id": relayPointID}, err
+}
+
+func createAdministrator(c *gin.Context, app *devapp.App) (any, error) {
+	var body struct{ Email, Password string }
+	if err := c.ShouldBindJSON(&body); err != nil {
+		return nil, err
+	}
+	return app.Accounts.CreateAdministrator(c.Request.Context(), body.Email, body.Password)
 }

@@ -25,3 +25,13 @@ CREATE TABLE audit_entries (
 CREATE INDEX audit_entries_by_time ON audit_entries (created_at, id);
 
 CREATE INDEX payment_attempts_failed ON payment_attempts (order_id) WHERE status = 'failed';
+CREATE INDEX orders_by_payment ON orders (paid_at, id) WHERE paid_at IS NOT NULL;
+CREATE INDEX orders_no_show ON orders (window_end, id) WHERE status = 'noShow';
+
+-- One row per ended day in Cayenne that had a payment.
+CREATE TABLE daily_sales (
+    day_start         timestamptz PRIMARY KEY,
+    order_count       bigint NOT NULL,
+    total_cents       bigint NOT NULL,
+    service_fee_cents bigint NOT NULL
+);

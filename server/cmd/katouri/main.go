@@ -23,15 +23,19 @@ const passwordHashCost = 12
 
 const usage = `Usage: katouri <command>
 
-  migrate  Apply the missing database migrations.
-  serve    Apply the missing migrations, then answer requests and run the jobs.
+  migrate               Apply the missing database migrations.
+  serve                 Apply the missing migrations, then answer requests and run the jobs.
+  create-admin <email>  Add a back office administrator. Reads the password from standard input.
+  remove-admin <email>  End an administrator's access.
 `
 
 type command func(ctx context.Context, app *application.Application) error
 
 var commands = map[string]command{
-	"migrate": migrateDatabase,
-	"serve":   serveRequests,
+	"migrate":      migrateDatabase,
+	"serve":        serveRequests,
+	"create-admin": createAdministrator,
+	"remove-admin": removeAdministrator,
 }
 
 func main() {

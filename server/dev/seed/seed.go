@@ -19,6 +19,7 @@ type step func(ctx context.Context, app *devapp.App) error
 
 // initialSteps run once, on an empty database. They may move the clock.
 var initialSteps = []step{
+	createAdministrator,
 	createCustomers,
 	createShops,
 	createFarms,

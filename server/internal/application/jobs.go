@@ -32,6 +32,7 @@ func (a *Application) ListJobs() []Job {
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
 		{"remind-farmers", "@every 1m", a.Orders.RemindFarmers},
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
+		{"summarize-sales", "@hourly", a.Orders.SummarizeSales},
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
 		{"delete-expired-notifications", "@hourly", a.Notifications.DeleteExpiredNotifications},
 		{"delete-expired-codes", "@hourly", a.Accounts.DeleteExpiredCodes},

@@ -28,6 +28,7 @@ func (a *Application) createRouter() error {
 	a.Router.GET(photos.URLPrefix+":fileName", gin.WrapH(a.Photos))
 	pages.RegisterAssetRoutes(a.Router)
 	a.registerWebsite()
+	a.registerBackOffice()
 
 	handlers := &api.Handlers{
 		Pool:          a.Pool,

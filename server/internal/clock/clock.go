@@ -29,3 +29,13 @@ func GetDayStart(instant time.Time) time.Time {
 	year, month, day := instant.In(Cayenne).Date()
 	return time.Date(year, month, day, 0, 0, 0, 0, Cayenne)
 }
+
+// Week is the length of every calendar week in Cayenne.
+const Week = 7 * Day
+
+// GetWeekStart returns the midnight in Cayenne that begins the Monday on or before instant.
+func GetWeekStart(instant time.Time) time.Time {
+	dayStart := GetDayStart(instant)
+	daysSinceMonday := (int(dayStart.Weekday()) + 6) % 7
+	return dayStart.AddDate(0, 0, -daysSinceMonday)
+}

@@ -13,7 +13,12 @@ import (
 
 // Record is everything that an administrator sees of an order.
 type Record struct {
-	Order                 `db:"-"`
+	Order
+	RecordDetails
+}
+
+// RecordDetails is what a Record adds to its order.
+type RecordDetails struct {
 	ReceiptSequenceNumber *int64
 	History               []HistoryEntry
 	Attempts              []AttemptRecord
@@ -62,7 +67,7 @@ func (s *Service) GetOrderRecord(ctx context.Context, orderID uuid.UUID) (Record
 	if err != nil {
 		return Record{}, err
 	}
-	record, err := database.QueryOne[Record](ctx, s.Pool, `
+	details, err := database.QueryOne[RecordDetails](ctx, s.Pool, `
 		SELECT (SELECT sequence_number FROM receipts WHERE order_id = $1) AS receipt_sequence_number,
 			ARRAY(SELECT ROW(status, reason, actor, created_at) FROM order_history WHERE order_id = $1 ORDER BY id) AS history,
 			ARRAY(
@@ -76,6 +81,5 @@ func (s *Service) GetOrderRecord(ctx context.Context, orderID uuid.UUID) (Record
 		return Record{}, fmt.Errorf("read record of order %s: %w", orderID, err)
 	}
 	order.PickupCode = nil
-	record.Order = order
-	return record, nil
+	return Record{order, details}, nil
 }

@@ -34,11 +34,13 @@ type Reason string
 
 // The reasons.
 const (
-	ReasonCustomerCancelled Reason = "customerCancelled"
-	ReasonPartnerCancelled  Reason = "partnerCancelled"
-	ReasonPaymentExpired    Reason = "paymentExpired"
-	ReasonOfferWithdrawn    Reason = "offerWithdrawn"
-	ReasonNoAnswer          Reason = "noAnswer"
+	ReasonCustomerCancelled  Reason = "customerCancelled"
+	ReasonPartnerCancelled   Reason = "partnerCancelled"
+	ReasonPaymentExpired     Reason = "paymentExpired"
+	ReasonOfferWithdrawn     Reason = "offerWithdrawn"
+	ReasonNoAnswer           Reason = "noAnswer"
+	ReasonPartnerUnavailable Reason = "partnerUnavailable"
+	ReasonSupportRefund      Reason = "supportRefund"
 )
 
 // Actor is the party that causes a transition.
@@ -46,9 +48,10 @@ type Actor string
 
 // The actors.
 const (
-	ActorCustomer Actor = "customer"
-	ActorPartner  Actor = "partner"
-	ActorSystem   Actor = "system"
+	ActorCustomer      Actor = "customer"
+	ActorPartner       Actor = "partner"
+	ActorSystem        Actor = "system"
+	ActorAdministrator Actor = "administrator"
 )
 
 // nextStatuses is the state machine of each area.
@@ -56,6 +59,8 @@ var nextStatuses = map[Area]map[Status][]Status{
 	AreaSurplus: {
 		StatusHeld: {StatusPaid, StatusCancelled},
 		StatusPaid: {StatusCollected, StatusNoShow, StatusRefunded},
+		// Only an administrator reverses a no-show.
+		StatusNoShow: {StatusCollected, StatusRefunded},
 		// A charge can succeed after its order was cancelled.
 		StatusCancelled: {StatusRefunded},
 	},

@@ -40,9 +40,14 @@ type Templates map[templateKey]*template.Template
 // templates/shared/. A page defines "title" and "content", and may define "head". The shared files
 // define "stylesheets", "header" and "footer". siteFunctions may be nil.
 func MustParseTemplates(files fs.FS, siteFunctions template.FuncMap) Templates {
+	return MustParseTemplatesInLanguages(files, siteFunctions, localization.French, localization.English)
+}
+
+// MustParseTemplatesInLanguages is MustParseTemplates for a site that exists only in languageCodes.
+func MustParseTemplatesInLanguages(files fs.FS, siteFunctions template.FuncMap, languageCodes ...string) Templates {
 	templates := Templates{}
 	pagePaths, _ := fs.Glob(files, "templates/*"+templateExtension) // Fails only for a malformed pattern.
-	for _, languageCode := range []string{localization.French, localization.English} {
+	for _, languageCode := range languageCodes {
 		base := template.New("").Funcs(createFunctions(localization.New(languageCode))).Funcs(siteFunctions)
 		template.Must(base.ParseFS(baseTemplateFiles, "templates/*"))
 		template.Must(base.ParseFS(files, "templates/shared/*"))
@@ -56,7 +61,12 @@ func MustParseTemplates(files fs.FS, siteFunctions template.FuncMap) Templates {
 
 // RenderPage answers with a page in the visitor's language. A template that fails sends no partial page.
 func (t Templates) RenderPage(c *gin.Context, status int, name string, data any) {
-	page, exists := t[templateKey{name, GetLanguage(c)}]
+	t.RenderPageInLanguage(c, status, name, GetLanguage(c), data)
+}
+
+// RenderPageInLanguage is RenderPage for a site whose language does not follow the browser's.
+func (t Templates) RenderPageInLanguage(c *gin.Context, status int, name, languageCode string, data any) {
+	page, exists := t[templateKey{name, languageCode}]
 	if !exists {
 		_ = c.AbortWithError(http.StatusInternalServerError, fmt.Errorf("no page is named %q", name))
 		return

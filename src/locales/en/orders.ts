@@ -27,6 +27,8 @@ export const orders: typeof fr.orders = {
     paymentExpired: 'The time to pay has run out',
     noAnswer: 'The farm did not answer within 48 hours',
     offerWithdrawn: 'This offer was withdrawn',
+    partnerUnavailable: 'This seller is not available at the moment',
+    supportRefund: 'Katouri refunded this order',
   },
   outcomes: {
     cancelled: 'You were not charged.',

@@ -25,6 +25,8 @@ export const orders = {
     paymentExpired: 'Le délai de paiement est écoulé',
     noAnswer: 'La ferme n’a pas répondu dans les 48 heures',
     offerWithdrawn: 'Cette offre a été retirée de la vente',
+    partnerUnavailable: 'Ce vendeur n’est pas disponible pour le moment',
+    supportRefund: 'Katouri a remboursé cette commande',
   },
   outcomes: {
     cancelled: 'Rien ne vous a été facturé.',

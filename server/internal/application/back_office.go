@@ -1,0 +1,21 @@
+package application
+
+import (
+	"strings"
+
+	"katouri/server/internal/backoffice"
+)
+
+func (a *Application) registerBackOffice() {
+	backoffice.RegisterRoutes(a.Router, backoffice.Dependencies{
+		Pool:        a.Pool,
+		Clock:       a.Clock,
+		IsPlainHTTP: strings.HasPrefix(a.Config.PublicURL, "http://"),
+
+		Accounts: a.Accounts,
+		Catalog:  a.Catalog,
+		Chat:     a.Chat,
+		Orders:   a.Orders,
+		Partners: a.Partners,
+	})
+}

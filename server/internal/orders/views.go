@@ -1,0 +1,115 @@
+package orders
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"katouri/server/internal/clock"
+	"katouri/server/internal/database"
+	"katouri/server/internal/payments"
+)
+
+// recentNoShowPeriod bounds the count of no-shows, because most of them rightly stay as they are.
+const recentNoShowPeriod = 7 * clock.Day
+
+// View is one of the administrators' lists of orders.
+type View string
+
+// The views.
+const (
+	ViewPaid       View = "paid"
+	ViewNoShow     View = "noShow"
+	ViewOverdue    View = "overdue"
+	ViewUnresolved View = "unresolved"
+)
+
+// listing is a condition together with the sort key of the index that serves it.
+type listing struct {
+	condition string
+	sortKey   sortKey
+}
+
+type sortKey struct {
+	column  string
+	getTime func(Order) time.Time
+}
+
+var (
+	byCreation  = sortKey{"created_at", func(order Order) time.Time { return order.CreatedAt }}
+	byPayment   = sortKey{"paid_at", func(order Order) time.Time { return *order.PaidAt }}
+	byWindowEnd = sortKey{"window_end", func(order Order) time.Time { return *order.WindowEnd }}
+)
+
+var viewListings = map[View]listing{
+	ViewPaid:    {`paid_at IS NOT NULL`, byPayment},
+	ViewNoShow:  {`status = 'noShow'`, byWindowEnd},
+	ViewOverdue: {`status = 'paid' AND area = 'farm' AND window_end < @overdueBefore`, byWindowEnd},
+	ViewUnresolved: {`id = ANY(ARRAY(
+		SELECT order_id FROM payment_attempts WHERE status = 'pending' AND created_at < @staleBefore
+		UNION SELECT order_id FROM refunds WHERE confirmed_at IS NULL AND send_count > 0))`, byCreation},
+}
+
+func (s *Service) buildListingArguments() pgx.NamedArgs {
+	now := s.Clock.Now()
+	return pgx.NamedArgs{
+		"overdueBefore": now.Add(-farmHandoverGracePeriod),
+		"staleBefore":   now.Add(-payments.StaleAttemptAge),
+		"recentAfter":   now.Add(-recentNoShowPeriod),
+	}
+}
+
+// ListOrdersInView returns the orders of all partners that belong to view, latest first.
+func (s *Service) ListOrdersInView(ctx context.Context, view View, page database.PageRequest) (database.Page[Order], error) {
+	return s.queryListing(ctx, viewListings[view], s.buildListingArguments(), page)
+}
+
+// ListPaidOrdersOfPartner returns every order that was paid to a partner, latest window first.
+func (s *Service) ListPaidOrdersOfPartner(ctx context.Context, partnerID uuid.UUID, page database.PageRequest) (database.Page[Order], error) {
+	return s.queryListing(ctx, listing{`partner_id = @id AND paid_at IS NOT NULL`, byWindowEnd}, pgx.NamedArgs{"id": partnerID}, page)
+}
+
+// ListAllOrdersOfCustomer returns a customer's orders, abandoned holds included, newest first.
+func (s *Service) ListAllOrdersOfCustomer(ctx context.Context, customerID uuid.UUID, page database.PageRequest) (database.Page[Order], error) {
+	return s.queryListing(ctx, listing{`customer_id = @id`, byCreation}, pgx.NamedArgs{"id": customerID}, page)
+}
+
+func (s *Service) queryListing(ctx context.Context, listing listing, arguments pgx.NamedArgs, page database.PageRequest) (database.Page[Order], error) {
+	arguments["beforeTime"], arguments["beforeID"], arguments["rowLimit"] = page.Before.Time, page.Before.ID, page.RowLimit
+	column := listing.sortKey.column
+	orders, err := queryOrders(ctx, s.Pool, `
+		WHERE `+listing.condition+` AND (`+column+`, id) < (@beforeTime, @beforeID)
+		ORDER BY `+column+` DESC, id DESC LIMIT @rowLimit`, arguments)
+	if err != nil {
+		return database.Page[Order]{}, fmt.Errorf("list orders where %s: %w", listing.condition, err)
+	}
+	return database.NewPage(orders, page, func(order Order) database.Cursor {
+		return database.Cursor{Time: listing.sortKey.getTime(order), ID: order.ID}
+	}), nil
+}
+
+// CountUnresolvedOrders counts the orders whose charge or refund the gateway has left unconfirmed.
+func (s *Service) CountUnresolvedOrders(ctx context.Context) (int, error) {
+	return s.countOrders(ctx, viewListings[ViewUnresolved].condition)
+}
+
+// CountOverdueFarmOrders counts the paid farm orders that are still open 72 hours after their window.
+func (s *Service) CountOverdueFarmOrders(ctx context.Context) (int, error) {
+	return s.countOrders(ctx, viewListings[ViewOverdue].condition)
+}
+
+// CountRecentNoShows counts the no-shows of the last 7 days.
+func (s *Service) CountRecentNoShows(ctx context.Context) (int, error) {
+	return s.countOrders(ctx, viewListings[ViewNoShow].condition+` AND window_end > @recentAfter`)
+}
+
+func (s *Service) countOrders(ctx context.Context, condition string) (orderCount int, err error) {
+	err = s.Pool.QueryRow(ctx, `SELECT count(*) FROM orders WHERE `+condition, s.buildListingArguments()).Scan(&orderCount)
+	if err != nil {
+		return 0, fmt.Errorf("count orders where %s: %w", condition, err)
+	}
+	return orderCount, nil
+}
