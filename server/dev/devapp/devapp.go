@@ -6,6 +6,7 @@ import (
 	"context"
 	"os"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -44,6 +45,7 @@ func ParseConfig(environment []string) (config.Config, error) {
 	defaults := []string{
 		"DATABASE_URL=" + devdb.GetDatabaseURL(),
 		"TOKEN_SECRET=development-only-token-secret-0123456789",
+		"IBAN_ENCRYPTION_KEY=" + strings.Repeat("de", 32),
 		"PHOTO_DIRECTORY=data/photos",
 		"PUBLIC_URL=http://localhost:" + cmp.Or(os.Getenv("PORT"), "8080"),
 		"LOG_LEVEL=warn",

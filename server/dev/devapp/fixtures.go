@@ -53,7 +53,8 @@ func (a *App) CreateApprovedPartner(ctx context.Context, fixture PartnerFixture)
 	if err != nil {
 		return partners.Partner{}, err
 	}
-	return *partner, nil
+	account := partners.BankAccount{HolderName: fixture.Name + " SARL", IBAN: "FR7630006000011234567890189"}
+	return *partner, a.Partners.SaveBankAccount(ctx, a.Pool, partner.ID, account)
 }
 
 // StoreArtwork uploads a drawing, named without its extension, as a user's photo.

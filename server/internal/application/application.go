@@ -86,7 +86,10 @@ func (a *Application) createServices() (err error) {
 		SMSGateway:       a.SMSGateway,
 		SMSDailyLimit:    a.Config.SMSDailyLimit,
 	})
-	a.Partners = &partners.Service{Pool: a.Pool}
+	a.Partners = &partners.Service{Pool: a.Pool, Clock: a.Clock}
+	if a.Partners.IBANCipher, err = partners.NewIBANCipher(a.Config.IBANEncryptionKey); err != nil {
+		return err
+	}
 	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}
 	a.Notifications = notifications.NewService(a.Pool, a.Clock, a.createPushGateway())
 	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}

@@ -2,24 +2,29 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"regexp"
 
 	"github.com/caarlos0/env/v11"
 )
 
 const minSecretLength = 32
 
+var encryptionKeyPattern = regexp.MustCompile(`^[[:xdigit:]]{64}$`)
+
 // Config holds the settings.
 type Config struct {
-	DatabaseURL    string     `env:"DATABASE_URL,notEmpty"`
-	Port           int        `env:"PORT" envDefault:"8080"`
-	TokenSecret    string     `env:"TOKEN_SECRET,notEmpty"`
-	PhotoDirectory string     `env:"PHOTO_DIRECTORY,notEmpty"`
-	PublicURL      string     `env:"PUBLIC_URL,notEmpty"`
-	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
-	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	SMSDailyLimit  int        `env:"SMS_DAILY_LIMIT" envDefault:"1000"`
+	DatabaseURL       string     `env:"DATABASE_URL,notEmpty"`
+	Port              int        `env:"PORT" envDefault:"8080"`
+	TokenSecret       string     `env:"TOKEN_SECRET,notEmpty"`
+	IBANEncryptionKey string     `env:"IBAN_ENCRYPTION_KEY,notEmpty"`
+	PhotoDirectory    string     `env:"PHOTO_DIRECTORY,notEmpty"`
+	PublicURL         string     `env:"PUBLIC_URL,notEmpty"`
+	TrustedProxies    []string   `env:"TRUSTED_PROXIES"`
+	LogLevel          slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	SMSDailyLimit     int        `env:"SMS_DAILY_LIMIT" envDefault:"1000"`
 
 	SMTP      SMTP
 	Kannel    Kannel
@@ -35,6 +40,9 @@ func Parse(environment []string) (Config, error) {
 	}
 	if length := len(settings.TokenSecret); length < minSecretLength {
 		return Config{}, fmt.Errorf("TOKEN_SECRET has %d characters, the minimum is %d", length, minSecretLength)
+	}
+	if !encryptionKeyPattern.MatchString(settings.IBANEncryptionKey) {
+		return Config{}, errors.New("IBAN_ENCRYPTION_KEY is not 64 hexadecimal digits")
 	}
 	if settings.PublicURL, err = parsePublicURL(settings.PublicURL); err != nil {
 		return Config{}, err

@@ -17,6 +17,7 @@ func parseWithRequiredSettings(overrides ...string) (config.Config, error) {
 	return config.Parse(append([]string{
 		"DATABASE_URL=postgres://localhost/katouri",
 		"TOKEN_SECRET=0123456789abcdef0123456789abcdef",
+		"IBAN_ENCRYPTION_KEY=" + strings.Repeat("0f", 32),
 		"PHOTO_DIRECTORY=photos",
 		"PUBLIC_URL=https://katouri.example",
 	}, overrides...))
@@ -34,7 +35,7 @@ func TestParseAppliesDefaults(t *testing.T) {
 func TestParseNamesEveryMissingSetting(t *testing.T) {
 	_, err := config.Parse(nil)
 
-	for _, name := range []string{"DATABASE_URL", "TOKEN_SECRET", "PHOTO_DIRECTORY", "PUBLIC_URL"} {
+	for _, name := range []string{"DATABASE_URL", "TOKEN_SECRET", "IBAN_ENCRYPTION_KEY", "PHOTO_DIRECTORY", "PUBLIC_URL"} {
 		assert.ErrorContains(t, err, name)
 	}
 }
@@ -43,6 +44,13 @@ func TestParseRejectsShortSecretWithoutPrintingIt(t *testing.T) {
 	_, err := parseWithRequiredSettings("TOKEN_SECRET=" + strings.Repeat("s", 31))
 
 	assert.EqualError(t, err, "TOKEN_SECRET has 31 characters, the minimum is 32")
+}
+
+func TestParseRejectsMalformedEncryptionKeyWithoutPrintingIt(t *testing.T) {
+	for _, key := range []string{strings.Repeat("0f", 16), strings.Repeat("z", 64)} {
+		_, err := parseWithRequiredSettings("IBAN_ENCRYPTION_KEY=" + key)
+		assert.EqualError(t, err, "IBAN_ENCRYPTION_KEY is not 64 hexadecimal digits")
+	}
 }
 
 func TestParseRejectsMalformedValue(t *testing.T) {

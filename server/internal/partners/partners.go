@@ -3,6 +3,7 @@ package partners
 
 import (
 	"context"
+	"crypto/cipher"
 	"fmt"
 	"net/http"
 
@@ -10,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"katouri/server/internal/apperror"
+	"katouri/server/internal/clock"
 	"katouri/server/internal/database"
 	"katouri/server/internal/municipalities"
 )
@@ -61,7 +63,9 @@ func (p Partner) RequireApproved() error {
 
 // Service provides the partner operations.
 type Service struct {
-	Pool *pgxpool.Pool
+	Pool       *pgxpool.Pool
+	Clock      clock.Clock
+	IBANCipher cipher.AEAD
 }
 
 // FindByUser returns the partner profile that a user owns, or nil.
