@@ -76,6 +76,8 @@ func (s *FakeMailSender) SendMail(_ context.Context, message mail.RenderedMessag
 }
 
 // FakeSMSGateway records text messages instead of sending them.
+//
+//nolint:revive // The stutter check reads "FakeS" as the package name.
 type FakeSMSGateway struct {
 	inbox[string]
 }

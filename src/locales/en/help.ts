@@ -86,7 +86,7 @@ export const help: typeof fr.help = {
         {
           question: 'I lost my phone',
           answer:
-            'Sign in on another device, then change your password or your mobile number. All your other devices are then signed out.',
+            'Sign in on another device, then change your password or your mobile number. All your other devices are then signed out. If your account has no email address, first get your number back from your carrier.',
         },
       ],
     },

@@ -5,7 +5,7 @@ export const verification: typeof fr.verification = {
   code: '6-digit code',
   incompleteCode: 'Enter the 6 digits of the code.',
   sendCode: 'Send me a code',
-  sentBySms: 'Code sent by SMS to {{phoneNumber}}. It is valid for 10 minutes.',
+  sentBySms: 'Code sent by SMS to {{phoneNumber}}, valid for 10 minutes.',
   confirm: 'Confirm',
   resend: 'Resend the code',
   resendIn: 'Resend the code in {{countdown}}',

@@ -85,7 +85,7 @@ export const help = {
         {
           question: 'J’ai perdu mon téléphone',
           answer:
-            'Connectez-vous sur un autre appareil, puis changez votre mot de passe ou votre numéro de mobile. Tous vos autres appareils sont alors déconnectés.',
+            'Connectez-vous sur un autre appareil, puis changez votre mot de passe ou votre numéro de mobile. Tous vos autres appareils sont alors déconnectés. Si votre compte n’a pas d’adresse e-mail, récupérez d’abord votre numéro auprès de votre opérateur.',
         },
       ],
     },

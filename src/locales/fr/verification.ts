@@ -3,7 +3,7 @@ export const verification = {
   code: 'Code à 6 chiffres',
   incompleteCode: 'Saisissez les 6 chiffres du code.',
   sendCode: 'Recevoir un code',
-  sentBySms: 'Code envoyé par SMS au {{phoneNumber}}. Il est valable 10 minutes.',
+  sentBySms: 'Code envoyé par SMS au {{phoneNumber}}, valable 10 minutes.',
   confirm: 'Confirmer',
   resend: 'Renvoyer le code',
   resendIn: 'Renvoyer le code dans {{countdown}}',

@@ -35,6 +35,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<CodeDelivery>) 
 
   function showError(error: Error) {
     if (!isCodeRefusal(error)) return setFormErrors(form, error);
+    form.setValue('code', '');
     form.setError('code', { message: getErrorMessage(error) }, { shouldFocus: true });
   }
 
