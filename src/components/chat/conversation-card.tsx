@@ -68,7 +68,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
           <Text
             variant={isUnread ? 'smallStrong' : 'small'}
             color={previewColor}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.lineText}
           >
             {preview.text}

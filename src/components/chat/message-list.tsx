@@ -33,13 +33,12 @@ export function MessageList({ conversation, messages, unsentEntries, orderId }: 
     () => buildMessageRows(messages, unsentEntries, userId),
     [messages, unsentEntries, userId],
   );
-  const { listRef, retryScroll } = useMessageScroll(rows, orderId);
+  const { listRef, isCardMissing, retryScroll } = useMessageScroll(rows, orderId);
   const { mutate: loadOlder, isPending, error } = useOlderMessages(conversation.id);
   useReadReceipts(conversation, messages);
 
   const oldestSequence = messages[0]?.sequence ?? 1;
   const canLoadOlder = oldestSequence > 1 && !isPending && !error;
-  const isCardMissing = !!orderId && !rows.some(({ key }) => key === orderId);
   useEffect(() => {
     if (isCardMissing && canLoadOlder) loadOlder(oldestSequence);
   }, [isCardMissing, canLoadOlder, oldestSequence, loadOlder]);

@@ -33,7 +33,7 @@ export function invalidateChat(): void {
   void restartQueries(messageKeys.all);
 }
 
-/** Also caches a conversation that is not open, so that it can be read offline. */
+/** Also caches the messages of a conversation that is not open. */
 export function applyNewMessage(message: Message): void {
   const { conversationId, sequence, senderId } = message;
   const cached = getCachedMessages(conversationId);
