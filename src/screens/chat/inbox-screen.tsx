@@ -2,41 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConversationCard } from '@/components/chat/conversation-card';
-import { LoadFailure } from '@/components/common/load-failure';
-import { QueryView } from '@/components/common/query-view';
-import { Button, EmptyState, ListSkeleton, RefreshableList } from '@/components/design-system';
+import { PagedList } from '@/components/common/paged-list';
+import { Button, EmptyState } from '@/components/design-system';
 import { useConversations } from '@/hooks/chat/use-conversations';
 import { setPreferences } from '@/stores/preferences-store';
 
 export function InboxScreen() {
   const query = useConversations();
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
-    <QueryView query={query} skeleton={<ListSkeleton />}>
-      {(conversations) => (
-        <RefreshableList
-          data={conversations}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ConversationCard conversation={item} />}
-          ListEmptyComponent={EmptyInbox}
-          ListFooterComponent={
-            query.error && (
-              <LoadFailure
-                error={query.error}
-                onRetry={query.isFetchNextPageError ? loadNextPage : () => query.refetch()}
-              />
-            )
-          }
-          isLoadingMore={query.isFetchingNextPage}
-          onEndReached={loadNextPage}
-          onRefresh={query.refetch}
-        />
-      )}
-    </QueryView>
+    <PagedList
+      query={query}
+      renderItem={({ item }) => <ConversationCard conversation={item} />}
+      ListEmptyComponent={EmptyInbox}
+    />
   );
 }
 

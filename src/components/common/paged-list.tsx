@@ -1,0 +1,38 @@
+import type { FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { ListSkeleton, RefreshableList } from '@/components/design-system';
+
+import { LoadFailure } from './load-failure';
+import { QueryView } from './query-view';
+
+type PagedListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'ListEmptyComponent' | 'ListHeaderComponent'
+> & { query: UseInfiniteQueryResult<Item[]> };
+
+/** The list of a `createPagedQueryOptions` query, with its states, its refresh and its next pages. */
+export function PagedList<Item extends { id: string }>({ query, ...props }: PagedListProps<Item>) {
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+  const retryLoad = query.isFetchNextPageError ? loadNextPage : () => query.refetch();
+
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton />}>
+      {(items) => (
+        <RefreshableList
+          data={items}
+          keyExtractor={({ id }) => id}
+          ListFooterComponent={
+            query.error && <LoadFailure error={query.error} onRetry={retryLoad} />
+          }
+          isLoadingMore={query.isFetchingNextPage}
+          onEndReached={loadNextPage}
+          onRefresh={query.refetch}
+          {...props}
+        />
+      )}
+    </QueryView>
+  );
+}
