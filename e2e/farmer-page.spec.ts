@@ -15,7 +15,7 @@ test('a draft survives an area switch and a restart', async ({ openApp }) => {
     deliveryMunicipalityCodes: [SAUL],
   });
   const page = await openApp('/home', await createCustomer({ municipalityCode: SAUL }));
-  const farmCard = page.getByRole('button', { name: /Ferme du Mont Galbao/ });
+  const farmCard = page.getByRole('button', { name: /^Ferme du Mont Galbao/ });
   await page.getByRole('tab', { name: 'Farm' }).click();
   await farmCard.click();
   await page.getByRole('button', { name: 'Add Aubergine' }).click();

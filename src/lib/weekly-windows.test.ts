@@ -1,4 +1,4 @@
-import { flattenWindowGroups, formatWeeklyWindows } from './weekly-windows';
+import { flattenWindowGroups, formatUpcomingDay, formatWeeklyWindows } from './weekly-windows';
 
 const createMorningWindow = (weekday: number) => ({ weekday, startMinute: 450, endMinute: 720 });
 
@@ -29,4 +29,12 @@ it('flattens a group into one window per day', () => {
       { weekday: 6, startMinute: 450, endMinute: 720 },
     ],
   );
+});
+
+it.each([
+  ['2027-01-13T11:00:00Z', 'demain'],
+  ['2027-01-18T11:00:00Z', 'lundi'],
+  ['2027-01-19T11:00:00Z', '19 janvier'],
+])('names %s "%s" on Tuesday 12 January', (instant, expectedDay) => {
+  expect(formatUpcomingDay(instant, '2027-01-12T18:00:00Z', 'fr')).toBe(expectedDay);
 });

@@ -1,8 +1,16 @@
-import { minutesInHour } from 'date-fns/constants';
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
 
 import type { Language, WeeklyWindow } from '@/services/api/generated';
 
-import { addCalendarDays, capitalizeFirstLetter, formatDatePattern } from './dates';
+import {
+  addCalendarDays,
+  capitalizeFirstLetter,
+  formatDate,
+  formatDatePattern,
+  formatInlineDay,
+  getDayOffset,
+  type Instant,
+} from './dates';
 
 /** From Monday to Sunday, as the API numbers them. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -63,4 +71,12 @@ export function formatWeeklyWindows(windows: WeeklyWindow[], language: Language)
       return `${capitalizeFirstLetter(days)} · ${startTime} – ${endTime}`;
     })
     .join('\n');
+}
+
+/** Returns the shortest unambiguous name of a window's day: "demain", "samedi" or "30 janvier". */
+export function formatUpcomingDay(instant: Instant, now: Instant, language: Language): string {
+  const dayOffset = getDayOffset(instant, now);
+  if (dayOffset <= 1) return formatInlineDay(instant, now, language);
+  if (dayOffset < daysInWeek) return formatDatePattern(instant, 'EEEE', language);
+  return formatDate(instant, now, language);
 }

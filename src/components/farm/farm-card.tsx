@@ -6,6 +6,8 @@ import { Badge, Text } from '@/components/design-system';
 import { OfferCard } from '@/components/home/offer-card';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocationLabel } from '@/hooks/use-location-label';
+import { useNow } from '@/hooks/use-now';
+import { formatUpcomingDay } from '@/lib/weekly-windows';
 import type { FarmSummary } from '@/services/api/generated';
 
 import { handoverModeIcons } from './handover-mode-icons';
@@ -19,7 +21,8 @@ export function formatMainProducts(productNames: string[]): string {
 
 export const FarmCard = memo(function FarmCard({ farm }: { farm: FarmSummary }) {
   const { t } = useTranslation();
-  const { formatInlineDay, formatPrice, formatUnit } = useFormatters();
+  const { formatPrice, formatUnit, language } = useFormatters();
+  const handoverDay = formatUpcomingDay(farm.nextHandover.start, useNow(), language);
   const navigation = useNavigation();
   const locationLabel = useLocationLabel(farm.location);
 
@@ -37,7 +40,7 @@ export const FarmCard = memo(function FarmCard({ farm }: { farm: FarmSummary }) 
       ))}
       title={farm.name}
       subtitle={`${formatMainProducts(farm.productNames)}\n${locationLabel}`}
-      schedule={t('farm.card.nextHandover', { day: formatInlineDay(farm.nextHandover.start) })}
+      schedule={t('farm.card.nextHandover', { day: handoverDay })}
       price={
         <Text variant="caption" color="secondaryText">
           {t('farm.card.from')}{' '}

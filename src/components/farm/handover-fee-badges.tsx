@@ -15,10 +15,10 @@ export function HandoverFeeBadges({ options }: { options: HandoverOption[] }) {
   function formatFee(mode: HandoverMode): string {
     const fees = options.filter((option) => option.mode === mode).map(({ feeCents }) => feeCents);
     const lowestFee = Math.min(...fees);
-    if (lowestFee < Math.max(...fees)) {
-      return t('farm.page.lowestFee', { fee: formatPrice(lowestFee) });
-    }
-    return lowestFee === 0 ? t('farm.page.noFee') : formatPrice(lowestFee);
+    // Without zero cents, the three badges fit on one line.
+    const fee = formatPrice(lowestFee).replace(/[.,]00(?!\d)/, '');
+    if (lowestFee < Math.max(...fees)) return t('farm.page.lowestFee', { fee });
+    return lowestFee === 0 ? t('farm.page.noFee') : fee;
   }
 
   return (

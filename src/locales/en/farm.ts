@@ -8,14 +8,14 @@ export const farm: typeof fr.farm = {
   unavailable: 'Unavailable',
   preOrder: 'Pre-order · from {{date}}',
   card: {
-    nextHandover: 'Handover {{day}}',
+    nextHandover: 'Next handover {{day}}',
     from: 'from',
   },
   page: {
     products: 'This week’s harvest',
     add: 'Add {{name}}',
     handover: 'Getting your order',
-    handoverHint: 'You choose the handover and pay once the farmer has answered, within 48 hours.',
+    handoverHint: 'The farmer answers within 48 hours. You then choose the handover and pay.',
     modeFee: '{{mode}}: {{fee}}',
     write: 'Write to the farm',
     noFee: 'free',

@@ -1,5 +1,5 @@
 import type * as fr from '../fr';
 
 export const partnerProfile: typeof fr.partnerProfile = {
-  legalIdentity: 'Sold by {{legalName}} · SIRET {{siret}}',
+  legalIdentity: 'Sold by {{legalName}} · SIRET {{siret}}',
 };

@@ -4,9 +4,9 @@ export const farm = {
   openingHours: 'Ouverture : {{hours}}',
   free: 'Gratuit',
   unavailable: 'Indisponible',
-  preOrder: 'Précommande · dès le {{date}}',
+  preOrder: 'Précommande · dès le {{date}}',
   card: {
-    nextHandover: 'Remise {{day}}',
+    nextHandover: 'Prochaine remise {{day}}',
     from: 'dès',
   },
   page: {
@@ -14,7 +14,7 @@ export const farm = {
     add: 'Ajouter : {{name}}',
     handover: 'Remise de la commande',
     handoverHint:
-      'Vous choisissez le mode de remise et vous payez après la réponse du producteur, sous 48 heures.',
+      'La ferme répond sous 48 heures. Vous choisissez ensuite le mode de remise, puis vous payez.',
     modeFee: '{{mode}} : {{fee}}',
     write: 'Écrire à la ferme',
     noFee: 'gratuit',

@@ -1,3 +1,3 @@
 export const partnerProfile = {
-  legalIdentity: 'Vendu par {{legalName}} · SIRET {{siret}}',
+  legalIdentity: 'Vendu par {{legalName}} · SIRET {{siret}}',
 };

@@ -21,7 +21,7 @@ const findFarmCard = () => screen.findByRole('button', { name: /^Les Jardins de 
 it.each([
   ['main products', /Aubergine, Ananas, Concombre…/],
   ['lowest price', /from 2.10 €\/kg/],
-  ['next handover', /Handover Saturday 16 January/],
+  ['next handover', /Next handover Saturday/],
   ['municipality and distance', /Roura · 43 km/],
   ['handover modes', /Relay.*Delivery/],
 ])('shows the %s on a farm card', async (_name, expectedText) => {

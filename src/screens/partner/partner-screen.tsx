@@ -22,6 +22,7 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
   return (
     <DetailScreen
       photoUri={partner && resolveServerUrl(partner.photo.url)}
+      previewUri={partner && resolveServerUrl(partner.photo.cardUrl)}
       onBack={navigation.goBack}
       actions={partner && <FavouriteButton partner={partner} />}
       onRefresh={query.refetch}
