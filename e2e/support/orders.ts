@@ -11,8 +11,7 @@ export async function holdBasket(customer: Session, basketId: string): Promise<O
 }
 
 /** Returns the paid order, with its pickup code. */
-export async function buyBasket(customer: Session, basketId: string): Promise<Order> {
-  const { id, quote } = await holdBasket(customer, basketId);
+export async function payInFull(customer: Session, { id, quote }: Order): Promise<Order> {
   const { data: result } = await payOrder({
     auth: customer.token,
     body: { orderId: id, paymentToken: 'dev_4242', expectedTotalCents: quote.totalCents },
@@ -20,7 +19,11 @@ export async function buyBasket(customer: Session, basketId: string): Promise<Or
   return result.order;
 }
 
-export async function payByCard(page: Page, cardNumber = APPROVED_CARD): Promise<void> {
+export async function buyBasket(customer: Session, basketId: string): Promise<Order> {
+  return payInFull(customer, await holdBasket(customer, basketId));
+}
+
+export async function payByCard(page: Page | Locator, cardNumber = APPROVED_CARD): Promise<void> {
   await page.getByRole('textbox', { name: 'Card number' }).fill(cardNumber);
   await page.getByRole('textbox', { name: 'Expiry date' }).fill('12/99');
   await page.getByRole('textbox', { name: 'Security code' }).fill('123');
