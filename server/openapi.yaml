@@ -303,6 +303,81 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/PartnerProfile' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Partner applications and business settings
+  /me/business:
+    get:
+      operationId: getOwnBusiness
+      summary: Returns the user's application or partner profile, in any status.
+      responses:
+        '200':
+          description: The business.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Business' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: submitApplication
+      summary: Applies to become a partner, or replaces a rejected application.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ApplicationInput' } } }
+      responses:
+        '201':
+          description: The pending business.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Business' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/profile:
+    put:
+      operationId: updateBusinessProfile
+      summary: Replaces the profile. Existing orders keep their copy of it.
+      x-partner-types: [shop, farm]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BusinessProfileInput' } } }
+      responses:
+        '200':
+          description: The business.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Business' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/bank-account:
+    put:
+      operationId: changeBankAccount
+      summary: Replaces the bank details and alerts the owner by mail.
+      x-partner-types: [shop, farm]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BankAccountChangeInput' } } }
+      responses:
+        '200':
+          description: The business.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Business' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/whatsapp:
+    get:
+      operationId: getWhatsAppLink
+      summary: Returns the WhatsApp link and the unexpired code.
+      x-partner-types: [shop, farm]
+      responses:
+        '200':
+          description: The state of the link.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WhatsAppLink' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteWhatsAppLink
+      summary: Unlinks WhatsApp.
+      x-partner-types: [shop, farm]
+      responses:
+        '204': { description: No WhatsApp account is linked. }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/whatsapp/code:
+    post:
+      operationId: createWhatsAppCode
+      summary: Replaces the code to send from WhatsApp. It lasts 15 minutes.
+      x-partner-types: [shop, farm]
+      responses:
+        '201':
+          description: The state of the link.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WhatsAppLink' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Farm catalog management
   /pro/farm-catalog:
     get:
@@ -976,6 +1051,7 @@ components:
         - total_mismatch
         - unauthorized
         - unsupported_media_type
+        - whatsapp_unavailable
     FieldError:
       type: object
       required: [reason]
@@ -991,6 +1067,8 @@ components:
         - in_past
         - invalid
         - not_mobile_number
+        - outside_sepa
+        - outside_service_area
         - required
         - too_far_ahead
         - too_large
@@ -1005,11 +1083,12 @@ components:
     MunicipalityCode: { type: string, pattern: '^973[0-9]{2}$', description: The INSEE code. }
     Capabilities:
       type: object
-      required: [paymentsAvailable, phoneSignInAvailable, mailAvailable]
+      required: [paymentsAvailable, phoneSignInAvailable, mailAvailable, whatsAppAvailable]
       properties:
         paymentsAvailable: { type: boolean }
         phoneSignInAvailable: { type: boolean }
         mailAvailable: { type: boolean }
+        whatsAppAvailable: { type: boolean }
         supportEmail: { type: string }
     Photo:
       type: object
@@ -1377,6 +1456,91 @@ components:
           description: A shop's live baskets by slot start, with the sold-out ones last.
           type: array
           items: { $ref: '#/components/schemas/Basket' }
+
+    # Partner applications and business settings
+    Business:
+      type: object
+      description: A partner as its owner sees it.
+      required:
+        - id
+        - type
+        - status
+        - name
+        - description
+        - legalName
+        - siret
+        - alertEmail
+        - photo
+        - location
+        - holderName
+        - maskedIban
+        - submittedAt
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/PartnerType' }
+        status: { $ref: '#/components/schemas/PartnerStatus' }
+        name: { type: string }
+        description: { type: string }
+        legalName: { type: string }
+        siret: { type: string }
+        alertEmail: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        location: { $ref: '#/components/schemas/Location' }
+        holderName: { type: string }
+        maskedIban: { type: string, example: FR•• •••• 0189 }
+        rejectionReason: { type: string }
+        submittedAt: { type: string, format: date-time }
+    BusinessProfileInput:
+      type: object
+      required:
+        [name, description, alertEmail, photoId, address, municipalityCode, latitude, longitude]
+      properties:
+        name: { type: string, maxLength: 60 }
+        description: { type: string, maxLength: 500 }
+        alertEmail: { type: string, maxLength: 254 }
+        photoId: { type: string, format: uuid }
+        address: { type: string, maxLength: 200 }
+        municipalityCode: { $ref: '#/components/schemas/MunicipalityCode' }
+        latitude:
+          type: number
+          format: double
+          description: A pin outside French Guiana is `outside_service_area` on this field.
+        longitude: { type: number, format: double }
+    BankAccountInput:
+      type: object
+      required: [holderName, iban]
+      properties:
+        holderName: { type: string, maxLength: 70 }
+        iban: { type: string, maxLength: 64, description: Spaces and letter case are ignored. }
+    ApplicationInput:
+      allOf:
+        - $ref: '#/components/schemas/BusinessProfileInput'
+        - $ref: '#/components/schemas/BankAccountInput'
+        - type: object
+          required: [type, legalName, siret]
+          properties:
+            type: { $ref: '#/components/schemas/PartnerType' }
+            legalName: { type: string, maxLength: 120 }
+            siret: { type: string, maxLength: 32, description: Spaces are ignored. }
+    BankAccountChangeInput:
+      allOf:
+        - $ref: '#/components/schemas/BankAccountInput'
+        - $ref: '#/components/schemas/IdentityProofInput'
+    WhatsAppLink:
+      type: object
+      required: [isLinked]
+      properties:
+        isLinked: { type: boolean }
+        phoneNumber: { type: string, description: Absent for a sender who shows a username. }
+        pendingCode: { $ref: '#/components/schemas/WhatsAppCode' }
+    WhatsAppCode:
+      type: object
+      required: [code, expiresAt, recipientNumber, chatUrl]
+      properties:
+        code: { type: string }
+        expiresAt: { type: string, format: date-time }
+        recipientNumber: { type: string }
+        chatUrl: { type: string, description: Opens WhatsApp with the code filled in. }
 
     # Farm catalog management
     ProductInput:
@@ -1824,6 +1988,7 @@ components:
         - refund
         - farmRequest
         - requestReminder
+        - partnerAccount
     Notification:
       type: object
       description: The texts are in the language of the user's profile.
@@ -1896,6 +2061,7 @@ components:
         pong: { type: object }
         read: { $ref: '#/components/schemas/ReadReceipt' }
         ready: { type: object }
+        user.updated: { type: object, description: The user or their business has changed. }
     SocketCredentials:
       type: object
       required: [token]

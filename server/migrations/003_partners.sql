@@ -14,5 +14,9 @@ CREATE TABLE partners (
     municipality_code text NOT NULL,
     latitude          double precision NOT NULL,
     longitude         double precision NOT NULL,
+    rejection_reason  text,
+    submitted_at      timestamptz NOT NULL,
     created_at        timestamptz NOT NULL
 );
+CREATE INDEX partners_by_submission ON partners (status, submitted_at, id);
+CREATE INDEX partners_by_siret ON partners (siret);

@@ -24,8 +24,8 @@ CREATE TABLE whatsapp_links (
 -- One row per received message that holds a code. It makes a repeated delivery a no-op, and the
 -- limit per sender counts the rows.
 CREATE TABLE whatsapp_link_attempts (
-    message_id text PRIMARY KEY,
-    sender_id  text NOT NULL,
-    created_at timestamptz NOT NULL
+    message_hash bytea PRIMARY KEY,
+    sender_hash  bytea NOT NULL,
+    created_at   timestamptz NOT NULL
 );
-CREATE INDEX whatsapp_link_attempts_by_sender ON whatsapp_link_attempts (sender_id, created_at);
+CREATE INDEX whatsapp_link_attempts_by_sender ON whatsapp_link_attempts (sender_hash, created_at);

@@ -50,6 +50,9 @@ func ParseConfig(environment []string) (config.Config, error) {
 		"PUBLIC_URL=http://localhost:" + cmp.Or(os.Getenv("PORT"), "8080"),
 		"LOG_LEVEL=warn",
 		"SUPPORT_EMAIL=aide@example.test",
+		"WHATSAPP_NUMBER=+33639980973",
+		"WHATSAPP_APP_SECRET=test-app-secret",
+		"WHATSAPP_VERIFY_TOKEN=test-verify-token",
 	}
 	return config.Parse(slices.Concat(defaults, environment))
 }

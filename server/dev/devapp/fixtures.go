@@ -41,9 +41,9 @@ func NewPartnerFixture() PartnerFixture {
 func (a *App) CreateApprovedPartner(ctx context.Context, fixture PartnerFixture) (partners.Partner, error) {
 	_, err := a.Pool.Exec(ctx, `
 		INSERT INTO partners (id, user_id, type, status, name, description, legal_name, siret, alert_email, photo_id,
-			address, municipality_code, latitude, longitude, created_at)
+			address, municipality_code, latitude, longitude, submitted_at, created_at)
 		VALUES ($1, $2, $3, 'approved', $4, $5, $4 || ' SARL', '73282932000074',
-			(SELECT email FROM users WHERE id = $2), $6, $7, $8, $9, $10, $11)`,
+			(SELECT email FROM users WHERE id = $2), $6, $7, $8, $9, $10, $11, $11)`,
 		database.NewID(), fixture.UserID, fixture.Type, fixture.Name, fixture.Description, fixture.PhotoID,
 		fixture.Address, fixture.MunicipalityCode, fixture.Latitude, fixture.Longitude, a.Clock.Now())
 	if err != nil {

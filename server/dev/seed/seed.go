@@ -23,6 +23,7 @@ var initialSteps = []step{
 	createCustomers,
 	createShops,
 	createFarms,
+	createApplications,
 	createSurplusHistory,
 	createFarmOrders,
 	createShopConversation,

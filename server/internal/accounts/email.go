@@ -1,21 +1,19 @@
 package accounts
 
 import (
-	"net/mail"
-	"strings"
-
 	"katouri/server/internal/apperror"
+	"katouri/server/internal/mail"
 )
 
+// normalizeEmail suits a lookup, where an invalid address simply matches no account.
 func normalizeEmail(text string) string {
-	return strings.ToLower(strings.TrimSpace(text))
+	email, _ := mail.ParseAddress(text)
+	return email
 }
 
 func parseEmail(text string, violations apperror.Violations) string {
-	email := normalizeEmail(text)
-	address, err := mail.ParseAddress(email)
-	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
+	email, ok := mail.ParseAddress(text)
+	if !ok {
 		violations.Add("email", apperror.Invalid)
 	}
 	return email

@@ -26,6 +26,7 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/whatsapp"
 )
 
 // BasePath prefixes every operation's path.
@@ -54,6 +55,7 @@ type Handlers struct {
 	Partners      *partners.Service
 	Payments      *payments.Service
 	Photos        *photos.Service
+	WhatsApp      *whatsapp.Service
 }
 
 // RegisterRoutes adds the API to router.
@@ -63,6 +65,7 @@ func (h *Handlers) RegisterRoutes(router gin.IRouter) error {
 		return err
 	}
 	router.GET(SocketPath, h.serveSocket)
+	h.registerWhatsAppWebhook(router)
 	group := router.Group(BasePath,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
 		h.prepareRequest,

@@ -17,6 +17,7 @@ func (h *Handlers) GetCapabilities(context.Context, GetCapabilitiesRequestObject
 		PaymentsAvailable:    h.Payments.IsAvailable(),
 		PhoneSignInAvailable: h.Accounts.IsSMSAvailable(),
 		MailAvailable:        h.Mail.IsAvailable(),
+		WhatsAppAvailable:    h.WhatsApp.IsAvailable(),
 	}
 	if h.Operator.SupportEmail != "" {
 		capabilities.SupportEmail = &h.Operator.SupportEmail

@@ -19,6 +19,7 @@ import (
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
 	"katouri/server/internal/sms"
+	"katouri/server/internal/whatsapp"
 )
 
 // Dependencies is what an entry point hands in.
@@ -55,6 +56,7 @@ type Application struct {
 	Partners      *partners.Service
 	Payments      *payments.Service
 	Photos        *photos.Service
+	WhatsApp      *whatsapp.Service
 }
 
 // New wires the services and the router. Nothing runs until Serve.
@@ -86,12 +88,15 @@ func (a *Application) createServices() (err error) {
 		SMSGateway:       a.SMSGateway,
 		SMSDailyLimit:    a.Config.SMSDailyLimit,
 	})
-	a.Partners = &partners.Service{Pool: a.Pool, Clock: a.Clock}
+	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}
+	a.Notifications = notifications.NewService(a.Pool, a.Clock, a.createPushGateway())
+	a.Partners = &partners.Service{
+		Pool: a.Pool, Clock: a.Clock, Mail: a.Mail, Notifications: a.Notifications, Publisher: a.Publisher,
+	}
 	if a.Partners.IBANCipher, err = partners.NewIBANCipher(a.Config.IBANEncryptionKey); err != nil {
 		return err
 	}
-	a.Payments = &payments.Service{Pool: a.Pool, Clock: a.Clock, Gateway: a.PaymentGateway}
-	a.Notifications = notifications.NewService(a.Pool, a.Clock, a.createPushGateway())
+	a.WhatsApp = &whatsapp.Service{Pool: a.Pool, Clock: a.Clock, Publisher: a.Publisher, Settings: a.Config.WhatsApp}
 	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}
 	a.Favourites = &favourites.Service{Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Notifications: a.Notifications}
 	a.Chat = chat.NewService(a.Pool, a.Clock, a.Publisher, a.Notifications)

@@ -37,6 +37,7 @@ func (a *Application) ListJobs() []Job {
 		{"delete-expired-notifications", "@hourly", a.Notifications.DeleteExpiredNotifications},
 		{"delete-expired-codes", "@hourly", a.Accounts.DeleteExpiredCodes},
 		{"delete-expired-password-attempts", "@hourly", a.Accounts.DeleteExpiredPasswordAttempts},
+		{"delete-expired-whatsapp-rows", "@hourly", a.WhatsApp.DeleteExpiredRows},
 	}
 }
 

@@ -45,6 +45,7 @@ func (a *Application) createRouter() error {
 		Partners:      a.Partners,
 		Payments:      a.Payments,
 		Photos:        a.Photos,
+		WhatsApp:      a.WhatsApp,
 	}
 	return handlers.RegisterRoutes(a.Router)
 }

@@ -28,11 +28,13 @@ func (s *Service) insertBasket(ctx context.Context, tx *database.Tx, shop partne
 	if err != nil {
 		return err
 	}
+	// The lock orders this insert with a concurrent UpdatePartnerProfile.
 	_, err = tx.Exec(ctx, `
 		INSERT INTO baskets (id, partner_id, municipality_code, status, title, description, category, allergens,
 			photo_id, original_value_cents, price_cents, quantity, remaining, slot_start, slot_end, created_at)
-		VALUES ($1, $2, $3, 'draft', $4, $5, $6, $7, $8, $9, $10, $11, $11, $12, $13, $14)`,
-		basketID, shop.ID, shop.MunicipalityCode, input.Title, input.Description, input.Category, input.Allergens,
+		VALUES ($1, $2, (SELECT municipality_code FROM partners WHERE id = $2 FOR SHARE),
+			'draft', $3, $4, $5, $6, $7, $8, $9, $10, $10, $11, $12, $13)`,
+		basketID, shop.ID, input.Title, input.Description, input.Category, input.Allergens,
 		input.PhotoID, input.OriginalValueCents, input.PriceCents, input.Quantity, input.SlotStart, input.SlotEnd,
 		s.Clock.Now())
 	if err != nil || !input.IsPublished {

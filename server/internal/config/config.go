@@ -30,6 +30,7 @@ type Config struct {
 	Kannel    Kannel
 	MobileApp MobileApp
 	Operator  Operator
+	WhatsApp  WhatsApp
 }
 
 // Parse reads the settings from "NAME=value" entries, of which the last one of a name wins.
@@ -47,5 +48,5 @@ func Parse(environment []string) (Config, error) {
 	if settings.PublicURL, err = parsePublicURL(settings.PublicURL); err != nil {
 		return Config{}, err
 	}
-	return settings, nil
+	return settings, validateWhatsApp(settings.WhatsApp)
 }

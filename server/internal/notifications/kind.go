@@ -23,6 +23,7 @@ const (
 	KindRefund          Kind = "refund"
 	KindFarmRequest     Kind = "farmRequest"
 	KindRequestReminder Kind = "requestReminder"
+	KindPartnerAccount  Kind = "partnerAccount"
 )
 
 // ListMutedKinds returns the kinds that a user has switched off.

@@ -13,7 +13,10 @@ import (
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/database"
+	"katouri/server/internal/mail"
 	"katouri/server/internal/municipalities"
+	"katouri/server/internal/notifications"
+	"katouri/server/internal/realtime"
 )
 
 // Type says what a partner sells.
@@ -28,8 +31,10 @@ const (
 // Status is the state of a partner's application.
 type Status string
 
-// The statuses of a partner whose application was accepted.
+// The statuses.
 const (
+	StatusPending   Status = "pending"
+	StatusRejected  Status = "rejected"
 	StatusApproved  Status = "approved"
 	StatusSuspended Status = "suspended"
 )
@@ -63,9 +68,12 @@ func (p Partner) RequireApproved() error {
 
 // Service provides the partner operations.
 type Service struct {
-	Pool       *pgxpool.Pool
-	Clock      clock.Clock
-	IBANCipher cipher.AEAD
+	Pool          *pgxpool.Pool
+	Clock         clock.Clock
+	IBANCipher    cipher.AEAD
+	Mail          *mail.Service
+	Notifications *notifications.Service
+	Publisher     *realtime.Publisher
 }
 
 // FindByUser returns the partner profile that a user owns, or nil.

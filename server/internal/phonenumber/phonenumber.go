@@ -36,8 +36,12 @@ func isMobile(number *phonenumbers.PhoneNumber) bool {
 	return numberType == phonenumbers.MOBILE || numberType == phonenumbers.FIXED_LINE_OR_MOBILE
 }
 
-// Format groups the digits of a result of Parse for display: "+594 694 20 12 34".
+// Format groups the digits of an E.164 number for display: "+594 694 20 12 34". A number of an
+// unknown numbering plan stays as it is.
 func Format(e164 string) string {
-	number, _ := phonenumbers.Parse(e164, "") // A result of Parse always parses.
+	number, err := phonenumbers.Parse(e164, "")
+	if err != nil {
+		return e164
+	}
 	return phonenumbers.Format(number, phonenumbers.INTERNATIONAL)
 }

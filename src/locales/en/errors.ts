@@ -45,6 +45,7 @@ const codes: typeof fr.errors.codes = {
   total_mismatch: 'The total has changed. Check it before you pay.',
   unauthorized: 'Your session has expired. Sign in again.',
   unsupported_media_type: 'Choose a JPEG, PNG or WebP photo.',
+  whatsapp_unavailable: 'WhatsApp is not available at the moment.',
 };
 
 const fields: typeof fr.errors.fields = {
@@ -54,6 +55,8 @@ const fields: typeof fr.errors.fields = {
   in_past: 'This time has already passed.',
   invalid: 'This value is not valid.',
   not_mobile_number: 'Enter a mobile number, such as 06 94 20 12 34.',
+  outside_sepa: 'This account is outside the SEPA area. Use a French or European account.',
+  outside_service_area: 'Place the pin in French Guiana.',
   required: 'This field is required.',
   too_far_ahead: 'Choose a date within {{limit}} days.',
   too_large: 'At most {{limit}}.',

@@ -19,6 +19,7 @@ export const notifications: typeof fr.notifications = {
     relayDropOff: 'Arrivals at a relay point',
     payment: 'Payments',
     cancellation: 'Cancellations',
+    partnerAccount: 'My partner account',
     refund: 'Refunds',
   },
   settings: {

@@ -46,6 +46,7 @@ const codes: Record<ApiErrorCode, string> = {
   total_mismatch: 'Le total a changé. Vérifiez-le avant de payer.',
   unauthorized: 'Votre session a expiré. Reconnectez-vous.',
   unsupported_media_type: 'Choisissez une photo au format JPEG, PNG ou WebP.',
+  whatsapp_unavailable: 'WhatsApp est indisponible pour le moment.',
 };
 
 const fields: Record<FieldErrorReason, string> = {
@@ -55,6 +56,8 @@ const fields: Record<FieldErrorReason, string> = {
   in_past: 'Ce moment est déjà passé.',
   invalid: 'Cette valeur n’est pas valide.',
   not_mobile_number: 'Saisissez un numéro de mobile, comme 06 94 20 12 34.',
+  outside_sepa: 'Ce compte est hors de la zone SEPA. Utilisez un compte français ou européen.',
+  outside_service_area: 'Placez le repère en Guyane.',
   required: 'Ce champ est obligatoire.',
   too_far_ahead: 'Choisissez une date dans les {{limit}} jours.',
   too_large: '{{limit}} au maximum.',

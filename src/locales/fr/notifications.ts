@@ -18,6 +18,7 @@ export const notifications = {
     relayDropOff: 'Arrivées au point relais',
     payment: 'Paiements',
     cancellation: 'Annulations',
+    partnerAccount: 'Mon compte partenaire',
     refund: 'Remboursements',
   },
   settings: {
