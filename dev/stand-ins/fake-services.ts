@@ -10,7 +10,9 @@ import { FakeNativeAppearance } from './fake-native-appearance';
 import { FakePhotoPicker } from './fake-photo-picker';
 import { FakeQrScanner } from './fake-qr-scanner';
 import { FakeSecureStorage } from './fake-secure-storage';
+import { FakeShareSheet } from './fake-share-sheet';
 import { FakeSystemNotifications } from './fake-system-notifications';
+import { FakeMap } from './map/fake-map';
 
 /** A stand-in for every service, for the browser preview and for Jest. */
 export function createFakeServices() {
@@ -21,10 +23,12 @@ export function createFakeServices() {
     crashReporter: new FakeCrashReporter(),
     dateTimePicker: new FakeDateTimePicker(),
     location: new FakeLocation(),
+    map: new FakeMap(),
     nativeAppearance: new FakeNativeAppearance(),
     photoPicker: new FakePhotoPicker(),
     qrScanner: new FakeQrScanner(),
     secureStorage: new FakeSecureStorage(),
+    shareSheet: new FakeShareSheet(),
     systemNotifications: new FakeSystemNotifications(),
   } satisfies Omit<AppServices, 'serverOrigin'>;
 }

@@ -26,7 +26,11 @@ export function projectCoordinates(coordinates: Coordinates, { center, zoom }: M
 }
 
 /** Reports whether `coordinates` is less than `maxOffset` from the centre on both axes. */
-export function isNearCenter(coordinates: Coordinates, camera: MapCamera, maxOffset: Size): boolean {
+export function isNearCenter(
+  coordinates: Coordinates,
+  camera: MapCamera,
+  maxOffset: Size,
+): boolean {
   const { x, y } = projectCoordinates(coordinates, camera);
   return Math.abs(x) < maxOffset.width && Math.abs(y) < maxOffset.height;
 }
@@ -51,7 +55,11 @@ export function fitCamera(locations: Coordinates[], size: Size, maxZoom?: number
 export type Cluster<Item> = [Item, ...Item[]];
 
 /** Groups the items whose markers of `markerSize` would overlap at `zoom`, keeping their order. */
-export function clusterItems<Item extends { location: Coordinates }>(items: Item[], zoom: number, markerSize: Size): Cluster<Item>[] {
+export function clusterItems<Item extends { location: Coordinates }>(
+  items: Item[],
+  zoom: number,
+  markerSize: Size,
+): Cluster<Item>[] {
   const clusters: Cluster<Item>[] = [];
   for (const item of items) {
     const camera = { center: item.location, zoom };

@@ -1,6 +1,7 @@
 import type { CardTokenizer } from './device/card-tokenizer';
 import type { CrashReporter } from './device/crash-reporter';
 import type { DeviceServices } from './device/device-services';
+import type { MapService } from './device/map';
 
 /** Everything that differs between production, the dev entry point and tests. */
 export type AppServices = DeviceServices & {
@@ -8,6 +9,8 @@ export type AppServices = DeviceServices & {
   crashReporter?: CrashReporter;
   /** Absent when no payment provider is integrated. */
   cardTokenizer?: CardTokenizer;
+  /** Absent without a Mapbox token. */
+  map?: MapService;
 };
 
 let appServices: AppServices | undefined;

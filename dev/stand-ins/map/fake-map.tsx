@@ -5,7 +5,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
 import type { Coordinates } from '@/lib/distance';
-import { clusterItems, getPointsPerDegree, isNearCenter, projectCoordinates, type MapCamera, type Size } from '@/lib/map-camera';
+import {
+  clusterItems,
+  getPointsPerDegree,
+  isNearCenter,
+  projectCoordinates,
+  type MapCamera,
+  type Size,
+} from '@/lib/map-camera';
 import type { MapService, MapViewProps } from '@/services/device/map';
 
 import { BaseMap } from './base-map';
@@ -21,7 +28,13 @@ function unprojectOffset(x: number, y: number, { center, zoom }: MapCamera): Coo
   };
 }
 
-function FakeMapView({ targetCamera, markers, colorScheme, onCameraChange, onPress }: MapViewProps) {
+function FakeMapView({
+  targetCamera,
+  markers,
+  colorScheme,
+  onCameraChange,
+  onPress,
+}: MapViewProps) {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [lastPan, setLastPan] = useState<{ origin: MapCamera; camera: MapCamera }>();
   const camera = lastPan?.origin === targetCamera ? lastPan.camera : targetCamera;
@@ -40,7 +53,9 @@ function FakeMapView({ targetCamera, markers, colorScheme, onCameraChange, onPre
   const tap = Gesture.Tap()
     .runOnJS(true)
     .enabled(onPress !== undefined)
-    .onEnd(({ x, y }) => onPress?.(unprojectOffset(x - size.width / 2, y - size.height / 2, camera)));
+    .onEnd(({ x, y }) =>
+      onPress?.(unprojectOffset(x - size.width / 2, y - size.height / 2, camera)),
+    );
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -49,14 +64,20 @@ function FakeMapView({ targetCamera, markers, colorScheme, onCameraChange, onPre
           <BaseMap camera={camera} size={size} colorScheme={colorScheme} />
           {towns.map(({ name, location }) => (
             <Anchor key={name} coordinates={location} camera={camera}>
-              <Text variant="badge" color="secondaryText" style={styles.townName}>{name}</Text>
+              <Text variant="badge" color="secondaryText" style={styles.townName}>
+                {name}
+              </Text>
             </Anchor>
           ))}
-          <Text variant="badge" color="secondaryText" style={styles.credit}>© OpenStreetMap</Text>
+          <Text variant="badge" color="secondaryText" style={styles.credit}>
+            © OpenStreetMap
+          </Text>
         </View>
       </GestureDetector>
       {markers.map(({ id, coordinates, view }) => (
-        <Anchor key={id} coordinates={coordinates} camera={camera}>{view}</Anchor>
+        <Anchor key={id} coordinates={coordinates} camera={camera}>
+          {view}
+        </Anchor>
       ))}
     </View>
   );
@@ -67,7 +88,11 @@ type AnchorProps = { coordinates: Coordinates; camera: MapCamera; children: Reac
 /** Places the bottom centre of `children` at `coordinates`. */
 function Anchor({ coordinates, camera, children }: AnchorProps) {
   const { x, y } = projectCoordinates(coordinates, camera);
-  return <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>{children}</View>;
+  return (
+    <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      {children}
+    </View>
+  );
 }
 
 export class FakeMap implements MapService {
@@ -75,7 +100,13 @@ export class FakeMap implements MapService {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', bottom: '50%', width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
+  anchor: {
+    position: 'absolute',
+    bottom: '50%',
+    width: '100%',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   townName: { top: 20 },
   credit: { position: 'absolute', top: spacing.xs, left: spacing.sm },
 });

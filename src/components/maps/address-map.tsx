@@ -17,7 +17,11 @@ export function AddressMap({ location }: { location: Location }) {
   return (
     <>
       <ListRow icon="location-outline" title={location.address} subtitle={locationLabel} />
-      <MapFrame targetCamera={camera} markers={[createLocationMarker(location)]} style={styles.map} />
+      <MapFrame
+        targetCamera={camera}
+        markers={[createLocationMarker(location)]}
+        style={styles.map}
+      />
     </>
   );
 }

@@ -33,7 +33,13 @@ async function requestPosition(): Promise<Coordinates> {
 }
 
 /** Its buttons also place the pin without a map, and with a screen reader. */
-export function LocationPinField({ label, municipalityCode, value, error, onChange }: LocationPinFieldProps) {
+export function LocationPinField({
+  label,
+  municipalityCode,
+  value,
+  error,
+  onChange,
+}: LocationPinFieldProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { name, latitude, longitude } = getMunicipality(municipalityCode);
@@ -50,7 +56,10 @@ export function LocationPinField({ label, municipalityCode, value, error, onChan
 
   const positionRequest = useMutation({ mutationFn: requestPosition, onSuccess: placeAndShowPin });
   const hint = value
-    ? t('maps.pin.placed', { name, distance: formatDistance(calculateDistanceKm(townCenter, value)) })
+    ? t('maps.pin.placed', {
+        name,
+        distance: formatDistance(calculateDistanceKm(townCenter, value)),
+      })
     : t('maps.pin.missing');
 
   return (
@@ -63,11 +72,26 @@ export function LocationPinField({ label, municipalityCode, value, error, onChan
         style={styles.map}
       >
         <ZoomButtons camera={camera} onChange={moveCamera} />
-        {!value && <Badge tone="surface" icon="hand-left-outline" label={t('maps.pin.instruction')} />}
+        {!value && (
+          <Badge tone="surface" icon="hand-left-outline" label={t('maps.pin.instruction')} />
+        )}
       </MapFrame>
       <ChipGroup style={styles.buttons}>
-        <Button variant="outline" size="small" icon="locate" label={t('maps.myPosition')} isLoading={positionRequest.isPending} onPress={() => positionRequest.mutate()} />
-        <Button variant="outline" size="small" icon="business-outline" label={t('maps.pin.townCenter')} onPress={() => placeAndShowPin(townCenter)} />
+        <Button
+          variant="outline"
+          size="small"
+          icon="locate"
+          label={t('maps.myPosition')}
+          isLoading={positionRequest.isPending}
+          onPress={() => positionRequest.mutate()}
+        />
+        <Button
+          variant="outline"
+          size="small"
+          icon="business-outline"
+          label={t('maps.pin.townCenter')}
+          onPress={() => placeAndShowPin(townCenter)}
+        />
       </ChipGroup>
       {positionRequest.isError && <Notice tone="warning" message={t('maps.pin.noPosition')} />}
     </Field>
@@ -75,6 +99,12 @@ export function LocationPinField({ label, municipalityCode, value, error, onChan
 }
 
 const styles = StyleSheet.create({
-  map: { height: 240, alignItems: 'center', justifyContent: 'flex-end', padding: spacing.sm, borderRadius: radius.card },
+  map: {
+    height: 240,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+    borderRadius: radius.card,
+  },
   buttons: { marginVertical: spacing.xs },
 });

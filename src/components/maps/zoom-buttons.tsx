@@ -16,11 +16,22 @@ type ZoomButtonsProps = {
 /** The one-finger alternative to a pinch. */
 export function ZoomButtons({ camera, onChange, children }: ZoomButtonsProps) {
   const { t } = useTranslation();
-  const changeZoom = (delta: number) => onChange({ ...camera, zoom: clampZoom(camera.zoom + delta) });
+  const changeZoom = (delta: number) =>
+    onChange({ ...camera, zoom: clampZoom(camera.zoom + delta) });
   return (
     <View style={styles.column}>
-      <IconButton icon="add" label={t('maps.zoomIn')} disabled={camera.zoom >= zoomLevels.max} onPress={() => changeZoom(1)} />
-      <IconButton icon="remove" label={t('maps.zoomOut')} disabled={camera.zoom <= zoomLevels.min} onPress={() => changeZoom(-1)} />
+      <IconButton
+        icon="add"
+        label={t('maps.zoomIn')}
+        disabled={camera.zoom >= zoomLevels.max}
+        onPress={() => changeZoom(1)}
+      />
+      <IconButton
+        icon="remove"
+        label={t('maps.zoomOut')}
+        disabled={camera.zoom <= zoomLevels.min}
+        onPress={() => changeZoom(-1)}
+      />
       {children}
     </View>
   );

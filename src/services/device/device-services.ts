@@ -6,6 +6,7 @@ import { nativeAppearance } from './native-appearance';
 import { photoPicker } from './photo-picker';
 import { qrScanner } from './qr-scanner';
 import { secureStorage } from './secure-storage';
+import { shareSheet } from './share-sheet';
 import { systemNotifications } from './system-notifications';
 
 /** The phone's adapters that need no key. The dev entry point also uses them on a phone. */
@@ -18,6 +19,7 @@ export const deviceServices = {
   photoPicker,
   qrScanner,
   secureStorage,
+  shareSheet,
   systemNotifications,
 };
 

@@ -55,7 +55,12 @@ function MapboxCamera({ target }: { target: MapCamera }) {
   }, [target]);
 
   return (
-    <Camera ref={cameraRef} defaultSettings={toCameraStop(target)} minZoomLevel={zoomLevels.min} maxZoomLevel={zoomLevels.max} />
+    <Camera
+      ref={cameraRef}
+      defaultSettings={toCameraStop(target)}
+      minZoomLevel={zoomLevels.min}
+      maxZoomLevel={zoomLevels.max}
+    />
   );
 }
 
@@ -79,7 +84,9 @@ function MapboxView(props: MapViewProps) {
       logoPosition={{ top: 8, left: 8 }}
       attributionPosition={{ top: 8, left: 96 }}
       onPress={({ geometry }) => onPress?.(toCoordinates(geometry.coordinates))}
-      onMapIdle={({ properties: { center, zoom } }) => onCameraChange?.({ center: toCoordinates(center), zoom })}
+      onMapIdle={({ properties: { center, zoom } }) =>
+        onCameraChange?.({ center: toCoordinates(center), zoom })
+      }
       onDidFinishLoadingMap={() => {
         hasLoaded.current = true;
       }}
@@ -91,7 +98,12 @@ function MapboxView(props: MapViewProps) {
     >
       <MapboxCamera target={targetCamera} />
       {markers.map(({ id, coordinates, view }) => (
-        <MarkerView key={id} coordinate={toPosition(coordinates)} anchor={{ x: 0.5, y: 1 }} allowOverlap>
+        <MarkerView
+          key={id}
+          coordinate={toPosition(coordinates)}
+          anchor={{ x: 0.5, y: 1 }}
+          allowOverlap
+        >
           {view}
         </MarkerView>
       ))}
