@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/application/register-app';
 import type { DeviceServices } from '@/services/device/device-services';
 
-import { createLazyMapService } from './lazy-map';
+import { lazyMap } from './lazy-map';
 import { getDevServerOrigin } from './server-origin';
 import { createFakeServices } from './stand-ins/fake-services';
 
@@ -14,11 +14,9 @@ function loadDeviceServices(): DeviceServices {
   return require('@/services/device/device-services').deviceServices;
 }
 
-const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN;
-
 registerApp({
   ...createFakeServices(),
   ...(Platform.OS !== 'web' && loadDeviceServices()),
-  ...(Platform.OS !== 'web' && mapboxToken && { map: createLazyMapService(mapboxToken) }),
+  ...(lazyMap && { map: lazyMap }),
   serverOrigin: getDevServerOrigin(),
 });
