@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,13 +28,15 @@ export function EditProfileScreen() {
   const { errors, isDirty } = form.formState;
   const submitForm = form.handleSubmit((profile) =>
     updateProfile(profile, {
-      onSuccess: () => {
-        showToast(t('account.profile.saved'));
-        navigation.goBack();
-      },
+      onSuccess: () => showToast(t('account.profile.saved')),
       onError: (error) => setFormErrors(form, error),
     }),
   );
+
+  // Leaves only after the render that turns `DiscardChangesSheet` off.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
 
   const footer = (
     <FormFooter
