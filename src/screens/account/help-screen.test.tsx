@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { mockApi } from '@/dev/test-utilities/mock-api';
@@ -9,7 +9,7 @@ import { HelpScreen } from './help-screen';
 async function contactSupport() {
   mockApi('GET /capabilities', { supportEmail: 'aide@example.test' });
   await renderScreen(HelpScreen);
-  fireEvent.press(await screen.findByText('Write to the Katouri team'));
+  await fireEventAsync.press(await screen.findByText('Write to the Katouri team'));
 }
 
 it('reveals an answer on a tap', async () => {

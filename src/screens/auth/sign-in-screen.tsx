@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Activity, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EmailSignInForm } from '@/components/account/email-sign-in-form';
 import { PhoneSignInForm } from '@/components/account/phone-sign-in-form';
 import { SignInMethodToggle, type SignInMethod } from '@/components/account/sign-in-method-toggle';
 import { WelcomeLayout } from '@/components/account/welcome-layout';
 import { Button, Notice } from '@/components/design-system';
+import { spacing } from '@/constants/theme';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import { setPreferences } from '@/stores/preferences-store';
 import { useCurrentUser, useIsSessionExpired } from '@/stores/session-store';
@@ -34,12 +36,12 @@ export function SignInScreen() {
       {isSessionExpired && <Notice tone="warning" message={t('errors.codes.unauthorized')} />}
       {isPhoneAvailable && <SignInMethodToggle value={method} onChange={setMethod} />}
       {/* A hidden form keeps what was typed. */}
-      <Activity mode={isPhoneShown ? 'hidden' : 'visible'}>
+      <View style={isPhoneShown ? styles.hidden : styles.form}>
         <EmailSignInForm />
-      </Activity>
-      <Activity mode={isPhoneShown ? 'visible' : 'hidden'}>
+      </View>
+      <View style={isPhoneShown ? styles.form : styles.hidden}>
         <PhoneSignInForm />
-      </Activity>
+      </View>
       <Button
         variant="outline"
         label={t('auth.createAccount')}
@@ -53,3 +55,8 @@ export function SignInScreen() {
     </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  hidden: { display: 'none' },
+});
