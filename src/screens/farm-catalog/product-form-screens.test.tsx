@@ -11,7 +11,8 @@ import { renderScreen } from '@/dev/test-utilities/render-screen';
 import { EditProductScreen, NewProductScreen } from './product-form-screens';
 
 const user = createFarmOwner();
-const pressSave = async () => fireEventAsync.press(await screen.findByRole('button', { name: 'Save' }));
+const pressSave = async () =>
+  fireEventAsync.press(await screen.findByRole('button', { name: 'Save' }));
 
 function renderEditForm(productId = 'product-1') {
   mockApi('GET /pro/farm-catalog', createFarmCatalog());
