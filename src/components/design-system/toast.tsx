@@ -54,7 +54,8 @@ function ToastContent({
 }: ToastProps) {
   const styles = useStyles();
   const color = tone === 'success' ? 'onPanel' : 'danger';
-  useAnnouncement(title ? `${title}, ${message}` : message);
+  const label = title ? `${title}, ${message}` : message;
+  useAnnouncement(label);
 
   const content = (
     <View accessible role="alert" style={[styles.toast, styles[tone]]}>
@@ -77,6 +78,7 @@ function ToastContent({
   return (
     <Pressable
       role="button"
+      aria-label={label}
       style={styles.container}
       onPress={() => {
         Toast.hide();
