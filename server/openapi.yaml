@@ -1954,15 +1954,16 @@ components:
 
     # Favourites
     Favourite:
-      type: object
       description: A shop has `baskets`, and a listed farm has `farm`.
-      required: [partner, type, photo, baskets]
-      properties:
-        partner: { $ref: '#/components/schemas/PartnerSummary' }
-        type: { $ref: '#/components/schemas/PartnerType' }
-        photo: { $ref: '#/components/schemas/Photo' }
-        baskets: { type: array, items: { $ref: '#/components/schemas/Basket' } }
-        farm: { $ref: '#/components/schemas/FarmSummary' }
+      allOf:
+        - $ref: '#/components/schemas/PartnerSummary'
+        - type: object
+          required: [type, photo, baskets]
+          properties:
+            type: { $ref: '#/components/schemas/PartnerType' }
+            photo: { $ref: '#/components/schemas/Photo' }
+            baskets: { type: array, items: { $ref: '#/components/schemas/Basket' } }
+            farm: { $ref: '#/components/schemas/FarmSummary' }
     FavouritePage:
       type: object
       required: [items, nextCursor]

@@ -1,20 +1,12 @@
-import { act, fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { setOnline, setUpAppState } from '@/dev/test-utilities/app-state';
+import { setOnline } from '@/dev/test-utilities/app-state';
 import { createPage, createUser } from '@/dev/test-utilities/fixtures/common';
 import { mockApi, mockApiError, mockNetworkError } from '@/dev/test-utilities/mock-api';
+import { renderApp } from '@/dev/test-utilities/render-app';
 import type { PartnerStatus, User } from '@/services/api/generated';
 import { setPreferences } from '@/stores/preferences-store';
 import { expireSession } from '@/stores/session-store';
-
-import { App } from './app';
-
-async function renderApp({ user, url = null }: { user?: User; url?: string | null } = {}) {
-  setUpAppState({ user });
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  await renderAsync(<App startup={Promise.resolve()} />);
-}
 
 function createPartnerUser(status: PartnerStatus): User {
   return createUser({ partner: { id: 'partner-1', type: 'shop', name: 'Fournil', status } });

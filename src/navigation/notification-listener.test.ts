@@ -80,7 +80,7 @@ describe('with the app open', () => {
   it('sums up several missed notifications in one toast', async () => {
     mockMissedNotifications([createNotification({ id: 'notification-2' }), createNotification()]);
 
-    await launchApp();
+    await renderApp({ user: createUser() });
 
     expect(await screen.findByText('2 new notifications')).toBeOnTheScreen();
   });

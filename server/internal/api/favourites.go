@@ -30,10 +30,10 @@ func (h *Handlers) RemoveFavourite(ctx context.Context, request RemoveFavouriteR
 
 func (h *Handlers) toFavourite(favourite favourites.Favourite) Favourite {
 	view := Favourite{
-		Partner: PartnerSummary{ID: favourite.PartnerID, Name: favourite.Name, Location: toLocation(favourite.Location)},
-		Type:    PartnerType(favourite.Type),
-		Photo:   toPhoto(favourite.PhotoID),
-		Baskets: mapSlice(favourite.Offers.Baskets, h.toBasket),
+		PartnerSummary: PartnerSummary{ID: favourite.PartnerID, Name: favourite.Name, Location: toLocation(favourite.Location)},
+		Type:           PartnerType(favourite.Type),
+		Photo:          toPhoto(favourite.PhotoID),
+		Baskets:        mapSlice(favourite.Offers.Baskets, h.toBasket),
 	}
 	if farm := favourite.Offers.Farm; farm != nil {
 		view.Farm = new(toFarmSummary(*farm))

@@ -92,6 +92,6 @@ func TestFavouritesArePagedLatestFirst(t *testing.T) {
 	firstPage := listFavourites(follower, "?limit=1")
 	secondPage := listFavourites(follower, "?limit=1&cursor="+*firstPage.NextCursor)
 
-	assert.Equal(t, "Les Jardins de Cacao", firstPage.Items[0].Partner.Name)
-	assert.Equal(t, "Fournil des Palmistes", secondPage.Items[0].Partner.Name)
+	assert.Equal(t, "Les Jardins de Cacao", firstPage.Items[0].Name)
+	assert.Equal(t, "Fournil des Palmistes", secondPage.Items[0].Name)
 }

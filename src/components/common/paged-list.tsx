@@ -2,6 +2,7 @@ import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { ListSkeleton, RefreshableList } from '@/components/design-system';
+import { loadNextPage } from '@/services/api/query-options';
 
 import { LoadFailure } from './load-failure';
 import { QueryView } from './query-view';
@@ -13,10 +14,8 @@ type PagedListProps<Item> = Pick<
 
 /** The list of a `createPagedQueryOptions` query, with its states, its refresh and its next pages. */
 export function PagedList<Item extends { id: string }>({ query, ...props }: PagedListProps<Item>) {
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-  const retryLoad = query.isFetchNextPageError ? loadNextPage : () => query.refetch();
+  const loadMore = () => loadNextPage(query);
+  const retryLoad = query.isFetchNextPageError ? loadMore : () => query.refetch();
 
   return (
     <QueryView query={query} skeleton={<ListSkeleton />}>
@@ -28,7 +27,7 @@ export function PagedList<Item extends { id: string }>({ query, ...props }: Page
             query.error && <LoadFailure error={query.error} onRetry={retryLoad} />
           }
           isLoadingMore={query.isFetchingNextPage}
-          onEndReached={loadNextPage}
+          onEndReached={loadMore}
           onRefresh={query.refetch}
           {...props}
         />

@@ -15,27 +15,27 @@ import { FavouriteOffers } from './favourite-offers';
 export const FavouriteCard = memo(function FavouriteCard({ favourite }: { favourite: Favourite }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { partner, photo, type } = favourite;
-  const locationLabel = useLocationLabel(partner.location);
+  const { id, name, location, photo, type } = favourite;
+  const locationLabel = useLocationLabel(location);
 
   return (
     <Card>
       <View style={styles.row}>
         <ScalePressable
-          onPress={() => navigation.navigate('Partner', { partnerId: partner.id })}
+          onPress={() => navigation.navigate('Partner', { partnerId: id })}
           style={[styles.row, styles.fill]}
         >
           <Thumbnail uri={resolveServerUrl(photo.cardUrl)} size="large" />
           <View style={styles.fill}>
             <Text variant="heading" numberOfLines={3}>
-              {partner.name}
+              {name}
             </Text>
             <Text variant="caption" color="secondaryText">
               {`${t(`favourites.types.${type}`)} · ${locationLabel}`}
             </Text>
           </View>
         </ScalePressable>
-        <FavouriteButton partner={partner} />
+        <FavouriteButton partner={favourite} />
       </View>
       <Divider />
       <FavouriteOffers favourite={favourite} />

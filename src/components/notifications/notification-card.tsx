@@ -11,13 +11,13 @@ import type { Notification } from '@/services/api/generated';
 
 import { getKindIcon } from './notification-kinds';
 
-type NotificationCardProps = { notification: Notification };
+type NotificationCardProps = { notification: Notification; isNew: boolean };
 
 export const NotificationCard = memo(function NotificationCard(props: NotificationCardProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const openNotification = useOpenNotification();
-  const { kind, title, body, isSeen, createdAt } = props.notification;
+  const { kind, title, body, createdAt } = props.notification;
 
   return (
     <Card
@@ -27,14 +27,16 @@ export const NotificationCard = memo(function NotificationCard(props: Notificati
       <IconTile icon={getKindIcon(kind)} />
       <View style={styles.lines}>
         <Text variant="smallStrong">{title}</Text>
-        <Text variant="small" color={isSeen ? 'secondaryText' : 'text'}>
+        <Text variant="small" color={props.isNew ? 'text' : 'secondaryText'}>
           {body}
         </Text>
         <View style={styles.footer}>
           <Text variant="caption" color="secondaryText">
             {formatDateTime(createdAt)}
           </Text>
-          {!isSeen && <Badge tone="success" icon="sparkles" label={t('notifications.unseen')} />}
+          {props.isNew && (
+            <Badge tone="success" icon="sparkles" label={t('notifications.unseen')} />
+          )}
         </View>
       </View>
     </Card>

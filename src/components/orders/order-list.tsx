@@ -6,6 +6,7 @@ import { QueryView } from '@/components/common/query-view';
 import { ListSkeleton, RefreshableList, SectionHeading } from '@/components/design-system';
 import { useActiveOrders, usePastOrders } from '@/hooks/orders/use-order-lists';
 import type { Area } from '@/services/api/generated';
+import { loadNextPage } from '@/services/api/query-options';
 import { useIsSignedIn } from '@/stores/session-store';
 
 import { NoOrdersState } from './no-orders-state';
@@ -28,9 +29,7 @@ export function OrderList({ area }: { area: Area }) {
     ...(pastOrders.length > 0 ? [t('orders.past'), ...pastOrders] : []),
   ];
 
-  function loadNextPage() {
-    if (pastQuery.hasNextPage && !pastQuery.isFetching) void pastQuery.fetchNextPage();
-  }
+  const loadMore = () => loadNextPage(pastQuery);
 
   const refreshOrders = () => Promise.all([activeQuery.refetch(), pastQuery.refetch()]);
   const error = activeQuery.error ?? pastQuery.error;
@@ -59,12 +58,12 @@ export function OrderList({ area }: { area: Area }) {
             error && (
               <LoadFailure
                 error={error}
-                onRetry={pastQuery.isFetchNextPageError ? loadNextPage : refreshOrders}
+                onRetry={pastQuery.isFetchNextPageError ? loadMore : refreshOrders}
               />
             )
           }
           isLoadingMore={pastQuery.isLoading || pastQuery.isFetchingNextPage}
-          onEndReached={loadNextPage}
+          onEndReached={loadMore}
           onRefresh={refreshOrders}
         />
       )}

@@ -8,6 +8,7 @@ import {
   listFavourites,
   removeFavourite,
 } from '@/services/api/generated';
+import { queryClient } from '@/services/api/query-client';
 import { createPagedQueryOptions, createQueryKeys } from '@/services/api/query-options';
 import { useIsSignedIn } from '@/stores/session-store';
 
@@ -48,15 +49,18 @@ export function useSetFavourite(onError: (error: Error) => void) {
 export function useFavourites() {
   const subscribed = useIsFocused();
   const { data: partnerIds, refetch: refetchIds } = useQuery({ ...partnerIdsQuery, subscribed });
+  const listOptions = createPagedQueryOptions(favouriteKeys.list(), (cursor) =>
+    listFavourites({ query: { cursor } }),
+  );
   const query = useInfiniteQuery({
-    ...createPagedQueryOptions(favouriteKeys.list(), (cursor) =>
-      listFavourites({ query: { cursor } }),
-    ),
+    ...listOptions,
+    select: ({ pages }) =>
+      pages.flatMap(({ items }) => items).filter(({ id }) => partnerIds?.includes(id) ?? true),
     subscribed,
   });
-  return {
-    ...query,
-    data: query.data?.filter(({ partner }) => partnerIds?.includes(partner.id) ?? true),
-    refetch: () => Promise.all([refetchIds(), query.refetch()]),
-  };
+  return { ...query, refetch: () => refetchIds().then(() => query.refetch()) };
+}
+
+export function invalidateFavouriteOffers(): void {
+  void queryClient.invalidateQueries({ queryKey: favouriteKeys.list() });
 }

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   countUnseenNotifications,
   listNotifications,
   markNotificationSeen,
   markNotificationsSeen,
+  type Notification,
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { createPagedQueryOptions, createQueryKeys } from '@/services/api/query-options';
@@ -28,7 +29,7 @@ export function useUnseenNotificationCount(): number {
   return unseenCount;
 }
 
-/** Marks what it loads as seen. The items keep their `isSeen` until the list is loaded again. */
+/** Marks what it loads as seen. */
 export function useNotifications() {
   const isFocused = useIsFocused();
   const query = useInfiniteQuery({
@@ -49,6 +50,14 @@ export function useNotifications() {
   }, [isFocused, newestTime, query.dataUpdatedAt, markSeen]);
 
   return query;
+}
+
+/** The IDs that were unseen at any time since mount, so that a reload keeps them labelled. */
+export function useNewNotificationIds(notifications: Notification[] = []): string[] {
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const added = notifications.filter(({ id, isSeen }) => !isSeen && !newIds.includes(id));
+  if (added.length > 0) setNewIds([...newIds, ...added.map(({ id }) => id)]);
+  return newIds;
 }
 
 export function useMarkNotificationSeen(): (notificationId: string) => void {

@@ -1,15 +1,23 @@
 import { applyNewMessage, applyReadReceipt, invalidateChat } from '@/hooks/chat/chat-events';
+import { invalidateFavouriteOffers } from '@/hooks/favourites/use-favourites';
 import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
 import { invalidateOrders } from '@/hooks/orders/order-cache';
 import { invalidateBaskets } from '@/hooks/surplus/use-basket';
 import { checkConnectivity } from '@/services/api/connectivity';
-import type { OrderUpdate } from '@/services/api/generated';
+import type { Notification, OrderUpdate } from '@/services/api/generated';
 import { realtimeClient } from '@/services/realtime/realtime-client';
 import { expireSession } from '@/stores/session-store';
 
 function handleOrderUpdate({ area }: OrderUpdate): void {
   invalidateOrders();
   if (area === 'surplus') void invalidateBaskets();
+}
+
+function handleNotification({ kind }: Notification): void {
+  invalidateNotifications();
+  if (kind !== 'newBasket') return;
+  invalidateBaskets();
+  invalidateFavouriteOffers();
 }
 
 /** Connects each event to its effect. Whatever an event updates is also fetched again on `ready`. */
@@ -22,7 +30,7 @@ export function subscribeToEvents(): (() => void)[] {
     realtimeClient.subscribe('order.updated', handleOrderUpdate),
     realtimeClient.subscribe('ready', invalidateOrders),
 
-    realtimeClient.subscribe('notification.new', invalidateNotifications),
+    realtimeClient.subscribe('notification.new', handleNotification),
     realtimeClient.subscribe('read', invalidateNotifications),
     realtimeClient.subscribe('ready', invalidateNotifications),
 

@@ -14,7 +14,7 @@ import { FavouritesScreen } from './favourites-screen';
 
 function renderFavourite(overrides: Partial<Favourite> = {}, permission?: Permission) {
   const basket = createBasket();
-  const shop = { partner: basket.partner, type: 'shop', photo: createPhoto(), baskets: [basket] };
+  const shop = { ...basket.partner, type: 'shop', photo: createPhoto(), baskets: [basket] };
   mockApi('GET /favourites', createPage([{ ...shop, ...overrides }]));
   mockApi('GET /favourites/index', { partnerIds: ['partner-1'] });
   const services = { systemNotifications: new FakeSystemNotifications(permission) };

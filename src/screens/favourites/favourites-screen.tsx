@@ -3,19 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SignInPrompt } from '@/components/account/sign-in-prompt';
-import { QueryView } from '@/components/common/query-view';
-import {
-  Button,
-  EmptyState,
-  ListSkeleton,
-  RefreshableList,
-  TabScreen,
-} from '@/components/design-system';
+import { PagedList } from '@/components/common/paged-list';
+import { Button, EmptyState, TabScreen } from '@/components/design-system';
 import { FavouriteCard } from '@/components/favourites/favourite-card';
 import { PermissionCard } from '@/components/notifications/permission-card';
 import { spacing } from '@/constants/theme';
 import { useFavourites } from '@/hooks/favourites/use-favourites';
-import { loadNextPage } from '@/services/api/query-options';
 import { useIsSignedIn } from '@/stores/session-store';
 
 export function FavouritesScreen() {
@@ -31,24 +24,14 @@ export function FavouritesScreen() {
 function FavouriteList() {
   const query = useFavourites();
   return (
-    <QueryView query={query} skeleton={<ListSkeleton />}>
-      {(favourites) => (
-        <RefreshableList
-          data={favourites}
-          keyExtractor={({ partner }) => partner.id}
-          renderItem={({ item }) => <FavouriteCard favourite={item} />}
-          ListHeaderComponent={
-            favourites.length > 0 ? (
-              <PermissionCard purpose="favourites" style={styles.header} />
-            ) : null
-          }
-          ListEmptyComponent={NoFavourites}
-          isLoadingMore={query.isFetchingNextPage}
-          onEndReached={() => loadNextPage(query)}
-          onRefresh={query.refetch}
-        />
-      )}
-    </QueryView>
+    <PagedList
+      query={query}
+      renderItem={({ item }) => <FavouriteCard favourite={item} />}
+      ListHeaderComponent={
+        query.data?.length ? <PermissionCard purpose="favourites" style={styles.header} /> : null
+      }
+      ListEmptyComponent={NoFavourites}
+    />
   );
 }
 

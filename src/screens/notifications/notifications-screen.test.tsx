@@ -4,6 +4,7 @@ import { createPage, createUser } from '@/dev/test-utilities/fixtures/common';
 import { createNotification } from '@/dev/test-utilities/fixtures/notifications';
 import { mockApi } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
+import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
 
 import { NotificationsScreen } from './notifications-screen';
 
@@ -17,6 +18,20 @@ it('labels only the unseen notifications as new', async () => {
   await renderList();
 
   expect(await screen.findAllByText('New')).toHaveLength(1);
+});
+
+it('keeps that label when the list is loaded again', async () => {
+  await renderList();
+  await screen.findByText('New');
+  mockApi(
+    'GET /notifications',
+    createPage([createNotification({ isSeen: true, body: 'Reloaded' })]),
+  );
+
+  invalidateNotifications();
+
+  await screen.findByText('Reloaded');
+  expect(screen.getByText('New')).toBeOnTheScreen();
 });
 
 it('marks the notifications as seen up to the newest one shown', async () => {

@@ -1,28 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/common/query-view';
-import { Button, EmptyState, ListSkeleton, RefreshableList } from '@/components/design-system';
+import { PagedList } from '@/components/common/paged-list';
+import { Button, EmptyState } from '@/components/design-system';
 import { NotificationCard } from '@/components/notifications/notification-card';
-import { useNotifications } from '@/hooks/notifications/use-notifications';
-import { loadNextPage } from '@/services/api/query-options';
+import { useNewNotificationIds, useNotifications } from '@/hooks/notifications/use-notifications';
 
 export function NotificationsScreen() {
   const query = useNotifications();
+  // The cache holds `isSeen` as it was before the previous visit.
+  const newIds = useNewNotificationIds(query.isFetchedAfterMount ? query.data : []);
   return (
-    <QueryView query={query} skeleton={<ListSkeleton />}>
-      {(notifications) => (
-        <RefreshableList
-          data={notifications}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <NotificationCard notification={item} />}
-          ListEmptyComponent={NoNotifications}
-          isLoadingMore={query.isFetchingNextPage}
-          onEndReached={() => loadNextPage(query)}
-          onRefresh={query.refetch}
-        />
+    <PagedList
+      query={query}
+      renderItem={({ item }) => (
+        <NotificationCard notification={item} isNew={newIds.includes(item.id)} />
       )}
-    </QueryView>
+      ListEmptyComponent={NoNotifications}
+    />
   );
 }
 

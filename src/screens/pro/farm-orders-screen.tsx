@@ -17,6 +17,7 @@ import { useFarmOrders } from '@/hooks/farm-orders/use-farm-order-queries';
 import { useRemainingPages } from '@/hooks/use-remaining-pages';
 import { hasFarmDetails } from '@/lib/farm-orders';
 import type { FarmOrderStage, Order } from '@/services/api/generated';
+import { loadNextPage } from '@/services/api/query-options';
 
 const tabIcons = { toHandOver: 'time-outline', completed: 'checkmark-done' } as const;
 const tabStages = ['toHandOver', 'completed'] as const;
@@ -34,9 +35,7 @@ export function FarmOrdersScreen() {
   const refreshOrders = () => Promise.all(queries.map((query) => query.refetch()));
   const error = queries.find((query) => query.error)?.error;
 
-  function loadNextPage() {
-    if (tabQuery.hasNextPage && !tabQuery.isFetching) void tabQuery.fetchNextPage();
-  }
+  const loadMore = () => loadNextPage(tabQuery);
 
   const header = (
     <View style={styles.header}>
@@ -65,7 +64,7 @@ export function FarmOrdersScreen() {
       )}
     </QueryView>
   );
-  const retryLoad = tabQuery.isFetchNextPageError ? loadNextPage : refreshOrders;
+  const retryLoad = tabQuery.isFetchNextPageError ? loadMore : refreshOrders;
 
   return (
     <RefreshableList
@@ -78,7 +77,7 @@ export function FarmOrdersScreen() {
         tabQuery.data && error && <LoadFailure error={error} onRetry={retryLoad} />
       }
       isLoadingMore={tabQuery.isFetchingNextPage}
-      onEndReached={loadNextPage}
+      onEndReached={loadMore}
       onRefresh={refreshOrders}
     />
   );
