@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListRow } from '@/components/design-system';
+import type { FarmSummary } from '@/services/api/generated';
+import { resolveServerUrl } from '@/services/api/server-url';
+
+import { formatMainProducts } from './farm-card';
+
+export function FarmRow({ farm, detail }: { farm: FarmSummary; detail: string }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      photoUri={resolveServerUrl(farm.photo.cardUrl)}
+      title={farm.name}
+      subtitle={formatMainProducts(farm.productNames)}
+      detail={detail}
+      onPress={() => navigation.navigate('Partner', { partnerId: farm.id })}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, ListRow, Text } from '@/components/design-system';
+import { useFormatters } from '@/hooks/use-formatters';
+import { isLowStock } from '@/lib/basket-availability';
+import type { Basket } from '@/services/api/generated';
+import { resolveServerUrl } from '@/services/api/server-url';
+
+type BasketRowProps = {
+  basket: Basket;
+  photoSize: ComponentProps<typeof ListRow>['photoSize'];
+  /** Replaces the remaining quantity. */
+  detail?: string;
+};
+
+export function BasketRow({ basket, photoSize, detail }: BasketRowProps) {
+  const { t } = useTranslation();
+  const { formatPrice, formatTimeWindow } = useFormatters();
+  const navigation = useNavigation();
+  const count = basket.remaining;
+  const stockKey = isLowStock(basket) ? 'lowStock' : 'available';
+  const stockLabel = count > 0 ? t(`home.basket.${stockKey}`, { count }) : undefined;
+
+  return (
+    <ListRow
+      photoUri={resolveServerUrl(basket.photo.cardUrl)}
+      photoSize={photoSize}
+      title={basket.title}
+      subtitle={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd })}
+      detail={detail ?? stockLabel}
+      accessory={
+        count > 0 ? (
+          <Text variant="bodyStrong" color="primary">
+            {formatPrice(basket.priceCents)}
+          </Text>
+        ) : (
+          <Badge icon="close-circle-outline" label={t('home.basket.soldOut')} />
+        )
+      }
+      onPress={() => navigation.navigate('BasketDetail', { basketId: basket.id }, { pop: true })}
+    />
+  );
+}
