@@ -6,6 +6,11 @@ import frenchPrompts from './src/locales/fr/permission-prompts.json';
 const APPLICATION_ID = 'gf.katouri.app';
 const BRAND_COLOR = '#3D5A40';
 
+// The server lists the same paths in its apple-app-site-association file.
+const SHARED_PATH_PREFIXES = ['/baskets/', '/partners/'];
+const serverOrigin = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = serverOrigin ? [new URL(serverOrigin).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Katouri',
   slug: 'katouri',
@@ -18,6 +23,7 @@ const config: ExpoConfig = {
   locales: { fr: frenchPrompts, en: englishPrompts },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'fr', ...frenchPrompts.ios },
   },
@@ -25,6 +31,12 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: SHARED_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -32,6 +44,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@rnmapbox/maps',
     'expo-background-task',
     ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],

@@ -19,3 +19,8 @@ export function getBasketAvailability(
 export function isLowStock(basket: Basket): boolean {
   return basket.remaining <= LOW_STOCK_THRESHOLD;
 }
+
+/** A cached list can outlive the slots of its baskets. */
+export function excludeEndedBaskets(baskets: Basket[], now: Date): Basket[] {
+  return baskets.filter((basket) => new Date(basket.slotEnd) > now);
+}

@@ -1,5 +1,12 @@
 import { getMunicipality } from '@/constants/municipalities';
-import type { Allergen, Basket, BasketCategory, FarmSummary, HandoverMode, Location } from '@/services/api/generated';
+import type {
+  Allergen,
+  Basket,
+  BasketCategory,
+  FarmSummary,
+  HandoverMode,
+  Location,
+} from '@/services/api/generated';
 
 import { getDayOffset } from './dates';
 import { matchesSearchQuery } from './search';
@@ -63,7 +70,9 @@ export function filterBaskets(baskets: Basket[], filters: OfferFilters, now: Dat
 function sortProductsByMatch(farm: FarmSummary, searchQuery: string): FarmSummary {
   if (searchQuery === '') return farm;
   const getRank = (name: string) => (matchesSearchQuery(name, searchQuery) ? 0 : 1);
-  const productNames = [...farm.productNames].sort((first, second) => getRank(first) - getRank(second));
+  const productNames = [...farm.productNames].sort(
+    (first, second) => getRank(first) - getRank(second),
+  );
   return { ...farm, productNames };
 }
 
@@ -71,7 +80,9 @@ export function filterFarms(farms: FarmSummary[], filters: OfferFilters): FarmSu
   const { handoverModes, weekdays, searchQuery } = filters;
   return farms
     .filter((farm) =>
-      farm.handoverDays.some(({ mode, weekday }) => allowsValue(handoverModes, mode) && allowsValue(weekdays, weekday)),
+      farm.handoverDays.some(
+        ({ mode, weekday }) => allowsValue(handoverModes, mode) && allowsValue(weekdays, weekday),
+      ),
     )
     .filter((farm) => matchesText([farm.name, ...farm.productNames], farm.location, searchQuery))
     .map((farm) => sortProductsByMatch(farm, searchQuery));

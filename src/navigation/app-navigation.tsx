@@ -1,22 +1,17 @@
 import { createStaticNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsSessionExpired } from '@/stores/session-store';
 
+import { createLinkingOptions } from './linking';
 import { navigationRef } from './navigation-ref';
 import { RootStack } from './root-stack';
 import { useNavigationTheme } from './use-navigation-theme';
 
 const Navigation = createStaticNavigation(RootStack);
 
-const linking = {
-  enabled: true,
-  prefixes: ['katouri://'],
-  // A page opened by a link has the tabs below it to go back to.
-  config: { initialRouteName: 'Tabs' },
-};
-
 export function AppNavigation() {
+  const [linking] = useState(createLinkingOptions);
   const theme = useNavigationTheme();
   const isSessionExpired = useIsSessionExpired();
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { emptyFilters, type FilterSelections, type OfferFilters } from '@/lib/offer-filters';
-import { toggleItem } from '@/lib/lists';
+import { toggleValue } from '@/lib/lists';
 
 export const useFilterStore = create<OfferFilters>()(
   persist(() => emptyFilters, {
@@ -20,6 +20,9 @@ export function setFilters(changes: Partial<OfferFilters>): void {
   useFilterStore.setState(changes);
 }
 
-export function toggleFilterValue<Name extends keyof FilterSelections>(name: Name, value: FilterSelections[Name][number]): void {
-  useFilterStore.setState((filters) => ({ [name]: toggleItem<unknown>(filters[name], value) }));
+export function toggleFilterValue<Name extends keyof FilterSelections>(
+  name: Name,
+  value: FilterSelections[Name][number],
+): void {
+  useFilterStore.setState((filters) => ({ [name]: toggleValue<unknown>(filters[name], value) }));
 }

@@ -6,6 +6,7 @@ import { getAppServices } from '@/services/app-services';
 import { clearQueryCache } from '@/services/storage/query-persistence';
 
 import { useInstallationStore } from './installation-store';
+import { useFilterStore } from './filter-store';
 import { useMessageDraftStore } from './message-draft-store';
 import { useNotificationStore } from './notification-store';
 import { useOutboxStore } from './outbox-store';
@@ -25,6 +26,7 @@ const accountStores: Record<string, PersistedStore> = {
   useRequestDraftStore,
   useOutboxStore,
   useMessageDraftStore,
+  useFilterStore,
   useNotificationStore,
 };
 

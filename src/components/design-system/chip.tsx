@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 
@@ -51,6 +51,22 @@ export function ChipGroup({ style, ...props }: ViewProps) {
   return <View style={[styles.group, style]} {...props} />;
 }
 
+/** A single row of chips that scrolls sideways. */
+export function ChipScroller({ children }: Pick<ViewProps, 'children'>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   chip: {
     minWidth: 40,
@@ -70,4 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   disabled: { borderColor: colors.cardBorder, backgroundColor: colors.mutedSurface },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // A scroll view clips the chips' hit slop unless it contains it.
+  scroller: { marginVertical: -spacing.xs },
+  scrollerContent: { gap: spacing.sm, paddingVertical: spacing.xs },
 }));

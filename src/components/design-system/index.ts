@@ -1,7 +1,7 @@
 export { Badge, UnreadBadge, type StatusAppearance } from './badge';
 export { Button } from './button';
 export { Card, Divider, RowGroup } from './card';
-export { Chip, ChipGroup } from './chip';
+export { Chip, ChipGroup, ChipScroller } from './chip';
 export { CodeInput } from './code-input';
 export { ConfirmSheet } from './confirm-sheet';
 export { DetailScreen } from './detail-screen';

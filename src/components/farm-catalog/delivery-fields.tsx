@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { PriceField } from '@/components/common/price-field';
 import { Button, Chip, ChipGroup, PickerField, Sheet } from '@/components/design-system';
 import { getMunicipality, municipalities } from '@/constants/municipalities';
-import { toggleValue, type HandoverFormValues } from '@/lib/farm-catalog-forms';
+import type { HandoverFormValues } from '@/lib/farm-catalog-forms';
+import { toggleValue } from '@/lib/lists';
 
 export function DeliveryFields() {
   const { t } = useTranslation();

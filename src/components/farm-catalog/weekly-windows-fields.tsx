@@ -16,9 +16,9 @@ import { capitalizeFirstLetter } from '@/lib/dates';
 import {
   MAX_WINDOW_GROUP_COUNT,
   NEW_WINDOW_GROUP,
-  toggleValue,
   type HandoverFormValues,
 } from '@/lib/farm-catalog-forms';
+import { toggleValue } from '@/lib/lists';
 import { formatWeekday, WEEKDAYS } from '@/lib/weekly-windows';
 
 export function WeeklyWindowsFields() {

@@ -8,9 +8,17 @@ import { useSelectedMunicipalityCode } from '@/hooks/use-preferences';
 
 import { SortChip } from './sort-chip';
 
-type HomeToolbarProps = { isMapShown: boolean; onToggleMap: () => void; onOpenMunicipalityPicker: () => void };
+type HomeToolbarProps = {
+  isMapShown: boolean;
+  onToggleMap: () => void;
+  onOpenMunicipalityPicker: () => void;
+};
 
-export function HomeToolbar({ isMapShown, onToggleMap, onOpenMunicipalityPicker }: HomeToolbarProps) {
+export function HomeToolbar({
+  isMapShown,
+  onToggleMap,
+  onOpenMunicipalityPicker,
+}: HomeToolbarProps) {
   const { t } = useTranslation();
   const code = useSelectedMunicipalityCode();
   const municipalityName = code ? getMunicipality(code).name : t('municipalities.all');
@@ -26,7 +34,12 @@ export function HomeToolbar({ isMapShown, onToggleMap, onOpenMunicipalityPicker 
         />
         <SortChip />
       </ChipScroller>
-      <Chip icon={isMapShown ? 'list' : 'map-outline'} label={t(isMapShown ? 'maps.showList' : 'maps.showMap')} onPress={onToggleMap} style={styles.mapChip} />
+      <Chip
+        icon={isMapShown ? 'list' : 'map-outline'}
+        label={t(isMapShown ? 'maps.showList' : 'maps.showMap')}
+        onPress={onToggleMap}
+        style={styles.mapChip}
+      />
     </View>
   );
 }

@@ -17,7 +17,9 @@ export function AddressList({ offers, onRefresh }: AddressListProps) {
       data={offers}
       keyExtractor={({ id }) => id}
       renderItem={({ item: { location, renderRow } }) => (
-        <Card>{renderRow(`${location.address}, ${getMunicipality(location.municipalityCode).name}`)}</Card>
+        <Card>
+          {renderRow(`${location.address}, ${getMunicipality(location.municipalityCode).name}`)}
+        </Card>
       )}
       ListHeaderComponent={<Notice icon="map-outline" message={t('maps.unavailable')} />}
       ListHeaderComponentStyle={styles.header}

@@ -30,12 +30,19 @@ export function OfferMap({ offers, fallback }: { offers: MapOffer[]; fallback: R
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
   const position = usePosition();
-  const fitSize = { width: windowSize.width * FIT_RATIOS.width, height: windowSize.height * FIT_RATIOS.height };
+  const fitSize = {
+    width: windowSize.width * FIT_RATIOS.width,
+    height: windowSize.height * FIT_RATIOS.height,
+  };
   const overview = fitCamera(listLocations(offers), fitSize, zoomLevels.town);
   const { camera, moveCamera, cameraProps } = useMapCamera(overview, JSON.stringify(overview));
-  const clusters = useMemo(() => clusterItems(offers, camera.zoom, PRICE_PIN_SIZE), [offers, camera.zoom]);
+  const clusters = useMemo(
+    () => clusterItems(offers, camera.zoom, PRICE_PIN_SIZE),
+    [offers, camera.zoom],
+  );
   const [selectedOfferId, setSelectedOfferId] = useState<string>();
-  const selectedCluster = clusters.find((cluster) => cluster.some(({ id }) => id === selectedOfferId)) ?? clusters[0];
+  const selectedCluster =
+    clusters.find((cluster) => cluster.some(({ id }) => id === selectedOfferId)) ?? clusters[0];
 
   function selectCluster(cluster: Cluster<MapOffer>) {
     const [{ id, location }] = cluster;
@@ -51,14 +58,29 @@ export function OfferMap({ offers, fallback }: { offers: MapOffer[]; fallback: R
     .map((cluster) => ({
       id: cluster[0].id,
       coordinates: cluster[0].location,
-      view: <PricePin offers={cluster} isSelected={cluster === selectedCluster} onPress={() => selectCluster(cluster)} />,
+      view: (
+        <PricePin
+          offers={cluster}
+          isSelected={cluster === selectedCluster}
+          onPress={() => selectCluster(cluster)}
+        />
+      ),
     }));
 
   return (
-    <MapFrame {...cameraProps} markers={position ? [createPositionMarker(position), ...pins] : pins} fallback={fallback} style={styles.map}>
+    <MapFrame
+      {...cameraProps}
+      markers={position ? [createPositionMarker(position), ...pins] : pins}
+      fallback={fallback}
+      style={styles.map}
+    >
       <ZoomButtons camera={camera} onChange={moveCamera}>
         {position && (
-          <IconButton icon="locate" label={t('maps.myPosition')} onPress={() => moveCamera({ center: position, zoom: zoomLevels.town })} />
+          <IconButton
+            icon="locate"
+            label={t('maps.myPosition')}
+            onPress={() => moveCamera({ center: position, zoom: zoomLevels.town })}
+          />
         )}
       </ZoomButtons>
       {selectedCluster && <OfferCarousel key={selectedCluster[0].id} offers={selectedCluster} />}

@@ -32,10 +32,18 @@ export function PricePin({ offers, isSelected, onPress }: PricePinProps) {
       style={styles.pin}
     >
       <View style={[styles.bubble, isSelected && styles.selected]}>
-        <Text variant="smallStrong" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>{price}</Text>
+        <Text
+          variant="smallStrong"
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {price}
+        </Text>
         {count > 1 && (
           <View style={styles.count}>
-            <Text variant="badge" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>{count}</Text>
+            <Text variant="badge" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {count}
+            </Text>
           </View>
         )}
       </View>
@@ -45,7 +53,12 @@ export function PricePin({ offers, isSelected, onPress }: PricePinProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pin: { height: PRICE_PIN_SIZE.height, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 2 },
+  pin: {
+    height: PRICE_PIN_SIZE.height,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 2,
+  },
   bubble: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,5 +81,10 @@ const useStyles = createThemedStyles((colors) => ({
     transform: [{ rotate: '45deg' }],
   },
   selected: { backgroundColor: colors.primary },
-  count: { minWidth: 20, padding: 2, borderRadius: radius.full, backgroundColor: colors.cardBorder },
+  count: {
+    minWidth: 20,
+    padding: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.cardBorder,
+  },
 }));

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow } from '@/components/design-system';
 import { handoverModeIcons } from '@/components/farm/handover-mode-icons';
+import { AddressMap } from '@/components/maps/address-map';
+import { PartnerLinkRow } from '@/components/partners/partner-link-row';
 import { AllergenRow } from '@/components/surplus/allergen-row';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useLocationLabel } from '@/hooks/use-location-label';
 import { useNow } from '@/hooks/use-now';
 import { formatHandoverTitle } from '@/lib/farm-orders';
 import type { Location, Order, TimeWindow } from '@/services/api/generated';
 
 export function PickupDetailsCard({ order }: { order: Order }) {
+  const { t } = useTranslation();
   const { handover, isActive, location, surplus, window } = order;
   if (!window && !location) return null;
   return (
@@ -25,6 +27,7 @@ export function PickupDetailsCard({ order }: { order: Order }) {
       )}
       {location && <AddressRow location={location} isDelivery={handover?.mode === 'delivery'} />}
       {surplus && <AllergenRow allergens={surplus.allergens} />}
+      <PartnerLinkRow partnerId={order.partnerId} title={t(`partnerProfile.open.${order.area}`)} />
     </Card>
   );
 }
@@ -52,14 +55,8 @@ function TimeWindowRow({ window, hasCountdown }: { window: TimeWindow; hasCountd
   );
 }
 
-/** A delivery address has no coordinates of its own, hence no distance. */
+/** A delivery address has no coordinates of its own, hence no distance and no map. */
 function AddressRow({ location, isDelivery }: { location: Location; isDelivery: boolean }) {
-  const locationLabel = useLocationLabel(location);
-  return (
-    <ListRow
-      icon="location-outline"
-      title={location.address}
-      subtitle={isDelivery ? undefined : locationLabel}
-    />
-  );
+  if (isDelivery) return <ListRow icon="location-outline" title={location.address} />;
+  return <AddressMap location={location} />;
 }

@@ -2,11 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/design-system';
 
-type PartnerLinkRowProps = { partnerId: string; name: string; subtitle: string };
+type PartnerLinkRowProps = { partnerId: string; title: string; subtitle?: string };
 
-export function PartnerLinkRow({ partnerId, name, subtitle }: PartnerLinkRowProps) {
+export function PartnerLinkRow({ partnerId, title, subtitle }: PartnerLinkRowProps) {
   const navigation = useNavigation();
   return (
-    <ListRow icon="storefront-outline" title={name} subtitle={subtitle} onPress={() => navigation.navigate('Partner', { partnerId }, { pop: true })} />
+    <ListRow
+      icon="storefront-outline"
+      title={title}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('Partner', { partnerId }, { pop: true })}
+    />
   );
 }

@@ -15,7 +15,9 @@ export function ShopOverview({ shop, baskets }: { shop: PartnerProfile; baskets:
   return (
     <>
       <SectionHeading title={t('partnerProfile.baskets')} />
-      {liveBaskets.length === 0 && <Notice icon="heart-outline" message={t('partnerProfile.noBaskets')} />}
+      {liveBaskets.length === 0 && (
+        <Notice icon="heart-outline" message={t('partnerProfile.noBaskets')} />
+      )}
       {liveBaskets.map((basket) => (
         <Card key={basket.id}>
           <BasketRow basket={basket} photoSize="medium" />

@@ -12,7 +12,12 @@ export function ActiveFilterChips() {
   return (
     <ChipScroller>
       {selectedOptions.map((option) => (
-        <Chip key={option.label} aria-label={t('search.removeFilter', { label: option.label })} trailingIcon="close" {...option} />
+        <Chip
+          key={option.label}
+          aria-label={t('search.removeFilter', { label: option.label })}
+          trailingIcon="close"
+          {...option}
+        />
       ))}
     </ChipScroller>
   );

@@ -19,7 +19,9 @@ export function FilterSheet({ isOpen, resultCount: count, onClose }: FilterSheet
   const { groups, selectedOptions, clearSelections } = useAreaFilters();
   const footer = (
     <View style={styles.footer}>
-      {selectedOptions.length > 0 && <Button variant="text" label={t('search.reset')} onPress={clearSelections} />}
+      {selectedOptions.length > 0 && (
+        <Button variant="text" label={t('search.reset')} onPress={clearSelections} />
+      )}
       <Button
         label={count === undefined ? t('common.close') : t('search.showResults', { count })}
         onPress={onClose}
@@ -34,10 +36,14 @@ export function FilterSheet({ isOpen, resultCount: count, onClose }: FilterSheet
         <View key={name} role="group" aria-label={t(`search.groups.${name}`)} style={styles.group}>
           <SectionHeading title={t(`search.groups.${name}`)} />
           {name === 'excludedAllergens' && (
-            <Text variant="caption" color="secondaryText">{t('search.allergenHint')}</Text>
+            <Text variant="caption" color="secondaryText">
+              {t('search.allergenHint')}
+            </Text>
           )}
           <ChipGroup>
-            {options.map((option) => <Chip key={option.label} role="checkbox" {...option} />)}
+            {options.map((option) => (
+              <Chip key={option.label} role="checkbox" {...option} />
+            ))}
           </ChipGroup>
         </View>
       ))}

@@ -23,7 +23,11 @@ export function NoMatchState() {
     <EmptyState icon="search-outline" title={title} message={t('search.noMatch.message')}>
       <Button label={t('search.noMatch.clear')} onPress={clearCriteria} />
       {!!municipalityCode && (
-        <Button variant="outline" label={t('search.noMatch.everywhere')} onPress={() => setPreferences({ municipalityCode: null })} />
+        <Button
+          variant="outline"
+          label={t('search.noMatch.everywhere')}
+          onPress={() => setPreferences({ municipalityCode: null })}
+        />
       )}
     </EmptyState>
   );

@@ -38,14 +38,20 @@ export function useAreaFilters() {
     ),
   ];
   const createFarmGroups = () => [
-    createGroup('handoverModes', ['farm', 'relay', 'delivery'], (mode) => t(`farm.handoverModes.${mode}`)),
-    createGroup('weekdays', WEEKDAYS, (weekday) => capitalizeFirstLetter(formatWeekday(weekday, 'EEEE', language))),
+    createGroup('handoverModes', ['farm', 'relay', 'delivery'], (mode) =>
+      t(`farm.handoverModes.${mode}`),
+    ),
+    createGroup('weekdays', WEEKDAYS, (weekday) =>
+      capitalizeFirstLetter(formatWeekday(weekday, 'EEEE', language)),
+    ),
   ];
   const groups = area === 'surplus' ? createSurplusGroups() : createFarmGroups();
 
   return {
     groups,
-    selectedOptions: groups.flatMap(({ options }) => options.filter(({ isSelected }) => isSelected)),
+    selectedOptions: groups.flatMap(({ options }) =>
+      options.filter(({ isSelected }) => isSelected),
+    ),
     clearSelections: () => groups.forEach(({ name }) => setFilters({ [name]: [] })),
   };
 }

@@ -34,6 +34,10 @@ function ShareButton({ message, path }: { message: string; path: string }) {
   }
 
   return (
-    <IconButton icon={Platform.OS === 'android' ? 'share-social-outline' : 'share-outline'} label={t('sharing.share')} onPress={shareLink} />
+    <IconButton
+      icon={Platform.OS === 'android' ? 'share-social-outline' : 'share-outline'}
+      label={t('sharing.share')}
+      onPress={shareLink}
+    />
   );
 }

@@ -9,6 +9,7 @@ import {
   SkeletonGroup,
   Text,
 } from '@/components/design-system';
+import { PartnerLinkRow } from '@/components/partners/partner-link-row';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocationLabel } from '@/hooks/use-location-label';
@@ -52,7 +53,11 @@ export function BasketOverview({ basket }: { basket: Basket }) {
         )}
       </View>
       <View style={styles.group}>
-        <ListRow icon="storefront-outline" title={basket.partner.name} subtitle={locationLabel} />
+        <PartnerLinkRow
+          partnerId={basket.partner.id}
+          title={basket.partner.name}
+          subtitle={locationLabel}
+        />
         <ListRow
           icon="time-outline"
           title={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd })}

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { invalidatePartnerProfiles } from '@/hooks/partners/use-partner-profile';
 import { findInCachedPages } from '@/services/api/cached-pages';
 import { getBasket, type Basket, type BasketDetail } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
@@ -19,4 +20,6 @@ export function useBasket(basketId: string, quantity: number) {
 
 export function invalidateBaskets(): void {
   void queryClient.invalidateQueries({ queryKey: basketKeys.all });
+  // A shop's page lists its baskets.
+  invalidatePartnerProfiles();
 }

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { MessagesButton } from '@/components/chat/messages-button';
 import { AreaToggle } from '@/components/common/area-toggle';
-import { Button, Chip, ChipGroup, EmptyState, TabScreen } from '@/components/design-system';
+import { Button, EmptyState, IconButton, TabScreen } from '@/components/design-system';
 import { BasketList } from '@/components/home/basket-list';
 import { FarmList } from '@/components/home/farm-list';
-import { SortChip } from '@/components/home/sort-chip';
+import { HomeToolbar } from '@/components/home/home-toolbar';
 import { MunicipalitySheet } from '@/components/municipalities/municipality-sheet';
-import { getMunicipality } from '@/constants/municipalities';
+import { ActiveFilterChips } from '@/components/search/active-filter-chips';
+import { FilterSheet } from '@/components/search/filter-sheet';
+import { SearchBar } from '@/components/search/search-bar';
 import { requestPositionPermission } from '@/hooks/use-position';
 import { useSelectedArea, useSelectedMunicipalityCode } from '@/hooks/use-preferences';
+import { setFilters } from '@/stores/filter-store';
 import { setPreferences } from '@/stores/preferences-store';
 
 export function HomeScreen() {
@@ -20,29 +23,42 @@ export function HomeScreen() {
   const area = useSelectedArea();
   const municipalityCode = useSelectedMunicipalityCode();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [isMapShown, setIsMapShown] = useState(false);
   const isFocused = useIsFocused();
+  const AreaList = area === 'surplus' ? BasketList : FarmList;
 
   // Home is also mounted below a page opened by a link, which must show no permission prompt.
   useEffect(() => {
     if (isFocused) void requestPositionPermission();
   }, [isFocused]);
 
-  const municipalityName = municipalityCode
-    ? getMunicipality(municipalityCode).name
-    : t('municipalities.all');
+  function toggleSearch() {
+    setFilters({ searchQuery: '' });
+    setIsSearchOpen(!isSearchOpen);
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon={isSearchOpen ? 'close' : 'search-outline'}
+        label={t(isSearchOpen ? 'search.close' : 'search.open')}
+        onPress={toggleSearch}
+      />
+      <MessagesButton />
+    </>
+  );
   const header = (
     <>
       <AreaToggle value={area} onChange={(value) => setPreferences({ area: value })} />
-      <ChipGroup>
-        <Chip
-          icon="location-outline"
-          trailingIcon="chevron-down"
-          label={municipalityName}
-          aria-label={`${t('municipalities.label')}, ${municipalityName}`}
-          onPress={() => setIsPickerOpen(true)}
-        />
-        <SortChip />
-      </ChipGroup>
+      {isSearchOpen && <SearchBar onOpenFilters={() => setIsFilterSheetOpen(true)} />}
+      <HomeToolbar
+        isMapShown={isMapShown}
+        onToggleMap={() => setIsMapShown(!isMapShown)}
+        onOpenMunicipalityPicker={() => setIsPickerOpen(true)}
+      />
+      <ActiveFilterChips />
     </>
   );
   const emptyState = (
@@ -57,12 +73,19 @@ export function HomeScreen() {
   );
 
   return (
-    <TabScreen title="Katouri" actions={<MessagesButton />} header={header}>
-      {area === 'surplus' ? (
-        <BasketList municipalityCode={municipalityCode} emptyState={emptyState} />
-      ) : (
-        <FarmList municipalityCode={municipalityCode} emptyState={emptyState} />
-      )}
+    <TabScreen title="Katouri" actions={actions} header={header}>
+      <AreaList
+        municipalityCode={municipalityCode}
+        isMapShown={isMapShown}
+        emptyState={emptyState}
+        renderFilterSheet={(resultCount) => (
+          <FilterSheet
+            isOpen={isFilterSheetOpen}
+            resultCount={resultCount}
+            onClose={() => setIsFilterSheetOpen(false)}
+          />
+        )}
+      />
       <MunicipalitySheet
         isOpen={isPickerOpen}
         hasAllOption

@@ -10,6 +10,8 @@ import {
   PartnerHeading,
   PartnerSkeleton,
 } from '@/components/partners/partner-identity';
+import { ShopOverview } from '@/components/partners/shop-overview';
+import { SharePartnerButton } from '@/components/sharing/share-buttons';
 import { usePartnerProfile } from '@/hooks/partners/use-partner-profile';
 import { resolveServerUrl } from '@/services/api/server-url';
 
@@ -24,7 +26,14 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
       photoUri={partner && resolveServerUrl(partner.photo.url)}
       previewUri={partner && resolveServerUrl(partner.photo.cardUrl)}
       onBack={navigation.goBack}
-      actions={partner && <FavouriteButton partner={partner} />}
+      actions={
+        partner && (
+          <>
+            <SharePartnerButton partner={partner} />
+            <FavouriteButton partner={partner} />
+          </>
+        )
+      }
       onRefresh={query.refetch}
       footer={partner?.farm && <RequestFooter farmId={partner.id} catalog={partner.farm} />}
     >
@@ -32,6 +41,7 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
         {(profile) => (
           <>
             <PartnerHeading partner={profile} />
+            {profile.baskets && <ShopOverview shop={profile} baskets={profile.baskets} />}
             {profile.farm && <FarmOverview farm={profile} catalog={profile.farm} />}
             <LegalIdentity partner={profile} />
           </>

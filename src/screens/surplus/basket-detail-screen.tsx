@@ -5,6 +5,8 @@ import { QueryView } from '@/components/common/query-view';
 import { Card, DetailScreen } from '@/components/design-system';
 import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { QuoteBreakdown } from '@/components/orders/quote-breakdown';
+import { ShareBasketButton } from '@/components/sharing/share-buttons';
+import { useEndedBasketRedirect } from '@/components/sharing/use-ended-basket-redirect';
 import { BasketOverview, BasketOverviewSkeleton } from '@/components/surplus/basket-overview';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
 import { ReservationFooter } from '@/components/surplus/reservation-footer';
@@ -21,13 +23,21 @@ export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: stri
   const quantity = chosenQuantity ?? hold?.surplus?.quantity ?? 1;
   const query = useBasket(basketId, quantity);
   const { data: basket, quote } = query;
+  useEndedBasketRedirect(basket);
 
   return (
     <DetailScreen
       photoUri={basket && resolveServerUrl(basket.photo.url)}
       previewUri={basket && resolveServerUrl(basket.photo.cardUrl)}
       onBack={navigation.goBack}
-      actions={basket && <FavouriteButton partner={basket.partner} />}
+      actions={
+        basket && (
+          <>
+            <ShareBasketButton basket={basket} />
+            <FavouriteButton partner={basket.partner} />
+          </>
+        )
+      }
       onRefresh={query.refetch}
       footer={
         basket && (
