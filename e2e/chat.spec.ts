@@ -47,7 +47,9 @@ test('a message is unread on the other phone until its conversation is opened', 
 
   await expect(customerPage.getByText('Read', { exact: true })).toBeVisible();
   await farmerPage.getByRole('button', { name: 'Back' }).click();
-  await expect(farmerPage.getByRole('button', { name: 'Maëlys, Avez-vous' })).toBeVisible();
+  // The message's toast has the same name as its row, but shows no time.
+  const readRow = farmerPage.getByRole('button', { name: 'Maëlys, Avez-vous' });
+  await expect(readRow.filter({ hasText: /\d\d:\d\d/ })).toBeVisible();
 });
 
 test('messages queued offline survive a restart and arrive once, in order', async ({ openApp }) => {
