@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as dates from '@/lib/dates';
 import { formatDistance } from '@/lib/distance';
 import { formatDuration } from '@/lib/durations';
+import { formatHandoverWindow } from '@/lib/farm-orders';
 import { formatPrice, formatPriceInput } from '@/lib/money';
 import * as quantities from '@/lib/quantities';
 import type { Language, ProductUnit, TimeWindow } from '@/services/api/generated';
@@ -32,6 +33,8 @@ function createFormatters(language: Language) {
       dates.formatInlineDay(instant, getServerTime(), language),
     formatDateTime: (instant: dates.Instant) =>
       dates.formatDateTime(instant, getServerTime(), language),
+    formatHandoverWindow: (window: TimeWindow) =>
+      formatHandoverWindow(window, getServerTime(), language),
     formatTimeWindow: (window: TimeWindow) =>
       dates.formatTimeWindow(window, getServerTime(), language),
   };

@@ -1,6 +1,22 @@
-import { getMunicipality } from '@/constants/municipalities';
-import type { FarmOrderDetails, HandoverOffer, Order } from '@/services/api/generated';
+import { daysInWeek } from 'date-fns/constants';
 
+import { getMunicipality } from '@/constants/municipalities';
+import type {
+  FarmOrderDetails,
+  HandoverOffer,
+  Language,
+  Order,
+  TimeWindow,
+} from '@/services/api/generated';
+
+import {
+  capitalizeFirstLetter,
+  formatDatePattern,
+  formatDay,
+  formatTimeRange,
+  getDayOffset,
+  type Instant,
+} from './dates';
 import { i18n } from './i18n';
 
 export type FarmOrder = Order & { farm: FarmOrderDetails };
@@ -29,4 +45,13 @@ export function formatHandoverTitle({
 /** Returns "8 rue Lalouette, Cayenne". */
 export function formatAddress({ address, municipalityCode }: HandoverOffer['location']): string {
   return `${address}, ${getMunicipality(municipalityCode).name}`;
+}
+
+/** Fits a narrow row: "Samedi, 08:00 – 12:00" in the next six days, or else the day above the times. */
+export function formatHandoverWindow(window: TimeWindow, now: Instant, language: Language): string {
+  const dayOffset = getDayOffset(window.start, now);
+  const day = formatDay(window.start, now, language);
+  if (dayOffset < 1 || dayOffset >= daysInWeek) return `${day}\n${formatTimeRange(window)}`;
+  const weekday = capitalizeFirstLetter(formatDatePattern(window.start, 'EEEE', language));
+  return `${dayOffset === 1 ? day : weekday}, ${formatTimeRange(window)}`;
 }

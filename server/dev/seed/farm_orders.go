@@ -2,7 +2,9 @@ package seed
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"math"
 	"slices"
 	"time"
 
@@ -57,7 +59,14 @@ func createFarmOrder(ctx context.Context, app *devapp.App, farmEmail string, sam
 		app.Clock.Advance(farmOrderStepInterval)
 		order, err = advanceFarmOrder(ctx, app, *farm, order, sample)
 	}
-	return err
+	// Only the messages of the orders that wait for one of the parties stay unread.
+	if err != nil || order.ExpiresAt != nil {
+		return err
+	}
+	return errors.Join(
+		app.Chat.MarkConversationRead(ctx, order.CustomerID, order.Farm.ConversationID, math.MaxInt32),
+		app.Chat.MarkConversationRead(ctx, farm.UserID, order.Farm.ConversationID, math.MaxInt32),
+	)
 }
 
 // advanceFarmOrder applies the next transition on the way to the sample's status.

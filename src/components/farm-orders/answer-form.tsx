@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -51,9 +52,13 @@ export function AnswerForm({ order, proposedOffers }: AnswerFormProps) {
     ? t('farmOrders.answer.errors.windows')
     : formState.errors.root?.message;
 
+  // An effect runs after `DiscardChangesSheet` has stopped blocking the navigation.
+  useEffect(() => {
+    if (answerRequest.isSuccess) navigation.goBack();
+  }, [answerRequest.isSuccess, navigation]);
+
   const submitForm = form.handleSubmit((values) =>
     answerRequest.mutate(toAnswerInput(lines, values), {
-      onSuccess: () => navigation.goBack(),
       onError: (error) => setFormErrors(form, error, getAnswerFieldNames(values)),
     }),
   );

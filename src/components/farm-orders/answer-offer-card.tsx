@@ -44,9 +44,9 @@ export function AnswerOfferCard({ control, index, offer }: AnswerOfferCardProps)
         value={values.isOffered}
         onChange={(isOffered) => field.onChange({ ...values, isOffered })}
       />
-      {values.isOffered && <Divider />}
       {values.isOffered && isExpanded && (
         <>
+          <Divider />
           <DateField
             label={t('farmOrders.answer.date')}
             min={formatIsoDate(now)}

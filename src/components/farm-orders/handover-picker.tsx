@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, SelectableRow } from '@/components/design-system';
+import { Button, Notice, SelectableRow, Text } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
 import type { useChooseHandover } from '@/hooks/farm-orders/use-farm-order-mutations';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -36,12 +36,6 @@ export function HandoverPicker({ order, chooseHandover }: HandoverPickerProps) {
     else chooseHandover.mutate({ optionId });
   }
 
-  function getDetail({ isAvailable, location, mode }: HandoverOffer) {
-    if (!isAvailable) return t('farmOrders.handover.unavailable');
-    if (mode === 'delivery') return deliveryLocation?.address;
-    return formatAddress(location);
-  }
-
   return (
     <>
       <View role="radiogroup" aria-label={t('farmOrders.handover.choice')} style={styles.offers}>
@@ -49,12 +43,17 @@ export function HandoverPicker({ order, chooseHandover }: HandoverPickerProps) {
           <SelectableRow
             key={offer.optionId}
             {...getRowContent(offer)}
-            detail={getDetail(offer)}
+            detail={offer.isAvailable ? undefined : t('farmOrders.handover.unavailable')}
             isSelected={offer.optionId === selection?.optionId}
             disabled={!canChoose || !offer.isAvailable}
             onPress={() => selectOffer(offer)}
           />
         ))}
+        {order.location && (
+          <Text variant="caption" color="secondaryText">
+            {t('farmOrders.handover.address', { address: formatAddress(order.location) })}
+          </Text>
+        )}
       </View>
       {deliveryLocation && canChoose && (
         <Button

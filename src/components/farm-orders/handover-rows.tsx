@@ -9,11 +9,11 @@ import type { HandoverOffer, Order } from '@/services/api/generated';
 
 /** Returns the function that describes an offer in a list row. */
 export function useOfferRowContent() {
-  const { formatPrice, formatTimeWindow } = useFormatters();
+  const { formatPrice, formatHandoverWindow } = useFormatters();
   return (offer: HandoverOffer) => ({
     icon: handoverModeIcons[offer.mode],
     title: formatHandoverTitle(offer),
-    subtitle: formatTimeWindow(offer.window),
+    subtitle: formatHandoverWindow(offer.window),
     trailing: <Text variant="smallStrong">{formatPrice(offer.feeCents)}</Text>,
   });
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, Chevron, Divider, ListRow, Text } from '@/components/design-system';
+import { Card, Chevron, ListRow, Text } from '@/components/design-system';
+import { OrderCardFooter } from '@/components/orders/order-card-footer';
 import { PartnerStatusBadge } from '@/components/pro/partner-order-row';
-import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { formatHandoverTitle, type FarmOrder } from '@/lib/farm-orders';
 import { resolveServerUrl } from '@/services/api/server-url';
@@ -30,11 +29,10 @@ export function ReceivedOrderCard({ order }: { order: FarmOrder }) {
         detail={scheduleLabel}
         accessory={<Chevron />}
       />
-      <Divider />
-      <View style={styles.statusLine}>
+      <OrderCardFooter>
         <PartnerStatusBadge order={order} />
         <Text variant="bodyStrong">{formatPrice(order.quote.subtotalCents)}</Text>
-      </View>
+      </OrderCardFooter>
     </Card>
   );
 }
@@ -52,13 +50,3 @@ function useScheduleLabel(order: FarmOrder): string {
   }
   return formatDate(order.completedAt ?? order.createdAt);
 }
-
-const styles = StyleSheet.create({
-  statusLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { Card, Chevron, Divider, ListRow, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
+import { Card, Chevron, ListRow, Text } from '@/components/design-system';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
 
+import { OrderCardFooter } from './order-card-footer';
 import { OrderStatusBadge } from './order-status-badge';
 import { OrderSummaryRow } from './order-summary-row';
 import { InlinePickupCode } from './pickup-code';
@@ -35,41 +35,39 @@ export const OrderListCard = memo(function OrderListCard({ order }: OrderListCar
 });
 
 function ActiveOrderSummary({ order }: OrderListCardProps) {
-  const { formatPrice } = useFormatters();
+  const amountLabel = useAmountLabel(order);
   return (
     <>
       <OrderSummaryRow order={order} accessory={<Chevron />} />
-      <Divider />
-      <View style={styles.statusLine}>
+      <OrderCardFooter>
         <OrderStatusBadge order={order} />
         {order.pickupCode ? (
           <InlinePickupCode orderId={order.id} />
         ) : (
-          <Text variant="bodyStrong">{formatPrice(order.quote.totalCents)}</Text>
+          <Text variant="bodyStrong">{amountLabel}</Text>
         )}
-      </View>
+      </OrderCardFooter>
     </>
   );
 }
 
 function PastOrderSummary({ order }: OrderListCardProps) {
-  const { formatDate, formatPrice } = useFormatters();
+  const { formatDate } = useFormatters();
+  const amountLabel = useAmountLabel(order);
   return (
     <ListRow
       photoUri={resolveServerUrl(order.photo.cardUrl)}
       title={order.title}
-      subtitle={`${formatDate(order.completedAt ?? order.createdAt)} · ${formatPrice(order.quote.totalCents)}`}
+      subtitle={`${formatDate(order.completedAt ?? order.createdAt)} · ${amountLabel}`}
       trailing={<OrderStatusBadge order={order} />}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  statusLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});
+/** A farm order has no total until its handover is chosen. */
+function useAmountLabel({ area, handover, quote }: Order): string {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  if (area === 'surplus' || handover) return formatPrice(quote.totalCents);
+  return t('farmOrders.beforeFees', { amount: formatPrice(quote.subtotalCents) });
+}

@@ -14,11 +14,13 @@ export const farmOrders: typeof fr.farmOrders = {
   },
   offline: 'This order will show once you are back online.',
   estimate: 'Estimated total, before fees',
+  beforeFees: '{{amount}} before fees',
   openConversation: 'Open the conversation',
   handover: {
     choice: 'Handover mode',
     delivery: 'Delivery to {{municipality}}',
     unavailable: 'No longer available',
+    address: 'Address: {{address}}',
     call: 'Call',
   },
   customer: {

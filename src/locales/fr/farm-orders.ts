@@ -12,11 +12,13 @@ export const farmOrders = {
   },
   offline: 'Cette commande s’affichera au retour de la connexion.',
   estimate: 'Total estimé, hors frais',
+  beforeFees: '{{amount}} hors frais',
   openConversation: 'Ouvrir la conversation',
   handover: {
     choice: 'Mode de remise',
     delivery: 'Livraison à {{municipality}}',
     unavailable: 'N’est plus disponible',
+    address: 'Lieu : {{address}}',
     call: 'Appeler',
   },
   customer: {

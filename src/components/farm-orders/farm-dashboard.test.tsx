@@ -1,0 +1,39 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createFarmRequest } from '@/dev/test-utilities/fixtures/farm-orders';
+import { createFarmOwner } from '@/dev/test-utilities/fixtures/farms';
+import { mockApi } from '@/dev/test-utilities/mock-api';
+import { renderScreen } from '@/dev/test-utilities/render-screen';
+
+import { FarmDashboard } from './farm-dashboard';
+
+function renderDashboard() {
+  mockApi('GET /pro/farm-dashboard', {
+    toAnswerCount: 1,
+    awaitingPaymentCount: 2,
+    toHandOverCount: 3,
+    requests: [createFarmRequest()],
+    handovers: [],
+  });
+  return renderScreen(FarmDashboard, { user: createFarmOwner() });
+}
+
+it.each(['1 to answer', '2 unpaid', '3 to hand over'])('counts %s', async (expectedLabel) => {
+  await renderDashboard();
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('shows the deadline of a request', async () => {
+  await renderDashboard();
+
+  expect(await screen.findByText('By Thursday 14 January at 15:00')).toBeOnTheScreen();
+});
+
+it('leads to the next handovers on a day without any', async () => {
+  const { onNavigate } = await renderDashboard();
+
+  await fireEventAsync.press(await screen.findByRole('button', { name: /^Nothing to hand over/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('FarmOrders');
+});
