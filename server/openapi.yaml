@@ -740,6 +740,48 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/UnreadMessageCount' } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Reports and blocks
+  /reports:
+    post:
+      operationId: reportContent
+      summary: Reports another user's content to the administrators. Repeating it changes nothing.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
+      responses:
+        '204': { description: The report is stored. }
+        default: { $ref: '#/components/responses/Error' }
+  /conversations/{conversationId}/block:
+    put:
+      operationId: blockCorrespondent
+      summary: Stops the texts between the two parties, in both directions. Order cards still pass.
+      parameters:
+        - $ref: '#/components/parameters/ConversationId'
+      responses:
+        '204': { description: The correspondent is blocked. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unblockCorrespondent
+      summary: Deletes the user's own block of the correspondent.
+      parameters:
+        - $ref: '#/components/parameters/ConversationId'
+      responses:
+        '204': { description: The correspondent is not blocked. }
+        default: { $ref: '#/components/responses/Error' }
+  /blocks:
+    get:
+      operationId: listBlockedConversations
+      summary: Lists one conversation per blocked correspondent, latest block first.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of conversations.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ConversationPage' } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Favourites
   /favourites:
     get:
@@ -1009,6 +1051,7 @@ components:
     ErrorCode:
       type: string
       enum:
+        - account_suspended
         - already_collected
         - basket_locked
         - basket_unavailable
@@ -1017,6 +1060,7 @@ components:
         - code_expired
         - code_incorrect
         - code_not_found
+        - conversation_blocked
         - email_taken
         - farm_unavailable
         - forbidden
@@ -1272,6 +1316,7 @@ components:
         type: { $ref: '#/components/schemas/PartnerType' }
         name: { type: string }
         status: { $ref: '#/components/schemas/PartnerStatus' }
+        suspensionReason: { type: string }
 
     # Baskets
     BasketStatus: { type: string, enum: [draft, published, soldOut, expired, withdrawn] }
@@ -1875,7 +1920,7 @@ components:
         partnerId: { type: string, format: uuid }
     Conversation:
       type: object
-      required: [id, correspondent, unreadCount, readSequence, correspondentReadSequence]
+      required: [id, correspondent, unreadCount, readSequence, correspondentReadSequence, removedSequences]
       properties:
         id: { type: string, format: uuid }
         correspondent: { $ref: '#/components/schemas/Correspondent' }
@@ -1883,6 +1928,11 @@ components:
         unreadCount: { type: integer }
         readSequence: { type: integer, description: 'The last message that the user has read, or 0.' }
         correspondentReadSequence: { type: integer }
+        removedSequences:
+          type: array
+          description: The texts that were removed, of which the app may have cached the body.
+          items: { type: integer }
+        blockedAt: { type: string, format: date-time, description: Set while the user blocks the correspondent. }
     Correspondent:
       type: object
       description: The other party. It is a customer unless it has `partner`.
@@ -1937,7 +1987,7 @@ components:
         senderId: { type: string, format: uuid }
         clientId: { type: string }
         kind: { $ref: '#/components/schemas/MessageKind' }
-        body: { type: string, description: Empty in an order card. }
+        body: { type: string, description: Empty in an order card and in a removed text. }
         orderId: { type: string, format: uuid, description: Only in an order card. }
         sentAt: { type: string, format: date-time }
         readAt: { type: string, format: date-time }
@@ -1951,6 +2001,27 @@ components:
       required: [sequence]
       properties:
         sequence: { $ref: '#/components/schemas/MessageSequence' }
+
+    # Reports and blocks
+    ReportInput:
+      type: object
+      required: [target, reason]
+      properties:
+        target: { $ref: '#/components/schemas/ReportTarget' }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        details: { type: string, maxLength: 500 }
+    ReportTarget:
+      type: object
+      required: [type, id]
+      properties:
+        type: { $ref: '#/components/schemas/ReportTargetType' }
+        id: { type: string, format: uuid }
+    ReportTargetType:
+      type: string
+      enum: [basket, product, message]
+    ReportReason:
+      type: string
+      enum: [offensive, misleading, unsafe, spam, other]
 
     # Favourites
     Favourite:
@@ -1989,6 +2060,7 @@ components:
         - refund
         - farmRequest
         - requestReminder
+        - moderation
         - partnerAccount
     Notification:
       type: object
@@ -2057,6 +2129,7 @@ components:
       properties:
         message.new: { $ref: '#/components/schemas/Message' }
         message.rejected: { $ref: '#/components/schemas/MessageRejection' }
+        message.removed: { type: object }
         notification.new: { $ref: '#/components/schemas/Notification' }
         order.updated: { $ref: '#/components/schemas/OrderUpdate' }
         pong: { type: object }

@@ -22,3 +22,11 @@ export async function openBackOffice(openApp: OpenApp, path = '/admin'): Promise
   await expect(page.getByRole('navigation', { name: 'Sections' })).toBeVisible();
   return page;
 }
+
+/** Opens the form of `action`, whose link and submit button share that name, and confirms it. */
+export async function submitDecision(page: Page, action: string, reason: string): Promise<void> {
+  await page.getByRole('link', { name: action }).click();
+  await page.getByLabel('Motif').fill(reason);
+  await page.getByRole('button', { name: action }).click();
+  await expect(page.getByRole('status')).toBeVisible();
+}

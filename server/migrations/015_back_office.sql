@@ -35,3 +35,20 @@ CREATE TABLE daily_sales (
     total_cents       bigint NOT NULL,
     service_fee_cents bigint NOT NULL
 );
+
+CREATE UNIQUE INDEX receipts_by_number ON receipts (sequence_number);
+
+-- Set while an administrator has deactivated the relay point. Otherwise an unapproved one is pending.
+ALTER TABLE relay_points ADD COLUMN deactivated_at timestamptz;
+
+-- Drops case, accents, spaces, hyphens and apostrophes, so that "saint laurent" matches "Saint-Laurent".
+CREATE FUNCTION normalize_search_text(source text) RETURNS text LANGUAGE sql IMMUTABLE
+    RETURN lower(regexp_replace(
+        normalize(regexp_replace(source, '[Œœ]', 'oe', 'g'), NFD), '[\u0300-\u036f\s''’-]', '', 'g'));
+
+ALTER TABLE users ADD COLUMN search_text text GENERATED ALWAYS AS (
+    normalize_search_text(display_name || '|' || coalesce(email, '') || '|' || coalesce(phone_number, ''))) STORED;
+CREATE INDEX users_by_creation ON users (created_at, id);
+
+ALTER TABLE partners ADD COLUMN search_text text GENERATED ALWAYS AS (
+    normalize_search_text(name || '|' || legal_name || '|' || siret)) STORED;

@@ -26,6 +26,10 @@ var initialSteps = []step{
 	createApplications,
 	createSurplusHistory,
 	createFarmOrders,
+	createNoShows,
+	createOverdueFarmOrder,
+	createDeactivatedRelayPoint,
+	createReports,
 	createShopConversation,
 	createFavourites,
 }

@@ -7,6 +7,7 @@ import (
 )
 
 var (
+	codeAccountSuspended   = apperror.Code{Name: "account_suspended", HTTPStatus: http.StatusForbidden}
 	codeEmailTaken         = apperror.NewConflictCode("email_taken")
 	codeInvalidCredentials = apperror.Code{Name: "invalid_credentials", HTTPStatus: http.StatusUnauthorized}
 	codePasswordIncorrect  = apperror.Code{Name: "password_incorrect", HTTPStatus: http.StatusForbidden}

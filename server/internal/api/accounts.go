@@ -83,10 +83,11 @@ func (h *Handlers) buildUser(ctx context.Context, account accounts.User) (User, 
 	partner, err := h.Partners.FindByUser(ctx, account.ID)
 	if partner != nil {
 		user.Partner = &OwnPartner{
-			ID:     partner.ID,
-			Type:   PartnerType(partner.Type),
-			Name:   partner.Name,
-			Status: PartnerStatus(partner.Status),
+			ID:               partner.ID,
+			Type:             PartnerType(partner.Type),
+			Name:             partner.Name,
+			Status:           PartnerStatus(partner.Status),
+			SuspensionReason: partner.SuspensionReason,
 		}
 	}
 	return user, err

@@ -59,6 +59,8 @@ func toConversation(conversation chat.Conversation) Conversation {
 		UnreadCount:               conversation.UnreadCount,
 		ReadSequence:              conversation.ReadSequence,
 		CorrespondentReadSequence: conversation.CorrespondentReadSequence,
+		RemovedSequences:          conversation.RemovedSequences,
+		BlockedAt:                 conversation.BlockedAt,
 	}
 	if conversation.LastMessageAt != nil {
 		view.LastMessage = &MessagePreview{

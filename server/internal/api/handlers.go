@@ -20,6 +20,7 @@ import (
 	"katouri/server/internal/config"
 	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/moderation"
 	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
@@ -50,6 +51,7 @@ type Handlers struct {
 	Mail          *mail.Service
 	Chat          *chat.Service
 	Favourites    *favourites.Service
+	Moderation    *moderation.Service
 	Notifications *notifications.Service
 	Orders        *orders.Service
 	Partners      *partners.Service

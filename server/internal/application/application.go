@@ -12,6 +12,7 @@ import (
 	"katouri/server/internal/config"
 	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/moderation"
 	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
@@ -51,6 +52,7 @@ type Application struct {
 	Chat          *chat.Service
 	Favourites    *favourites.Service
 	Mail          *mail.Service
+	Moderation    *moderation.Service
 	Notifications *notifications.Service
 	Orders        *orders.Service
 	Partners      *partners.Service
@@ -112,6 +114,10 @@ func (a *Application) createServices() (err error) {
 
 		PickupCodeLimiter: orders.NewPickupCodeLimiter(),
 		ReceiptLegalLine:  a.Config.Operator.ReceiptLegalLine,
+	}
+	a.Moderation = &moderation.Service{
+		Pool: a.Pool, Clock: a.Clock, Accounts: a.Accounts, Catalog: a.Catalog, Chat: a.Chat, Orders: a.Orders,
+		Notifications: a.Notifications, Publisher: a.Publisher, ReportLimiter: moderation.NewReportLimiter(),
 	}
 	return nil
 }

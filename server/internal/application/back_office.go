@@ -12,10 +12,11 @@ func (a *Application) registerBackOffice() {
 		Clock:       a.Clock,
 		IsPlainHTTP: strings.HasPrefix(a.Config.PublicURL, "http://"),
 
-		Accounts: a.Accounts,
-		Catalog:  a.Catalog,
-		Chat:     a.Chat,
-		Orders:   a.Orders,
-		Partners: a.Partners,
+		Accounts:   a.Accounts,
+		Catalog:    a.Catalog,
+		Chat:       a.Chat,
+		Moderation: a.Moderation,
+		Orders:     a.Orders,
+		Partners:   a.Partners,
 	})
 }

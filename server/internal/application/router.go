@@ -40,6 +40,7 @@ func (a *Application) createRouter() error {
 		Mail:          a.Mail,
 		Chat:          a.Chat,
 		Favourites:    a.Favourites,
+		Moderation:    a.Moderation,
 		Notifications: a.Notifications,
 		Orders:        a.Orders,
 		Partners:      a.Partners,

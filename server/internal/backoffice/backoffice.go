@@ -14,6 +14,7 @@ import (
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
+	"katouri/server/internal/moderation"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/pages"
 	"katouri/server/internal/partners"
@@ -30,11 +31,12 @@ type Dependencies struct {
 	// IsPlainHTTP drops the cookies' Secure attribute, for a server that is reached without TLS.
 	IsPlainHTTP bool
 
-	Accounts *accounts.Service
-	Catalog  *catalog.Service
-	Chat     *chat.Service
-	Orders   *orders.Service
-	Partners *partners.Service
+	Accounts   *accounts.Service
+	Catalog    *catalog.Service
+	Chat       *chat.Service
+	Moderation *moderation.Service
+	Orders     *orders.Service
+	Partners   *partners.Service
 }
 
 // site is the state that all requests share.

@@ -12,6 +12,7 @@ const internalErrorMessage = "Le serveur a rencontré une erreur. Réessayez dan
 
 // errorMessages describes the error codes that all sections share. A form adds its own.
 var errorMessages = map[string]string{
+	"account_suspended":   "Le compte du responsable est suspendu. Rétablissez-le d’abord.",
 	"body_too_large":      "Le texte envoyé est trop long.",
 	"forbidden":           "Cette demande ne vient pas du back-office. Rien n’a été modifié.",
 	"invalid_credentials": "Adresse e-mail ou mot de passe incorrect.",

@@ -3,6 +3,7 @@ package backoffice
 import (
 	"net/url"
 	"slices"
+	"strings"
 )
 
 // tabs is the dot of {{template "tabs"}}.
@@ -36,4 +37,15 @@ func (r *request) buildPagination(nextCursor *string) (links pagination) {
 		links.NextURL = buildURL()
 	}
 	return links
+}
+
+// searchForm is the dot of {{template "search"}}. Label says what can be typed.
+type searchForm struct {
+	Path  string
+	Label string
+	Text  string
+}
+
+func (r *request) getSearchText() string {
+	return strings.TrimSpace(r.getValue("q"))
 }

@@ -10,6 +10,7 @@ var orderSection = section{
 	Path: ordersPath, Label: "Commandes", Icon: "receipt-outline",
 	Routes: []route{
 		newPageRoute("", listOrders),
+		newPageRoute("/search", searchOrders),
 		newPageRoute("/:id", showOrder),
 		newFormRoute("/:id/complete", buildOrderCompletionForm),
 		newFormRoute("/:id/refund", buildOrderRefundForm),
@@ -35,7 +36,9 @@ func listOrders(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.renderPage("orders", pageData{"Tabs": tabs, "Orders": page.Items, "Pagination": r.buildPagination(page.NextCursor)})
+	return r.renderPage("orders", pageData{
+		"Search": buildOrderSearchForm(r), "Tabs": tabs, "Orders": page.Items, "Pagination": r.buildPagination(page.NextCursor),
+	})
 }
 
 func showOrder(r *request) error {

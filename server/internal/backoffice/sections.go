@@ -4,7 +4,11 @@ package backoffice
 var sections = []section{
 	overviewSection,
 	applicationSection,
+	partnerSection,
+	relayPointSection,
 	orderSection,
+	reportSection,
+	userSection,
 	auditSection,
 }
 
@@ -12,8 +16,10 @@ var sections = []section{
 func listQueues(r *request) []queue {
 	return []queue{
 		{"Candidatures à examiner", "document-text-outline", applicationsPath, r.Partners.CountPendingApplications},
-		{"Paiements et remboursements en suspens", "card-outline", "/admin/orders?tab=unresolved", r.Orders.CountUnresolvedOrders},
-		{"Commandes de ferme en retard", "leaf-outline", "/admin/orders?tab=overdue", r.Orders.CountOverdueFarmOrders},
-		{"Paniers non retirés depuis 7 jours", "bag-handle-outline", "/admin/orders?tab=noShow", r.Orders.CountRecentNoShows},
+		{"Signalements à examiner", "flag-outline", reportsPath, r.Moderation.CountOpenReports},
+		{"Points relais à approuver", "location-outline", relayPointsPath, r.Catalog.CountPendingRelayPoints},
+		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.CountUnresolvedOrders},
+		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.CountOverdueFarmOrders},
+		{"Paniers non retirés depuis 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.CountRecentNoShows},
 	}
 }

@@ -76,7 +76,7 @@ func (s *Service) GetBasket(ctx context.Context, basketID uuid.UUID) (Basket, er
 
 func getVisibleBasket(ctx context.Context, db database.Querier, basketID uuid.UUID) (Basket, error) {
 	basket, err := database.QueryOne[Basket](ctx, db, `SELECT `+basketColumns+fromBaskets+`
-		WHERE baskets.id = $1 AND baskets.status <> 'draft' AND partners.status = 'approved'`, basketID)
+		WHERE baskets.id = $1 AND baskets.status <> 'draft' AND NOT baskets.is_removed AND partners.status = 'approved'`, basketID)
 	if err != nil {
 		return Basket{}, fmt.Errorf("get basket %s: %w", basketID, err)
 	}

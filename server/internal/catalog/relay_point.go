@@ -19,9 +19,10 @@ type RelayPoint struct {
 	municipalities.Location
 }
 
-const selectApprovedRelayPoints = `
-	SELECT id, name, hours, fee_cents, address, municipality_code, latitude, longitude
-	FROM relay_points WHERE is_approved `
+const (
+	relayPointColumns         = `id, name, hours, fee_cents, address, municipality_code, latitude, longitude`
+	selectApprovedRelayPoints = `SELECT ` + relayPointColumns + ` FROM relay_points WHERE is_approved `
+)
 
 // ListRelayPoints returns the approved relay points by name.
 func (s *Service) ListRelayPoints(ctx context.Context) ([]RelayPoint, error) {

@@ -16,6 +16,8 @@ type parties struct {
 	CustomerName  string
 	PartnerUserID uuid.UUID
 	PartnerName   string
+	// IsBlocked is set if either of them blocks the other.
+	IsBlocked bool
 }
 
 // OpenConversation returns the conversation of a customer with an approved partner, and creates it
@@ -62,7 +64,9 @@ func (s *Service) EnsureConversation(ctx context.Context, tx *database.Tx, custo
 func lockConversation(ctx context.Context, tx *database.Tx, userID, conversationID uuid.UUID) (parties, error) {
 	return database.QueryOne[parties](ctx, tx, `
 		SELECT conversations.customer_id, partners.user_id AS partner_user_id, partners.name AS partner_name,
-			(SELECT display_name FROM users WHERE id = conversations.customer_id) AS customer_name
+			(SELECT display_name FROM users WHERE id = conversations.customer_id) AS customer_name,
+			EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN
+				((conversations.customer_id, partners.user_id), (partners.user_id, conversations.customer_id))) AS is_blocked
 		FROM conversations JOIN partners ON partners.id = conversations.partner_id
 		WHERE conversations.id = $1 AND $2 IN (conversations.customer_id, partners.user_id)
 		FOR NO KEY UPDATE OF conversations`, conversationID, userID)

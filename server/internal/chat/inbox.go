@@ -14,6 +14,9 @@ import (
 type Conversation struct {
 	ID                 uuid.UUID
 	IsViewedByCustomer bool
+	CorrespondentID    uuid.UUID
+	// BlockedAt is set while this party blocks the correspondent.
+	BlockedAt *time.Time
 
 	CustomerName             string
 	CustomerMunicipalityCode string
@@ -26,6 +29,7 @@ type Conversation struct {
 	UnreadCount               int
 	ReadSequence              int
 	CorrespondentReadSequence int
+	RemovedSequences          []int
 
 	// The fields of the last message are nil in a conversation without messages.
 	LastMessageAt *time.Time
@@ -41,15 +45,19 @@ const selectConversations = `
 		partners.id AS partner_id, partners.type AS partner_type, partners.name AS partner_name,
 		partners.municipality_code AS partner_municipality_code, partners.photo_id AS partner_photo_id,
 		member.unread_count, member.read_sequence, member.last_message_at,
-		(SELECT read_sequence FROM conversation_members WHERE conversation_id = conversations.id AND user_id <> $1)
-			AS correspondent_read_sequence,
+		correspondent.user_id AS correspondent_id, correspondent.read_sequence AS correspondent_read_sequence,
+		blocks.created_at AS blocked_at,
+		ARRAY(SELECT sequence FROM messages WHERE conversation_id = conversations.id AND kind = 'text' AND body = '')
+			AS removed_sequences,
 		messages.sender_id AS last_sender_id, messages.body AS last_body,
 		(SELECT status FROM orders WHERE id = messages.order_id) AS last_order_status
 	FROM conversation_members member
 	JOIN conversations ON conversations.id = member.conversation_id
+	JOIN conversation_members correspondent ON correspondent.conversation_id = conversations.id AND correspondent.user_id <> $1
 	JOIN users ON users.id = conversations.customer_id
 	JOIN partners ON partners.id = conversations.partner_id
 	LEFT JOIN messages ON messages.conversation_id = conversations.id AND messages.sequence = conversations.last_sequence
+	LEFT JOIN blocks ON blocks.blocker_id = $1 AND blocks.blocked_id = correspondent.user_id
 	WHERE member.user_id = $1 `
 
 // GetConversation returns a conversation to one of its parties. For any other user it does not exist.

@@ -48,6 +48,9 @@ func (s *Service) saveMessage(ctx context.Context, tx *database.Tx, input Messag
 	if !apperror.HasCode(err, apperror.NotFound) {
 		return err
 	}
+	if parties.IsBlocked {
+		return apperror.New(codeConversationBlocked, "a party of the conversation blocks the other")
+	}
 	if err := s.messageLimiter.Consume(input.SenderID.String(), s.clock.Now()); err != nil {
 		return err
 	}

@@ -23,6 +23,7 @@ const (
 	KindRefund          Kind = "refund"
 	KindFarmRequest     Kind = "farmRequest"
 	KindRequestReminder Kind = "requestReminder"
+	KindModeration      Kind = "moderation"
 	KindPartnerAccount  Kind = "partnerAccount"
 )
 

@@ -49,9 +49,11 @@ type Partner struct {
 	Status Status
 	Name   string
 	municipalities.Location
+	// SuspensionReason is nil unless Status is StatusSuspended.
+	SuspensionReason *string
 }
 
-const partnerColumns = `id, user_id, type, status, name, address, municipality_code, latitude, longitude`
+const partnerColumns = `id, user_id, type, status, name, address, municipality_code, latitude, longitude, suspension_reason`
 
 // HasProAccess includes suspended partners, who can still hand over their paid orders.
 func (p Partner) HasProAccess() bool {

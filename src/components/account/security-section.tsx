@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, SectionHeading } from '@/components/design-system';
+import { BlockedContactsRow } from '@/components/moderation/blocked-contacts-row';
 import { useCapabilities } from '@/hooks/use-capabilities';
 import type { User } from '@/services/api/generated';
 
@@ -9,7 +10,6 @@ export function SecuritySection({ user }: { user: User }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSmsAvailable = useCapabilities()?.phoneSignInAvailable;
-  if (!isSmsAvailable && !user.email) return null;
 
   return (
     <>
@@ -30,6 +30,7 @@ export function SecuritySection({ user }: { user: User }) {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         )}
+        <BlockedContactsRow />
       </RowGroup>
     </>
   );

@@ -27,6 +27,8 @@ function usePreview({ id, lastMessage }: Conversation): { text?: string; icon?: 
     const status = t(`orders.statuses.${orderStatus}`);
     return { icon: 'receipt-outline', text: t('chat.previews.order', { status }) };
   }
+  if (body === '')
+    return { icon: 'ban-outline', text: t('moderation.conversation.removedMessage') };
   return { text: senderId === userId ? t('chat.previews.own', { body }) : body };
 }
 

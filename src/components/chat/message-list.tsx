@@ -72,11 +72,7 @@ export function MessageList({ conversation, messages, unsentEntries, orderId }: 
       data={rows}
       renderItem={({ item }) => (
         <View style={styles.row}>
-          <MessageListItem
-            row={item}
-            userId={userId}
-            correspondentReadSequence={conversation.correspondentReadSequence}
-          />
+          <MessageListItem row={item} userId={userId} conversation={conversation} />
         </View>
       )}
       ListFooterComponent={oldestSequence > 1 ? historyLoader : null}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { WriteToPartnerButton } from '@/components/chat/write-to-partner-button';
 import { Badge, Notice, SectionHeading, Text } from '@/components/design-system';
+import { ReportProductButton } from '@/components/moderation/report-product-button';
 import { getMunicipality } from '@/constants/municipalities';
 import { useRequestDraft } from '@/hooks/farm/use-request-draft';
 import type { FarmCatalog, HandoverOption, PartnerProfile } from '@/services/api/generated';
@@ -27,6 +28,7 @@ export function FarmOverview(props: FarmOverviewProps) {
       {products.length > 0 && <ProductSection {...props} />}
       {handoverOptions.length > 0 && <HandoverSection {...props} />}
       <WriteToPartnerButton partnerId={props.farm.id} label={t('farm.page.write')} />
+      <ReportProductButton farmId={props.farm.id} products={products} />
     </>
   );
 }

@@ -15,6 +15,7 @@ const optionsByKind: Record<NotificationKind, KindOptions> = {
   payment: { icon: 'card-outline' },
   cancellation: { icon: 'close-circle-outline' },
   refund: { icon: 'arrow-undo-outline' },
+  moderation: { icon: 'flag-outline', partnerTypes: [] },
   partnerAccount: { icon: 'storefront-outline', partnerTypes: ['shop', 'farm'] },
 };
 

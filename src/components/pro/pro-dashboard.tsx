@@ -14,13 +14,13 @@ import { QueryView } from '@/components/common/query-view';
 import {
   createThemedStyles,
   ListRow,
-  Notice,
   RowGroup,
   ScrollScreen,
   SectionHeading,
   Skeleton,
   SkeletonGroup,
 } from '@/components/design-system';
+import { SuspensionNotice } from '@/components/moderation/suspension-notice';
 import { PermissionCard } from '@/components/notifications/permission-card';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -66,13 +66,7 @@ export function ProDashboard<Data>({
             )
           }
         />
-        {partner?.status === 'suspended' && (
-          <Notice
-            tone="warning"
-            title={t('pro.suspended.title')}
-            message={t('pro.suspended.message')}
-          />
-        )}
+        {partner?.status === 'suspended' && <SuspensionNotice reason={partner.suspensionReason} />}
         <View style={styles.actions}>
           {Children.map(
             actions.props.children,

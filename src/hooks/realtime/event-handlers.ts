@@ -25,6 +25,7 @@ export function subscribeToEvents(): (() => void)[] {
   return [
     realtimeClient.subscribe('message.new', applyNewMessage),
     realtimeClient.subscribe('read', applyReadReceipt),
+    realtimeClient.subscribe('message.removed', invalidateChat),
     realtimeClient.subscribe('ready', invalidateChat),
 
     realtimeClient.subscribe('order.updated', handleOrderUpdate),
@@ -32,6 +33,7 @@ export function subscribeToEvents(): (() => void)[] {
 
     realtimeClient.subscribe('notification.new', handleNotification),
     realtimeClient.subscribe('read', invalidateNotifications),
+    realtimeClient.subscribe('message.removed', invalidateNotifications),
     realtimeClient.subscribe('ready', invalidateNotifications),
 
     realtimeClient.subscribe('closed', checkConnectivity),

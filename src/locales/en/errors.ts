@@ -1,6 +1,7 @@
 import type * as fr from '../fr';
 
 const codes: typeof fr.errors.codes = {
+  account_suspended: 'This account is suspended. Contact Katouri from Help, on the Account tab.',
   already_collected: 'Already collected',
   basket_locked: 'The price and the slot cannot change while orders are active.',
   basket_unavailable: 'This basket is no longer on sale.',
@@ -9,6 +10,7 @@ const codes: typeof fr.errors.codes = {
   code_expired: 'This code is no longer valid. Ask for a new one.',
   code_incorrect: 'Wrong code. Check it and try again.',
   code_not_found: 'Code not found',
+  conversation_blocked: 'This conversation is blocked.',
   email_taken: 'An account already exists with this email address.',
   farm_unavailable: 'This farm is not taking orders at the moment.',
   forbidden: 'Your account does not allow this action.',

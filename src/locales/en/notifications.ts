@@ -12,6 +12,7 @@ export const notifications: typeof fr.notifications = {
   },
   kinds: {
     farmRequest: 'New requests',
+    moderation: 'Moderation decisions',
     requestReminder: 'Requests waiting for 24 hours',
     newBasket: 'New baskets from my favourites',
     message: 'Messages',

@@ -2,6 +2,8 @@ import type { ApiErrorCode } from '@/services/api/api-error';
 import type { FieldErrorReason } from '@/services/api/generated';
 
 const codes: Record<ApiErrorCode, string> = {
+  account_suspended:
+    'Ce compte est suspendu. Contactez Katouri depuis l’aide, dans l’onglet Compte.',
   already_collected: 'Déjà retirée',
   basket_locked: 'Le prix et le créneau ne changent pas tant que des commandes sont en cours.',
   basket_unavailable: 'Ce panier n’est plus en vente.',
@@ -10,6 +12,7 @@ const codes: Record<ApiErrorCode, string> = {
   code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
   code_incorrect: 'Code incorrect. Vérifiez-le, puis réessayez.',
   code_not_found: 'Code introuvable',
+  conversation_blocked: 'Cette conversation est bloquée.',
   email_taken: 'Un compte existe déjà avec cette adresse e-mail.',
   farm_unavailable: 'Cette ferme ne prend pas de commande pour le moment.',
   forbidden: 'Votre compte ne permet pas cette action.',

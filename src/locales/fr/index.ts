@@ -17,6 +17,7 @@ export { help } from './help';
 export { home } from './home';
 export { maps } from './maps';
 export { municipalities } from './municipalities';
+export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { orders } from './orders';
 export { partnerProfile } from './partner-profile';

@@ -11,6 +11,7 @@ export const notifications = {
   },
   kinds: {
     farmRequest: 'Nouvelles demandes',
+    moderation: 'Décisions de modération',
     requestReminder: 'Demandes en attente depuis 24 heures',
     newBasket: 'Nouveaux paniers de mes favoris',
     message: 'Messages',

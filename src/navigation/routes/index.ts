@@ -3,6 +3,7 @@ import { authRoutes } from './auth-routes';
 import { chatRoutes } from './chat-routes';
 import { farmCatalogRoutes } from './farm-catalog-routes';
 import { farmOrderRoutes } from './farm-order-routes';
+import { moderationRoutes } from './moderation-routes';
 import { notificationRoutes } from './notification-routes';
 import { orderRoutes } from './order-routes';
 import { partnerProfileRoutes } from './partner-profile-routes';
@@ -16,6 +17,7 @@ export const routes = {
   ...chatRoutes,
   ...farmCatalogRoutes,
   ...farmOrderRoutes,
+  ...moderationRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...partnerProfileRoutes,

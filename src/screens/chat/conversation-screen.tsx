@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,9 @@ import { ConversationTitle } from '@/components/chat/conversation-title';
 import { MessageComposer } from '@/components/chat/message-composer';
 import { MessageList } from '@/components/chat/message-list';
 import { QueryView } from '@/components/common/query-view';
+import { IconButton } from '@/components/design-system';
+import { BlockedConversationFooter } from '@/components/moderation/blocked-conversation-footer';
+import { ConversationOptionsSheet } from '@/components/moderation/conversation-options-sheet';
 import { useConversation } from '@/hooks/chat/use-conversations';
 import { useMessages, useUnsentMessages } from '@/hooks/chat/use-messages';
 import type { Message } from '@/services/api/generated';
@@ -20,24 +24,36 @@ type ConversationScreenProps = StaticScreenProps<{ conversationId: string; order
 
 export function ConversationScreen({ route }: ConversationScreenProps) {
   const { conversationId, orderId } = route.params;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const conversationQuery = useConversation(conversationId);
   const messagesQuery = useMessages(conversationId);
   const unsentEntries = useUnsentMessages(conversationId);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
-  const correspondent = conversationQuery.data?.correspondent;
+  const conversation = conversationQuery.data;
+  const messages = messagesQuery.data ?? NO_MESSAGES;
+  const correspondent = conversation?.correspondent;
   useLayoutEffect(() => {
     if (!correspondent) return;
     navigation.setOptions({
       headerTitle: () => <ConversationTitle correspondent={correspondent} />,
+      headerRight: () => (
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label={t('moderation.conversation.options')}
+          onPress={() => setAreOptionsOpen(true)}
+        />
+      ),
     });
-  }, [navigation, correspondent]);
+  }, [navigation, correspondent, t]);
 
   // What is written offline shows even if the history was never loaded.
   const hasContent = messagesQuery.data !== undefined || unsentEntries.length > 0;
   const query = {
-    data: hasContent ? conversationQuery.data : undefined,
+    data: hasContent ? conversation : undefined,
     error: conversationQuery.error ?? messagesQuery.error,
     refetch: () => Promise.all([conversationQuery.refetch(), messagesQuery.refetch()]),
   };
@@ -51,16 +67,27 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
       style={styles.screen}
     >
       <QueryView query={query} skeleton={<ConversationSkeleton />}>
-        {(conversation) => (
+        {(loadedConversation) => (
           <MessageList
-            conversation={conversation}
-            messages={messagesQuery.data ?? NO_MESSAGES}
+            conversation={loadedConversation}
+            messages={messages}
             unsentEntries={unsentEntries}
             orderId={orderId}
           />
         )}
       </QueryView>
-      {correspondent && <MessageComposer conversationId={conversationId} />}
+      {conversation?.blockedAt ? (
+        <BlockedConversationFooter conversation={conversation} />
+      ) : (
+        conversation && <MessageComposer conversationId={conversationId} />
+      )}
+      {conversation && areOptionsOpen && (
+        <ConversationOptionsSheet
+          conversation={conversation}
+          messages={messages}
+          onClose={() => setAreOptionsOpen(false)}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { QueryView } from '@/components/common/query-view';
 import { Card, DetailScreen } from '@/components/design-system';
 import { FavouriteButton } from '@/components/favourites/favourite-button';
+import { ReportButton } from '@/components/moderation/report-button';
 import { QuoteBreakdown } from '@/components/orders/quote-breakdown';
 import { ShareBasketButton } from '@/components/sharing/share-buttons';
 import { useEndedBasketRedirect } from '@/components/sharing/use-ended-basket-redirect';
@@ -61,6 +62,10 @@ export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: stri
                 subtotalLabel={formatItemLabel(quantity, loadedBasket.title)}
               />
             </Card>
+            <ReportButton
+              target={{ type: 'basket', id: basketId }}
+              partnerId={loadedBasket.partner.id}
+            />
           </>
         )}
       </QueryView>

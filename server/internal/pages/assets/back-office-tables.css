@@ -19,6 +19,10 @@ tr { position: relative; }
 
 tr:has(.row-link):is(:hover, :focus-within) { background: var(--primary-tint); }
 
+.excerpt { display: -webkit-box; max-width: 320px; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 1; }
+
+.row-actions { display: grid; gap: 8px; }
+
 td .button { position: relative; min-height: 44px; padding-inline: 16px; font-size: 0.875rem; white-space: nowrap; }
 
 /* On a narrow screen a row wraps: its first cell on one line, the others below it. */

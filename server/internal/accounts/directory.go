@@ -1,0 +1,53 @@
+package accounts
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"katouri/server/internal/database"
+	"katouri/server/internal/phonenumber"
+)
+
+// Record is a user as an administrator sees them. SuspensionReason is nil unless they are suspended.
+type Record struct {
+	User
+	SuspensionReason *string
+	CreatedAt        time.Time
+}
+
+const selectRecords = `SELECT ` + userColumns + `, suspension_reason, created_at FROM users `
+
+// RecordFilter narrows the list of users. SearchText matches the name, the email or the phone number.
+type RecordFilter struct {
+	SearchText      string
+	IsSuspendedOnly bool
+}
+
+// GetRecord returns one user.
+func (s *Service) GetRecord(ctx context.Context, userID uuid.UUID) (Record, error) {
+	record, err := database.QueryOne[Record](ctx, s.Pool, selectRecords+`WHERE id = $1`, userID)
+	if err != nil {
+		return Record{}, fmt.Errorf("get record of user %s: %w", userID, err)
+	}
+	return record, nil
+}
+
+// ListRecords returns users, newest first.
+func (s *Service) ListRecords(ctx context.Context, filter RecordFilter, page database.PageRequest) (database.Page[Record], error) {
+	if e164, isPhoneNumber := phonenumber.Parse(filter.SearchText); isPhoneNumber {
+		filter.SearchText = e164
+	}
+	records, err := database.QueryAll[Record](ctx, s.Pool, selectRecords+`
+		WHERE strpos(search_text, (SELECT normalize_search_text($1))) > 0 AND (NOT $2 OR suspension_reason IS NOT NULL)
+			AND (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT $5`,
+		filter.SearchText, filter.IsSuspendedOnly, page.Before.Time, page.Before.ID, page.RowLimit)
+	if err != nil {
+		return database.Page[Record]{}, fmt.Errorf("list users: %w", err)
+	}
+	return database.NewPage(records, page, func(record Record) database.Cursor {
+		return database.Cursor{Time: record.CreatedAt, ID: record.ID}
+	}), nil
+}
