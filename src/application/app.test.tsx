@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setOnline } from '@/dev/test-utilities/app-state';
+import { createBasket, createShopProfile } from '@/dev/test-utilities/fixtures/baskets';
 import { createPage, createUser } from '@/dev/test-utilities/fixtures/common';
+import { createFarmProfile } from '@/dev/test-utilities/fixtures/farms';
 import { mockApi, mockApiError, mockNetworkError } from '@/dev/test-utilities/mock-api';
 import { renderApp } from '@/dev/test-utilities/render-app';
 import type { PartnerStatus, User } from '@/services/api/generated';
@@ -83,6 +85,63 @@ describe('sign-in', () => {
     await pressButton('See my pickup codes');
 
     expect(await findHeading('My orders')).toBeOnTheScreen();
+  });
+});
+
+describe('shared links', () => {
+  const FARM_URL = 'https://katouri.test/partners/farm-1';
+  const BASKET_URL = 'https://katouri.test/baskets/basket-1';
+
+  function emitLink(url: string) {
+    const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+    act(() => listener?.({ url }));
+  }
+
+  beforeEach(() => {
+    mockApi('GET /partners/farm-1', createFarmProfile());
+    mockApi('GET /partners/partner-1', createShopProfile());
+  });
+
+  it.each([FARM_URL, `${FARM_URL}?fbclid=1`, 'katouri://partners/farm-1'])(
+    'opens %s from a cold start',
+    async (url) => {
+      await renderApp({ url });
+
+      expect(await findHeading('Les Jardins de Cacao')).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ['Home', createUser()],
+    ['sign-in', undefined],
+  ])('goes back to Home from a link that arrived on %s', async (_screenName, user) => {
+    await renderApp({ user });
+    emitLink(FARM_URL);
+    await findHeading('Les Jardins de Cacao');
+
+    await pressButton('Back');
+
+    expect(await findHeading('Katouri')).toBeOnTheScreen();
+  });
+
+  it.each(['expired', 'withdrawn'] as const)(
+    'leads to the shop of a basket that is %s',
+    async (status) => {
+      mockApi('GET /baskets/basket-1', createBasket({ status }));
+
+      await renderApp({ url: BASKET_URL });
+
+      expect(await findHeading('Fournil des Palmistes')).toBeOnTheScreen();
+    },
+  );
+
+  it('leads to the shop of an expired basket from a warm start', async () => {
+    mockApi('GET /baskets/basket-1', createBasket({ status: 'expired' }));
+    await renderApp({ user: createUser() });
+
+    emitLink(BASKET_URL);
+
+    expect(await findHeading('Fournil des Palmistes')).toBeOnTheScreen();
   });
 });
 

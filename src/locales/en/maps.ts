@@ -7,7 +7,7 @@ export const maps: typeof fr.maps = {
   zoomOut: 'Zoom out',
   myPosition: 'My location',
   unavailable: 'The map is unavailable. Here are the addresses.',
-  cluster: '{{count}} offers, from {{price}}',
+  cluster: '{{count}} offers',
   pin: {
     instruction: 'Tap the map to place the pin',
     missing: 'No pin yet.',

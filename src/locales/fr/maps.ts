@@ -5,7 +5,7 @@ export const maps = {
   zoomOut: 'Dézoomer',
   myPosition: 'Ma position',
   unavailable: 'La carte n’est pas disponible. Voici les adresses.',
-  cluster: '{{count}} offres, dès {{price}}',
+  cluster: '{{count}} offres',
   pin: {
     instruction: 'Touchez la carte pour placer le repère',
     missing: 'Aucun repère pour le moment.',
