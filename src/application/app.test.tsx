@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { setOnline } from '@/dev/test-utilities/app-state';
 import { createBasket, createShopProfile } from '@/dev/test-utilities/fixtures/baskets';

@@ -1,4 +1,5 @@
-import type { Language } from '@/services/api/generated';
+import { getMunicipality } from '@/constants/municipalities';
+import type { Language, Location } from '@/services/api/generated';
 
 import { formatFixedPoint, NO_BREAK_SPACE } from './numbers';
 
@@ -27,4 +28,15 @@ export function formatDistance(distanceKm: number, language: Language): string {
   const kilometers =
     hectometers < 100 ? formatFixedPoint(hectometers, 1, language) : Math.round(distanceKm);
   return `${kilometers}${NO_BREAK_SPACE}km`;
+}
+
+/** Returns "450 m", or "Cayenne" without a `position`. */
+export function formatProximity(
+  location: Location,
+  position: Coordinates | undefined,
+  language: Language,
+): string {
+  return position
+    ? formatDistance(calculateDistanceKm(position, location), language)
+    : getMunicipality(location.municipalityCode).name;
 }

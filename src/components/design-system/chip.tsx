@@ -51,7 +51,7 @@ export function ChipGroup({ style, ...props }: ViewProps) {
   return <View style={[styles.group, style]} {...props} />;
 }
 
-/** A single row of chips that scrolls sideways. */
+/** A single row of chips that scrolls sideways, across the margins of the screen. */
 export function ChipScroller({ children }: Pick<ViewProps, 'children'>) {
   const styles = useStyles();
   return (
@@ -87,6 +87,11 @@ const useStyles = createThemedStyles((colors) => ({
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // A scroll view clips the chips' hit slop unless it contains it.
-  scroller: { marginVertical: -spacing.xs },
-  scrollerContent: { gap: spacing.sm, paddingVertical: spacing.xs },
+  scroller: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  scrollerContent: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
 }));

@@ -1,5 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +9,6 @@ import { useThemeColors } from './theme';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
 type RefreshableListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> & {
-  ref?: Ref<FlashListRef<Item>>;
   onRefresh: RefreshHandler;
   /** Shows a spinner below the last item. */
   isLoadingMore?: boolean;

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipScroller } from '@/components/design-system';
 import { getMunicipality } from '@/constants/municipalities';
-import { spacing } from '@/constants/theme';
 import { useSelectedMunicipalityCode } from '@/hooks/use-preferences';
 
 import { SortChip } from './sort-chip';
@@ -23,28 +22,25 @@ export function HomeToolbar({
   const code = useSelectedMunicipalityCode();
   const municipalityName = code ? getMunicipality(code).name : t('municipalities.all');
   return (
-    <View style={styles.toolbar}>
-      <ChipScroller>
-        <Chip
-          icon="location-outline"
-          trailingIcon="chevron-down"
-          label={municipalityName}
-          aria-label={`${t('municipalities.label')}, ${municipalityName}`}
-          onPress={onOpenMunicipalityPicker}
-        />
-        <SortChip />
-      </ChipScroller>
+    <ChipScroller>
+      <Chip
+        icon="location-outline"
+        trailingIcon="chevron-down"
+        label={municipalityName}
+        aria-label={`${t('municipalities.label')}, ${municipalityName}`}
+        onPress={onOpenMunicipalityPicker}
+      />
+      <SortChip />
       <Chip
         icon={isMapShown ? 'list' : 'map-outline'}
         label={t(isMapShown ? 'maps.showList' : 'maps.showMap')}
         onPress={onToggleMap}
         style={styles.mapChip}
       />
-    </View>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  mapChip: { flexShrink: 0 },
+  mapChip: { marginLeft: 'auto' },
 });

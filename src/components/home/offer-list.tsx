@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/common/query-view';
@@ -40,11 +39,6 @@ export function OfferList<Offer extends { id: string }>(props: OfferListProps<Of
     () => sortOffers(matchingOffers, summarizeOffer, criteria),
     [matchingOffers, summarizeOffer, criteria],
   );
-  const listRef = useRef<FlashListRef<Offer>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [municipalityCode, criteria.sortOrder, filters]);
 
   function renderMap() {
     const mapOffers = offers.map(summarizeOffer);
@@ -55,7 +49,8 @@ export function OfferList<Offer extends { id: string }>(props: OfferListProps<Of
   function renderList() {
     return (
       <RefreshableList
-        ref={listRef}
+        // Another filter or order starts again from the top.
+        key={JSON.stringify([municipalityCode, criteria.sortOrder, filters])}
         data={offers}
         keyExtractor={(offer) => offer.id}
         renderItem={({ item }) => renderCard(item, criteria.position)}

@@ -2,7 +2,9 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
-import { useLocationLabel } from '@/hooks/use-location-label';
+import { useFormatters } from '@/hooks/use-formatters';
+import { usePosition } from '@/hooks/use-position';
+import { formatProximity } from '@/lib/distance';
 
 import type { MapOffer } from './map-offer';
 
@@ -27,7 +29,8 @@ export function OfferCarousel({ offers }: { offers: MapOffer[] }) {
 }
 
 function CarouselCard({ offer, width }: { offer: MapOffer; width: number }) {
-  const locationLabel = useLocationLabel(offer.location);
+  const { language } = useFormatters();
+  const locationLabel = formatProximity(offer.location, usePosition(), language);
   return <Card style={[styles.card, { width }]}>{offer.renderRow(locationLabel)}</Card>;
 }
 

@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text } from '@/components/design-system';
 import { OfferCard } from '@/components/home/offer-card';
-import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { isLowStock } from '@/lib/basket-availability';
 import { formatTimeWindow } from '@/lib/dates';
-import { calculateDistanceKm, type Coordinates } from '@/lib/distance';
+import { formatProximity, type Coordinates } from '@/lib/distance';
 import { formatDiscount } from '@/lib/money';
 import type { Basket } from '@/services/api/generated';
 
@@ -23,13 +22,11 @@ type BasketCardProps = {
 
 export const BasketCard = memo(function BasketCard({ basket, position }: BasketCardProps) {
   const { t } = useTranslation();
-  const { formatDistance, formatPrice, language } = useFormatters();
+  const { formatPrice, language } = useFormatters();
   const navigation = useNavigation();
   const now = useNow();
   const { name: shopName, location } = basket.partner;
-  const locationLabel = position
-    ? formatDistance(calculateDistanceKm(position, location))
-    : getMunicipality(location.municipalityCode).name;
+  const locationLabel = formatProximity(location, position, language);
   const originalValue = formatPrice(basket.originalValueCents);
   const price = formatPrice(basket.priceCents);
 
