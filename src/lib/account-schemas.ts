@@ -8,7 +8,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 const MAX_DISPLAY_NAME_LENGTH = 60;
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .trim()
   .pipe(z.email(translateError('auth.errors.email')));

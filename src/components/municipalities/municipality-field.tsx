@@ -12,17 +12,20 @@ type MunicipalityFieldProps<Values extends FieldValues, Output> = {
   /** The form field that holds the municipality's code, or an empty string. */
   name: FieldPath<Values>;
   hint?: string;
+  /** Called after another municipality has been chosen. */
+  onChange?: () => void;
 };
 
 export function MunicipalityField<Values extends FieldValues, Output>({
   control,
   name,
   hint,
+  onChange,
 }: MunicipalityFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { value, onChange } = field;
+  const { value, onChange: setValue } = field;
 
   return (
     <>
@@ -38,7 +41,10 @@ export function MunicipalityField<Values extends FieldValues, Output>({
       <MunicipalitySheet
         isOpen={isSheetOpen}
         value={value}
-        onChange={onChange}
+        onChange={(code) => {
+          setValue(code);
+          if (code !== value) onChange?.();
+        }}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BusinessSettingsMenu } from '@/components/business/business-settings-menu';
 import { LightStatusBar } from '@/components/common/light-status-bar';
 import { QueryView } from '@/components/common/query-view';
 import {
@@ -83,6 +84,7 @@ export function ProDashboard<Data>({
             <ListRow key={row.title} {...row} />
           ))}
         </RowGroup>
+        <BusinessSettingsMenu />
       </ScrollScreen>
     </View>
   );

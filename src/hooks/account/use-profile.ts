@@ -4,10 +4,16 @@ import { useEffect } from 'react';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSelectedArea, useSelectedLanguage } from '@/hooks/use-preferences';
 import { getCurrentUser, updateCurrentUser, type ProfileInput } from '@/services/api/generated';
+import { queryClient } from '@/services/api/query-client';
 import { createQueryKeys } from '@/services/api/query-options';
 import { updateSessionUser, useCurrentUser, useIsSignedIn } from '@/stores/session-store';
 
 export const profileKeys = createQueryKeys('profile');
+
+/** Reloads the user, their business and its WhatsApp link. */
+export function invalidateProfile(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: profileKeys.all });
+}
 
 export function useUpdateProfile() {
   return useMutation({

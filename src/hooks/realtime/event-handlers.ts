@@ -1,3 +1,4 @@
+import { invalidateProfile } from '@/hooks/account/use-profile';
 import { applyNewMessage, applyReadReceipt, invalidateChat } from '@/hooks/chat/chat-events';
 import { invalidateFavouriteOffers } from '@/hooks/favourites/use-favourites';
 import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
@@ -35,6 +36,9 @@ export function subscribeToEvents(): (() => void)[] {
     realtimeClient.subscribe('read', invalidateNotifications),
     realtimeClient.subscribe('message.removed', invalidateNotifications),
     realtimeClient.subscribe('ready', invalidateNotifications),
+
+    realtimeClient.subscribe('user.updated', invalidateProfile),
+    realtimeClient.subscribe('ready', invalidateProfile),
 
     realtimeClient.subscribe('closed', checkConnectivity),
     realtimeClient.subscribe('unauthorized', expireSession),

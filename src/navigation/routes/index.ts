@@ -1,5 +1,6 @@
 import { accountRoutes } from './account-routes';
 import { authRoutes } from './auth-routes';
+import { businessRoutes } from './business-routes';
 import { chatRoutes } from './chat-routes';
 import { farmCatalogRoutes } from './farm-catalog-routes';
 import { farmOrderRoutes } from './farm-order-routes';
@@ -14,6 +15,7 @@ import { shopRoutes } from './shop-routes';
 export const routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...businessRoutes,
   ...chatRoutes,
   ...farmCatalogRoutes,
   ...farmOrderRoutes,

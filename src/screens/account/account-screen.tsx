@@ -5,6 +5,7 @@ import { LanguageRow, ThemeRow } from '@/components/account/preference-rows';
 import { ProfileCard, SignedOutCard } from '@/components/account/profile-cards';
 import { SecuritySection } from '@/components/account/security-section';
 import { SignOutButton } from '@/components/account/sign-out-button';
+import { PartnerAccountRow } from '@/components/business/partner-account-row';
 import { RowGroup, ScrollScreen, SectionHeading, TabScreen } from '@/components/design-system';
 import { NotificationRows } from '@/components/notifications/notification-rows';
 import { useCurrentUser } from '@/stores/session-store';
@@ -17,6 +18,7 @@ export function AccountScreen() {
     <TabScreen title={t('account.title')}>
       <ScrollScreen>
         {user ? <ProfileCard user={user} /> : <SignedOutCard />}
+        {user && <PartnerAccountRow partner={user.partner} />}
         {user && <NotificationRows />}
         <SectionHeading title={t('account.preferences')} />
         <RowGroup>
