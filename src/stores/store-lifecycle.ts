@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 
+import { useApplicationDraftStore } from './application-draft-store';
 import type { Session } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { getAppServices } from '@/services/app-services';
@@ -28,6 +29,7 @@ const accountStores: Record<string, PersistedStore> = {
   useMessageDraftStore,
   useFilterStore,
   useNotificationStore,
+  useApplicationDraftStore,
 };
 
 export const persistedStores: PersistedStore[] = [
