@@ -222,15 +222,7 @@ paths:
     post:
       operationId: uploadPhoto
       summary: Stores a JPEG, PNG or WebP image of at most 15 MiB and 50 megapixels.
-      requestBody:
-        required: true
-        content:
-          multipart/form-data:
-            schema:
-              type: object
-              required: [file]
-              properties:
-                file: { type: string, format: binary }
+      requestBody: { $ref: '#/components/requestBodies/PhotoUpload' }
       responses:
         '201':
           description: The stored photo.
@@ -548,6 +540,150 @@ paths:
         '200':
           description: The receipt.
           content: { application/json: { schema: { $ref: '#/components/schemas/Receipt' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Disputes
+  /orders/{orderId}/dispute:
+    get:
+      operationId: getDispute
+      summary: Returns the dispute of an order to its customer or its partner.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The dispute.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispute' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: openDispute
+      summary: Reports a problem with an order that allows `reportProblem`.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DisputeInput' } } }
+      responses:
+        '201':
+          description: The dispute.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispute' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /dispute-photos:
+    post:
+      operationId: uploadDisputePhoto
+      summary: Stores a private photo, within the limits of `uploadPhoto`.
+      requestBody: { $ref: '#/components/requestBodies/PhotoUpload' }
+      responses:
+        '201':
+          description: The stored photo. Its URLs need the bearer token.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Photo' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /dispute-photos/{photoId}:
+    get:
+      operationId: getDisputePhoto
+      summary: Returns the photo of a dispute to its customer or its partner.
+      parameters:
+        - { name: photoId, in: path, required: true, schema: { type: string, format: uuid } }
+        - { name: size, in: query, required: true, schema: { $ref: '#/components/schemas/PhotoSize' } }
+      responses:
+        '200':
+          description: The image.
+          content: { image/jpeg: {} }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/disputes:
+    get:
+      operationId: listReceivedDisputes
+      summary: Lists the partner's disputes, newest first.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of disputes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DisputePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/disputes/{orderId}/reply:
+    post:
+      operationId: replyToDispute
+      summary: Stores the partner's one reply to an open dispute.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReplyInput' } } }
+      responses:
+        '200':
+          description: The dispute.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dispute' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Reviews
+  /orders/{orderId}/review:
+    get:
+      operationId: getOwnReview
+      summary: Returns the review of an order to its author. A removed review is not found.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      responses:
+        '200':
+          description: The review.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Review' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: publishReview
+      summary: Publishes the one review of an order that allows `review`.
+      parameters:
+        - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReviewInput' } } }
+      responses:
+        '201':
+          description: The review.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Review' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /partners/{partnerId}/reviews:
+    get:
+      operationId: listPartnerReviews
+      summary: Lists the reviews of an approved shop or farm, newest first.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/PartnerId'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of reviews.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ReviewPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/reviews:
+    get:
+      operationId: listReceivedReviews
+      summary: Lists the partner's reviews, newest first, also during a suspension.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of reviews.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ReviewPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/reviews/{reviewId}/reply:
+    post:
+      operationId: replyToReview
+      summary: Publishes the partner's one reply to a review.
+      x-partner-types: [shop, farm]
+      parameters:
+        - { name: reviewId, in: path, required: true, schema: { type: string, format: uuid } }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReplyInput' } } }
+      responses:
+        '200':
+          description: The review.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Review' } } }
         default: { $ref: '#/components/responses/Error' }
 
   # Farm orders
@@ -1030,6 +1166,17 @@ components:
       required: true
       schema: { $ref: '#/components/schemas/ListScope' }
 
+  requestBodies:
+    PhotoUpload:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [file]
+            properties:
+              file: { type: string, format: binary }
+
   responses:
     Error:
       description: A failure. A 4xx response changes nothing.
@@ -1053,6 +1200,9 @@ components:
       enum:
         - account_suspended
         - already_collected
+        - already_disputed
+        - already_replied
+        - already_reviewed
         - basket_locked
         - basket_unavailable
         - body_too_large
@@ -1061,6 +1211,8 @@ components:
         - code_incorrect
         - code_not_found
         - conversation_blocked
+        - dispute_decided
+        - dispute_period_over
         - email_taken
         - farm_unavailable
         - forbidden
@@ -1308,6 +1460,7 @@ components:
         id: { type: string, format: uuid }
         name: { type: string }
         location: { $ref: '#/components/schemas/Location' }
+        rating: { $ref: '#/components/schemas/Rating' }
     OwnPartner:
       type: object
       required: [id, type, name, status]
@@ -1466,6 +1619,7 @@ components:
         name: { type: string }
         photo: { $ref: '#/components/schemas/Photo' }
         location: { $ref: '#/components/schemas/Location' }
+        rating: { $ref: '#/components/schemas/Rating' }
         productNames: { type: array, items: { type: string } }
         lowestPriceCents: { type: integer }
         lowestPriceUnit: { $ref: '#/components/schemas/ProductUnit' }
@@ -1494,6 +1648,7 @@ components:
         description: { type: string }
         photo: { $ref: '#/components/schemas/Photo' }
         location: { $ref: '#/components/schemas/Location' }
+        rating: { $ref: '#/components/schemas/Rating' }
         legalName: { type: string }
         siret: { type: string }
         farm: { $ref: '#/components/schemas/FarmCatalog' }
@@ -1645,11 +1800,11 @@ components:
     OrderStatusReason:
       type: string
       description: Why an order was cancelled, refunded or declined without an answer.
-      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn, noAnswer, partnerUnavailable, supportRefund]
+      enum: [customerCancelled, partnerCancelled, paymentExpired, offerWithdrawn, noAnswer, partnerUnavailable, supportRefund, disputeRefund]
     OrderAction:
       type: string
       description: '`answer`, `complete` and `cancelSale` are a farmer''s.'
-      enum: [chooseHandover, pay, cancel, answer, complete, cancelSale]
+      enum: [chooseHandover, pay, cancel, answer, complete, cancelSale, reportProblem, review]
     Order:
       type: object
       description: An order keeps its own copy of the offer, so later edits never change it.
@@ -1696,6 +1851,9 @@ components:
         paidAt: { type: string, format: date-time }
         completedAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
+        refundedCents: { type: integer, description: The sum of the refunds. Absent without one. }
+        disputeStatus: { $ref: '#/components/schemas/DisputeStatus' }
+        isReviewed: { type: boolean, description: Absent without a review. }
         surplus: { $ref: '#/components/schemas/SurplusOrderItem' }
         farm: { $ref: '#/components/schemas/FarmOrderDetails' }
         handover: { $ref: '#/components/schemas/OrderHandover' }
@@ -1783,6 +1941,112 @@ components:
         amountCents: { type: integer }
         createdAt: { type: string, format: date-time }
         isPending: { type: boolean, description: True until the payment provider confirms it. }
+
+    # Disputes
+    DisputeStatus:
+      type: string
+      enum: [open, refunded, partiallyRefunded, rejected]
+    DisputeReason:
+      type: string
+      enum: [notReceived, incomplete, poorQuality, notAsDescribed, other]
+    PhotoSize:
+      type: string
+      enum: [card, full]
+    DisputeInput:
+      type: object
+      required: [reason, description]
+      properties:
+        reason: { $ref: '#/components/schemas/DisputeReason' }
+        description: { type: string, maxLength: 1000 }
+        photoId: { type: string, format: uuid, description: From `uploadDisputePhoto`. }
+    Dispute:
+      type: object
+      required:
+        - id
+        - status
+        - reason
+        - description
+        - canReply
+        - refundedCents
+        - createdAt
+        - customerName
+        - partnerId
+        - partnerName
+        - orderTitle
+        - orderPhoto
+        - orderTotalCents
+      properties:
+        id: { type: string, format: uuid, description: The order's ID. }
+        status: { $ref: '#/components/schemas/DisputeStatus' }
+        reason: { $ref: '#/components/schemas/DisputeReason' }
+        description: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        reply: { $ref: '#/components/schemas/Reply' }
+        canReply: { type: boolean, description: The requesting user can reply now. }
+        decisionNote: { type: string, description: The administrator's explanation. }
+        refundedCents: { type: integer }
+        decidedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+        customerName: { type: string }
+        partnerId: { type: string, format: uuid }
+        partnerName: { type: string }
+        orderTitle: { type: string }
+        orderPhoto: { $ref: '#/components/schemas/Photo' }
+        orderTotalCents: { type: integer }
+    DisputePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Dispute' } }
+        nextCursor: { type: string, nullable: true }
+    ReplyInput:
+      type: object
+      required: [body]
+      properties:
+        body: { type: string, maxLength: 1000 }
+    Reply:
+      type: object
+      description: A partner's reply to a dispute or a review.
+      required: [body, createdAt]
+      properties:
+        body: { type: string }
+        createdAt: { type: string, format: date-time }
+
+    # Reviews
+    Rating:
+      type: object
+      description: Absent for a partner without a review.
+      required: [averageTenths, reviewCount]
+      properties:
+        averageTenths: { type: integer, description: 48 stands for 4.8 stars. }
+        reviewCount: { type: integer }
+    ReviewInput:
+      type: object
+      required: [starCount]
+      properties:
+        starCount: { type: integer, minimum: 1, maximum: 5 }
+        body: { type: string, maxLength: 1000 }
+        photoId: { type: string, format: uuid }
+    Review:
+      type: object
+      required: [id, starCount, body, createdAt, customerName, partnerId, partnerName, orderTitle]
+      properties:
+        id: { type: string, format: uuid }
+        starCount: { type: integer }
+        body: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        reply: { $ref: '#/components/schemas/Reply' }
+        createdAt: { type: string, format: date-time }
+        customerName: { type: string }
+        partnerId: { type: string, format: uuid }
+        partnerName: { type: string }
+        orderTitle: { type: string }
+    ReviewPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Review' } }
+        nextCursor: { type: string, nullable: true }
 
     # Farm orders
     FarmRequestInput:
@@ -2018,7 +2282,7 @@ components:
         id: { type: string, format: uuid }
     ReportTargetType:
       type: string
-      enum: [basket, product, message]
+      enum: [basket, product, review, message]
     ReportReason:
       type: string
       enum: [offensive, misleading, unsafe, spam, other]
@@ -2062,6 +2326,8 @@ components:
         - requestReminder
         - moderation
         - partnerAccount
+        - dispute
+        - review
     Notification:
       type: object
       description: The texts are in the language of the user's profile.

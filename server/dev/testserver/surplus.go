@@ -84,3 +84,9 @@ func (c *Client) CancelOrder(orderID uuid.UUID) *Response {
 func (c *Client) ValidatePickup(pickupCode string) *Response {
 	return c.Post("/pro/pickups", api.PickupInput{PickupCode: pickupCode})
 }
+
+// CreateCollectedOrder buys a new basket of shop, and has its code validated at once.
+func (c *Client) CreateCollectedOrder(shop *Client) api.Order {
+	c.server.t.Helper()
+	return Decode[api.Order](shop.ValidatePickup(*c.CreatePaidOrder(shop.CreateBasket().ID).PickupCode))
+}

@@ -31,8 +31,10 @@ func (h *Handlers) GetBasket(ctx context.Context, request GetBasketRequestObject
 
 func (h *Handlers) toBasket(basket catalog.Basket) Basket {
 	return Basket{
-		ID:                 basket.ID,
-		Partner:            PartnerSummary{ID: basket.PartnerID, Name: basket.PartnerName, Location: toLocation(basket.Location)},
+		ID: basket.ID,
+		Partner: PartnerSummary{
+			ID: basket.PartnerID, Name: basket.PartnerName, Location: toLocation(basket.Location), Rating: toRating(basket.Rating),
+		},
 		Status:             BasketStatus(basket.GetStatusAt(h.Clock.Now())),
 		Title:              basket.Title,
 		Description:        basket.Description,

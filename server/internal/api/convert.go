@@ -33,6 +33,14 @@ func getValueOrZero[Value any](pointer *Value) (value Value) {
 	return value
 }
 
+func omitZero[Value comparable](value Value) *Value {
+	var zero Value
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
 func parsePageRequest(limit *Limit, cursor *Cursor) (database.PageRequest, error) {
 	return database.NewPageRequest(cmp.Or(getValueOrZero(limit), defaultPageSize), getValueOrZero(cursor))
 }

@@ -32,6 +32,7 @@ func toFarmSummary(farm catalog.FarmSummary) FarmSummary {
 		Name:             farm.Name,
 		Photo:            toPhoto(farm.PhotoID),
 		Location:         toLocation(farm.Location),
+		Rating:           toRating(farm.Rating),
 		ProductNames:     farm.ProductNames,
 		LowestPriceCents: farm.CheapestProduct.UnitPriceCents,
 		LowestPriceUnit:  ProductUnit(farm.CheapestProduct.Unit),

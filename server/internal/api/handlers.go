@@ -18,6 +18,7 @@ import (
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
+	"katouri/server/internal/disputes"
 	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
 	"katouri/server/internal/moderation"
@@ -27,6 +28,7 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/reviews"
 	"katouri/server/internal/whatsapp"
 )
 
@@ -50,6 +52,7 @@ type Handlers struct {
 	Catalog       *catalog.Service
 	Mail          *mail.Service
 	Chat          *chat.Service
+	Disputes      *disputes.Service
 	Favourites    *favourites.Service
 	Moderation    *moderation.Service
 	Notifications *notifications.Service
@@ -57,6 +60,7 @@ type Handlers struct {
 	Partners      *partners.Service
 	Payments      *payments.Service
 	Photos        *photos.Service
+	Reviews       *reviews.Service
 	WhatsApp      *whatsapp.Service
 }
 

@@ -31,6 +31,9 @@ func (h *Handlers) toOrder(ctx context.Context, order orders.Order) Order {
 		CreatedAt:        order.CreatedAt,
 		Farm:             toFarmOrderDetails(order, now),
 		Handover:         toOrderHandover(order),
+		RefundedCents:    omitZero(order.RefundedCents),
+		DisputeStatus:    (*DisputeStatus)(order.DisputeStatus),
+		IsReviewed:       omitZero(order.IsReviewed),
 	}
 	if userID == order.CustomerID && view.IsActive {
 		view.PickupCode = order.PickupCode

@@ -18,6 +18,7 @@ func (h *Handlers) GetPartnerProfile(ctx context.Context, request GetPartnerProf
 		Description: profile.Description,
 		Photo:       toPhoto(profile.PhotoID),
 		Location:    toLocation(profile.Location),
+		Rating:      toRating(profile.Rating),
 		LegalName:   profile.LegalName,
 		Siret:       profile.SIRET,
 	}

@@ -24,6 +24,7 @@ var (
 	RateLimited  = Code{"rate_limited", http.StatusTooManyRequests}
 
 	InvalidTransition = NewConflictCode("invalid_transition")
+	AlreadyReplied    = NewConflictCode("already_replied")
 )
 
 // NewConflictCode returns the code of an operation that the current state refuses.

@@ -10,6 +10,7 @@ import (
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
+	"katouri/server/internal/disputes"
 	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
 	"katouri/server/internal/moderation"
@@ -19,6 +20,7 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/reviews"
 	"katouri/server/internal/sms"
 	"katouri/server/internal/whatsapp"
 )
@@ -50,6 +52,7 @@ type Application struct {
 	Accounts      *accounts.Service
 	Catalog       *catalog.Service
 	Chat          *chat.Service
+	Disputes      *disputes.Service
 	Favourites    *favourites.Service
 	Mail          *mail.Service
 	Moderation    *moderation.Service
@@ -58,6 +61,7 @@ type Application struct {
 	Partners      *partners.Service
 	Payments      *payments.Service
 	Photos        *photos.Service
+	Reviews       *reviews.Service
 	WhatsApp      *whatsapp.Service
 }
 
@@ -115,9 +119,11 @@ func (a *Application) createServices() (err error) {
 		PickupCodeLimiter: orders.NewPickupCodeLimiter(),
 		ReceiptLegalLine:  a.Config.Operator.ReceiptLegalLine,
 	}
+	a.Disputes = &disputes.Service{Pool: a.Pool, Clock: a.Clock, Mail: a.Mail, Notifications: a.Notifications, Orders: a.Orders}
+	a.Reviews = &reviews.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}
 	a.Moderation = &moderation.Service{
 		Pool: a.Pool, Clock: a.Clock, Accounts: a.Accounts, Catalog: a.Catalog, Chat: a.Chat, Orders: a.Orders,
-		Notifications: a.Notifications, Publisher: a.Publisher, ReportLimiter: moderation.NewReportLimiter(),
+		Notifications: a.Notifications, Publisher: a.Publisher, Reviews: a.Reviews, ReportLimiter: moderation.NewReportLimiter(),
 	}
 	return nil
 }

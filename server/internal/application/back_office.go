@@ -15,8 +15,10 @@ func (a *Application) registerBackOffice() {
 		Accounts:   a.Accounts,
 		Catalog:    a.Catalog,
 		Chat:       a.Chat,
+		Disputes:   a.Disputes,
 		Moderation: a.Moderation,
 		Orders:     a.Orders,
 		Partners:   a.Partners,
+		Photos:     a.Photos,
 	})
 }

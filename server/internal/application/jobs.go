@@ -31,6 +31,7 @@ func (a *Application) ListJobs() []Job {
 		{"send-mail", "@every 5s", a.Mail.SendQueuedMail},
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
 		{"remind-farmers", "@every 1m", a.Orders.RemindFarmers},
+		{"close-refunded-disputes", "@every 10s", a.Disputes.CloseRefundedDisputes},
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
 		{"summarize-sales", "@hourly", a.Orders.SummarizeSales},
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},

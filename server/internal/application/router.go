@@ -39,6 +39,7 @@ func (a *Application) createRouter() error {
 		Catalog:       a.Catalog,
 		Mail:          a.Mail,
 		Chat:          a.Chat,
+		Disputes:      a.Disputes,
 		Favourites:    a.Favourites,
 		Moderation:    a.Moderation,
 		Notifications: a.Notifications,
@@ -46,6 +47,7 @@ func (a *Application) createRouter() error {
 		Partners:      a.Partners,
 		Payments:      a.Payments,
 		Photos:        a.Photos,
+		Reviews:       a.Reviews,
 		WhatsApp:      a.WhatsApp,
 	}
 	return handlers.RegisterRoutes(a.Router)

@@ -14,10 +14,12 @@ import (
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
+	"katouri/server/internal/disputes"
 	"katouri/server/internal/moderation"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/pages"
 	"katouri/server/internal/partners"
+	"katouri/server/internal/photos"
 	"katouri/server/internal/ratelimit"
 )
 
@@ -34,9 +36,11 @@ type Dependencies struct {
 	Accounts   *accounts.Service
 	Catalog    *catalog.Service
 	Chat       *chat.Service
+	Disputes   *disputes.Service
 	Moderation *moderation.Service
 	Orders     *orders.Service
 	Partners   *partners.Service
+	Photos     *photos.Service
 }
 
 // site is the state that all requests share.

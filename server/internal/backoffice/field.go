@@ -8,7 +8,10 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
+
 	"katouri/server/internal/apperror"
+	"katouri/server/internal/database"
 	"katouri/server/internal/money"
 )
 
@@ -19,7 +22,7 @@ type field struct {
 	Name  string
 	Label string
 	Hint  string
-	// Control is "text", "decimal", "textarea" or "select".
+	// Control is "text", "decimal", "textarea", "select" or "hidden".
 	Control    string
 	Options    []option
 	IsOptional bool
@@ -70,6 +73,17 @@ func newSelectField(name, label string, target *string, options []option) *field
 	return &field{Name: name, Label: label, Control: "select", Options: options, Value: *target,
 		storeValue: func(text string, violations apperror.Violations) {
 			if *target = text; !slices.ContainsFunc(options, func(option option) bool { return option.Value == text }) {
+				violations.Add(name, apperror.Invalid)
+			}
+		}}
+}
+
+// newIdempotencyKeyField holds an ID that is new each time the form is opened, and the same each
+// time that form is submitted.
+func newIdempotencyKeyField(name string, target *uuid.UUID) *field {
+	return &field{Name: name, Control: "hidden", Value: database.NewID().String(),
+		storeValue: func(text string, violations apperror.Violations) {
+			if err := target.UnmarshalText([]byte(text)); err != nil {
 				violations.Add(name, apperror.Invalid)
 			}
 		}}

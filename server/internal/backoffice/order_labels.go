@@ -44,4 +44,5 @@ var orderLabels = map[any]string{
 	orders.ReasonNoAnswer:           "Sans réponse en 48\u00a0heures",
 	orders.ReasonPartnerUnavailable: "Partenaire suspendu",
 	orders.ReasonSupportRefund:      "Décision de Katouri",
+	orders.ReasonDisputeRefund:      "Litige",
 }

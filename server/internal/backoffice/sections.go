@@ -7,6 +7,7 @@ var sections = []section{
 	partnerSection,
 	relayPointSection,
 	orderSection,
+	disputeSection,
 	reportSection,
 	userSection,
 	auditSection,
@@ -16,6 +17,7 @@ var sections = []section{
 func listQueues(r *request) []queue {
 	return []queue{
 		{"Candidatures à examiner", "document-text-outline", applicationsPath, r.Partners.CountPendingApplications},
+		{"Litiges à trancher", "scale-outline", disputesPath, r.Disputes.CountOpenDisputes},
 		{"Signalements à examiner", "flag-outline", reportsPath, r.Moderation.CountOpenReports},
 		{"Points relais à approuver", "location-outline", relayPointsPath, r.Catalog.CountPendingRelayPoints},
 		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.CountUnresolvedOrders},

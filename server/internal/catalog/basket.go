@@ -9,6 +9,7 @@ import (
 
 	"katouri/server/internal/database"
 	"katouri/server/internal/municipalities"
+	"katouri/server/internal/partners"
 )
 
 // BasketStatus is the state of a basket.
@@ -27,7 +28,7 @@ func (s BasketStatus) isLive() bool {
 	return s == BasketPublished || s == BasketSoldOut
 }
 
-// Basket is a shop's surplus offer, with the shop's name and location.
+// Basket is a shop's surplus offer, with the shop's name, location and rating.
 type Basket struct {
 	ID                 uuid.UUID
 	Status             BasketStatus
@@ -45,6 +46,7 @@ type Basket struct {
 	PartnerUserID      uuid.UUID
 	PartnerName        string
 	municipalities.Location
+	partners.Rating
 }
 
 const (
@@ -52,7 +54,7 @@ const (
 		baskets.id, baskets.status, baskets.title, baskets.description, baskets.category, baskets.allergens,
 		baskets.photo_id, baskets.original_value_cents, baskets.price_cents, baskets.remaining,
 		baskets.slot_start, baskets.slot_end, baskets.partner_id,
-		partners.user_id AS partner_user_id, partners.name AS partner_name,
+		partners.user_id AS partner_user_id, partners.name AS partner_name, partners.review_count, partners.star_total,
 		partners.address, partners.municipality_code, partners.latitude, partners.longitude`
 	fromBaskets = ` FROM baskets JOIN partners ON partners.id = baskets.partner_id `
 )

@@ -10,6 +10,7 @@ import (
 
 	"katouri/server/internal/database"
 	"katouri/server/internal/municipalities"
+	"katouri/server/internal/partners"
 )
 
 // Farm is a partner of type farm.
@@ -19,11 +20,12 @@ type Farm struct {
 	PhotoID   uuid.UUID
 	CreatedAt time.Time
 	municipalities.Location
+	partners.Rating
 }
 
 const selectApprovedFarms = `
-	SELECT id, name, photo_id, created_at, address, municipality_code, latitude, longitude FROM partners
-	WHERE type = 'farm' AND status = 'approved'`
+	SELECT id, name, photo_id, created_at, address, municipality_code, latitude, longitude, review_count, star_total
+	FROM partners WHERE type = 'farm' AND status = 'approved'`
 
 func (f Farm) getCursor() database.Cursor {
 	return database.Cursor{Time: f.CreatedAt, ID: f.ID}

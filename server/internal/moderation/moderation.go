@@ -19,6 +19,7 @@ import (
 	"katouri/server/internal/orders"
 	"katouri/server/internal/ratelimit"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/reviews"
 )
 
 // Service provides the moderation operations.
@@ -31,6 +32,7 @@ type Service struct {
 	Notifications *notifications.Service
 	Orders        *orders.Service
 	Publisher     *realtime.Publisher
+	Reviews       *reviews.Service
 
 	ReportLimiter *ratelimit.Limiter
 }

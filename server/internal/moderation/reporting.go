@@ -61,6 +61,10 @@ var contentQueries = map[TargetType]string{
 	TargetProduct: `
 		SELECT user_id AS author_id, products.name AS content_text, products.photo_id AS content_photo_id
 		FROM products JOIN partners ON partners.id = partner_id WHERE products.id = @targetID AND removed_at IS NULL`,
+	TargetReview: `
+		SELECT customer_id AS author_id, concat_ws(E'\n', star_count || '/5', nullif(body, '')) AS content_text,
+			photo_id AS content_photo_id
+		FROM reviews WHERE id = @targetID AND removed_at IS NULL`,
 	TargetMessage: `
 		SELECT sender_id AS author_id, body AS content_text, NULL::uuid AS content_photo_id
 		FROM messages JOIN conversation_members USING (conversation_id)

@@ -63,6 +63,7 @@ func (s *Service) removeTarget(ctx context.Context, tx *database.Tx, report Repo
 	removeByType := map[TargetType]func(context.Context, *database.Tx, uuid.UUID) error{
 		TargetBasket:  s.Orders.RemoveBasket,
 		TargetProduct: s.Catalog.MarkProductRemoved,
+		TargetReview:  s.Reviews.RemoveReview,
 		TargetMessage: s.Chat.RemoveMessage,
 	}
 	return removeByType[report.TargetType](ctx, tx, report.TargetID)

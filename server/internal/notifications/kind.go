@@ -25,6 +25,8 @@ const (
 	KindRequestReminder Kind = "requestReminder"
 	KindModeration      Kind = "moderation"
 	KindPartnerAccount  Kind = "partnerAccount"
+	KindDispute         Kind = "dispute"
+	KindReview          Kind = "review"
 )
 
 // ListMutedKinds returns the kinds that a user has switched off.

@@ -14,6 +14,8 @@ const (
 	ActionChooseHandover Action = "chooseHandover"
 	ActionPay            Action = "pay"
 	ActionCancel         Action = "cancel"
+	ActionReportProblem  Action = "reportProblem"
+	ActionReview         Action = "review"
 )
 
 // The actions of a farmer.
@@ -36,6 +38,8 @@ func (o Order) ListAllowedActions(userID uuid.UUID, now time.Time) []Action {
 		addAction(ActionChooseHandover, o.checkHandoverChangeable(now))
 		addAction(ActionPay, o.checkPayable(now))
 		addAction(ActionCancel, o.checkCancellable(now))
+		addAction(ActionReportProblem, o.CheckDisputable(now))
+		addAction(ActionReview, o.CheckReviewable(now))
 	case userID == o.PartnerUserID && o.Area == AreaFarm:
 		addAction(ActionAnswer, o.checkAnswerable(now))
 		addAction(ActionComplete, o.requireTransition(StatusHandedOver))

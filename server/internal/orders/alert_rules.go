@@ -13,6 +13,9 @@ type alertType struct {
 }
 
 func listAlerts(event historyEvent, order Order) (alerts []alert) {
+	if event.Reason == ReasonDisputeRefund {
+		return nil // The decision of the dispute notifies both parties.
+	}
 	if selected := selectCustomerAlert(event, order); selected != nil {
 		alerts = append(alerts, alert{alertType: *selected, recipient: ActorCustomer, order: order})
 	}

@@ -95,5 +95,6 @@ func (s *Service) refundOrder(ctx context.Context, tx *database.Tx, order *Order
 	if err := s.applyTransition(ctx, tx, order, closure.toTransition(StatusRefunded)); err != nil {
 		return err
 	}
+	order.RefundedCents = order.TotalCents
 	return s.Payments.RefundRemainder(ctx, tx, order.ID)
 }

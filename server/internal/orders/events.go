@@ -16,9 +16,9 @@ type orderUpdate struct {
 	Status  Status    `json:"status"`
 }
 
-// publishOrderUpdate tells the apps of both parties to fetch the order again, and has
+// PublishOrderUpdate tells the apps of both parties to fetch the order again, and has
 // NotifyOrderEvents read its new history row.
-func (s *Service) publishOrderUpdate(tx *database.Tx, order Order) {
+func (s *Service) PublishOrderUpdate(tx *database.Tx, order Order) {
 	event := realtime.Event{Type: "order.updated", Data: orderUpdate{order.ID, order.Area, order.Status}}
 	s.Publisher.PublishAfterCommit(tx, event, order.CustomerID, order.PartnerUserID)
 	s.Notifications.RequestDispatch(tx)
@@ -27,7 +27,7 @@ func (s *Service) publishOrderUpdate(tx *database.Tx, order Order) {
 // announceTransition publishes a new status, and reposts the card of a farm order. A change that
 // neither party made is unread for the customer.
 func (s *Service) announceTransition(ctx context.Context, tx *database.Tx, order Order, actor Actor) error {
-	s.publishOrderUpdate(tx, order)
+	s.PublishOrderUpdate(tx, order)
 	if order.Area == AreaSurplus {
 		return nil
 	}

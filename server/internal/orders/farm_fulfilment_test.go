@@ -147,7 +147,7 @@ func TestFarmOrderListsTheActionsOfEachParty(t *testing.T) {
 		"requested":       {s.createRequest(), actions{"cancel"}, actions{"answer"}},
 		"answered":        {s.createAnsweredOrder(), actions{"chooseHandover", "cancel"}, actions{"cancelSale"}},
 		"handover chosen": {s.createPayableOrder("farm"), actions{"chooseHandover", "pay", "cancel"}, actions{"cancelSale"}},
-		"paid":            {s.createPaidOrder("farm"), actions{}, actions{"complete", "cancelSale"}},
+		"paid":            {s.createPaidOrder("farm"), actions{"reportProblem"}, actions{"complete", "cancelSale"}},
 	} {
 		assert.Equal(t, testCase.expectedCustomerActions, s.customer.GetOrder(testCase.order.ID).AllowedActions, name)
 		assert.Equal(t, testCase.expectedFarmerActions, s.farm.GetOrder(testCase.order.ID).AllowedActions, name)

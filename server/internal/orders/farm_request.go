@@ -99,7 +99,7 @@ func (s *Service) createFarmOrder(ctx context.Context, tx *database.Tx, orderID 
 	if err := s.insertFarmOrder(ctx, tx, request, farm, details); err != nil {
 		return err
 	}
-	s.publishOrderUpdate(tx, Order{ID: orderID, Area: AreaFarm, Status: StatusRequested, CustomerID: request.CustomerID, PartnerUserID: farm.UserID})
+	s.PublishOrderUpdate(tx, Order{ID: orderID, Area: AreaFarm, Status: StatusRequested, CustomerID: request.CustomerID, PartnerUserID: farm.UserID})
 	return s.Chat.AppendOrderCard(ctx, tx, conversationID, request.CustomerID, orderID)
 }
 

@@ -32,12 +32,9 @@ type Delivery struct {
 // ChooseHandover gives an unpaid order the fee, the location and the window of one of its offers.
 func (s *Service) ChooseHandover(ctx context.Context, customerID, orderID uuid.UUID, choice HandoverChoice) (Order, error) {
 	err := s.runOrderTransaction(ctx, func(tx *database.Tx) error {
-		order, err := lockOrder(ctx, tx, orderID)
+		order, err := LockCustomerOrder(ctx, tx, customerID, orderID)
 		if err != nil {
 			return err
-		}
-		if order.CustomerID != customerID {
-			return newOrderNotFoundError(orderID)
 		}
 		return s.applyHandoverChoice(ctx, tx, order, choice)
 	})
@@ -62,7 +59,7 @@ func (s *Service) applyHandoverChoice(ctx context.Context, tx *database.Tx, orde
 			return err
 		}
 	}
-	s.publishOrderUpdate(tx, order)
+	s.PublishOrderUpdate(tx, order)
 	return saveHandover(ctx, tx, order, *offer, delivery)
 }
 

@@ -25,6 +25,15 @@ func lockOrder(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (Order, 
 	return readOrder(ctx, tx, orderID)
 }
 
+// LockCustomerOrder is lockOrder for the order's customer. For any other user the order does not exist.
+func LockCustomerOrder(ctx context.Context, tx *database.Tx, customerID, orderID uuid.UUID) (Order, error) {
+	order, err := lockOrder(ctx, tx, orderID)
+	if err == nil && order.CustomerID != customerID {
+		return Order{}, newOrderNotFoundError(orderID)
+	}
+	return order, err
+}
+
 // lockOrderWithBasket is lockOrder for an operation that may change the basket's stock.
 func lockOrderWithBasket(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (Order, error) {
 	order, err := readOrder(ctx, tx, orderID)

@@ -46,6 +46,7 @@ type Order struct {
 	WindowEnd   *time.Time
 	money.Quote
 	SurplusItem
+	AfterSale
 	// HandoverOptionID is nil until the customer of a farm order chooses one of its offers.
 	HandoverOptionID *uuid.UUID
 	// Farm is nil in the surplus area.
@@ -77,7 +78,8 @@ const selectOrders = `
 		orders.window_start, orders.window_end,
 		orders.subtotal_cents, orders.handover_fee_cents, orders.service_fee_cents, orders.total_cents,
 		orders.basket_id, orders.quantity, orders.unit_price_cents, orders.allergens, orders.handover_option_id,
-		orders.status_changed_at, orders.expires_at, orders.paid_at, orders.completed_at, orders.created_at
+		orders.status_changed_at, orders.expires_at, orders.paid_at, orders.completed_at, orders.created_at,
+		` + afterSaleColumns + `
 	FROM orders `
 
 // IsActive reports whether the order awaits an answer, a payment or its pickup.

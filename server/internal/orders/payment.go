@@ -76,11 +76,8 @@ func (s *Service) PayOrder(ctx context.Context, payment Payment) (PaymentResult,
 // startPayment creates no attempt for an order that is already paid.
 func (s *Service) startPayment(ctx context.Context, payment Payment) (order Order, attempt payments.Attempt, err error) {
 	err = s.runOrderTransaction(ctx, func(tx *database.Tx) (err error) {
-		if order, err = lockOrder(ctx, tx, payment.OrderID); err != nil {
+		if order, err = LockCustomerOrder(ctx, tx, payment.CustomerID, payment.OrderID); err != nil {
 			return err
-		}
-		if order.CustomerID != payment.CustomerID {
-			return newOrderNotFoundError(order.ID)
 		}
 		if order.Status == StatusPaid {
 			return nil

@@ -41,6 +41,7 @@ const (
 	ReasonNoAnswer           Reason = "noAnswer"
 	ReasonPartnerUnavailable Reason = "partnerUnavailable"
 	ReasonSupportRefund      Reason = "supportRefund"
+	ReasonDisputeRefund      Reason = "disputeRefund"
 )
 
 // Actor is the party that causes a transition.
@@ -61,15 +62,18 @@ var nextStatuses = map[Area]map[Status][]Status{
 		StatusPaid: {StatusCollected, StatusNoShow, StatusRefunded},
 		// Only an administrator reverses a no-show.
 		StatusNoShow: {StatusCollected, StatusRefunded},
+		// Only a dispute refunds a completed order.
+		StatusCollected: {StatusRefunded},
 		// A charge can succeed after its order was cancelled.
 		StatusCancelled: {StatusRefunded},
 	},
 	AreaFarm: {
-		StatusRequested: {StatusAccepted, StatusPartial, StatusDeclined, StatusCancelled},
-		StatusAccepted:  {StatusPaid, StatusCancelled},
-		StatusPartial:   {StatusPaid, StatusCancelled},
-		StatusPaid:      {StatusHandedOver, StatusRefunded},
-		StatusCancelled: {StatusRefunded},
+		StatusRequested:  {StatusAccepted, StatusPartial, StatusDeclined, StatusCancelled},
+		StatusAccepted:   {StatusPaid, StatusCancelled},
+		StatusPartial:    {StatusPaid, StatusCancelled},
+		StatusPaid:       {StatusHandedOver, StatusRefunded},
+		StatusHandedOver: {StatusRefunded},
+		StatusCancelled:  {StatusRefunded},
 	},
 }
 

@@ -12,6 +12,7 @@ import (
 // Profile is what customers may know about a partner.
 type Profile struct {
 	Partner
+	Rating
 	Description string
 	LegalName   string
 	SIRET       string
@@ -21,7 +22,7 @@ type Profile struct {
 // GetProfile returns the profile of an approved partner. Any other partner is not found.
 func GetProfile(ctx context.Context, db database.Querier, partnerID uuid.UUID) (Profile, error) {
 	profile, err := database.QueryOne[Profile](ctx, db, `
-		SELECT `+partnerColumns+`, description, legal_name, siret, photo_id
+		SELECT `+partnerColumns+`, description, legal_name, siret, photo_id, review_count, star_total
 		FROM partners WHERE id = $1 AND status = 'approved'`, partnerID)
 	if err != nil {
 		return Profile{}, fmt.Errorf("get profile of partner %s: %w", partnerID, err)

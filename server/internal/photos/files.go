@@ -37,9 +37,12 @@ func buildFileName(photoID uuid.UUID, size Size) string {
 	return photoID.String() + "-" + size.name + ".jpg"
 }
 
-func (s *Service) writeFiles(photoID uuid.UUID, fullImage image.Image) error {
+func writeFiles(directory string, photoID uuid.UUID, fullImage image.Image) error {
+	if err := os.MkdirAll(directory, 0o750); err != nil {
+		return err
+	}
 	for _, size := range []Size{SizeCard, SizeFull} {
-		filePath := filepath.Join(s.directory, buildFileName(photoID, size))
+		filePath := filepath.Join(directory, buildFileName(photoID, size))
 		if err := writeJPEG(filePath, resizeImage(fullImage, size), size.jpegQuality); err != nil {
 			return err
 		}

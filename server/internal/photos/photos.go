@@ -47,6 +47,10 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, directory string) (*Servi
 
 // StorePhoto saves an image in every size, upright and without metadata, and returns its ID.
 func (s *Service) StorePhoto(ctx context.Context, ownerID uuid.UUID, file io.Reader) (uuid.UUID, error) {
+	return s.storePhoto(ctx, ownerID, visibilityPublic, file)
+}
+
+func (s *Service) storePhoto(ctx context.Context, ownerID uuid.UUID, visibility visibility, file io.Reader) (uuid.UUID, error) {
 	now := s.clock.Now()
 	if err := s.uploadLimiter.Consume(ownerID.String(), now); err != nil {
 		return uuid.Nil, err
@@ -64,21 +68,26 @@ func (s *Service) StorePhoto(ctx context.Context, ownerID uuid.UUID, file io.Rea
 	}
 
 	photoID := uuid.New()
-	if err := s.writeFiles(photoID, fullImage); err != nil {
+	if err := writeFiles(s.getDirectory(visibility), photoID, fullImage); err != nil {
 		return uuid.Nil, fmt.Errorf("write photo %s: %w", photoID, err)
 	}
-	_, err = s.pool.Exec(ctx, `INSERT INTO photos (id, owner_id, created_at) VALUES ($1, $2, $3)`, photoID, ownerID, now)
+	_, err = s.pool.Exec(ctx, `INSERT INTO photos (id, owner_id, visibility, created_at) VALUES ($1, $2, $3, $4)`,
+		photoID, ownerID, visibility, now)
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("record photo %s: %w", photoID, err)
 	}
 	return photoID, nil
 }
 
-// RequireOwner returns an error on the field photoId unless the user uploaded that photo.
+// RequireOwner returns an error on the field photoId unless the user uploaded that public photo.
 func RequireOwner(ctx context.Context, db database.Querier, photoID, userID uuid.UUID) error {
+	return requireOwner(ctx, db, photoID, userID, visibilityPublic)
+}
+
+func requireOwner(ctx context.Context, db database.Querier, photoID, userID uuid.UUID, visibility visibility) error {
 	var isOwner bool
-	err := db.QueryRow(ctx, `SELECT EXISTS (SELECT FROM photos WHERE id = $1 AND owner_id = $2)`, photoID, userID).
-		Scan(&isOwner)
+	err := db.QueryRow(ctx, `SELECT EXISTS (SELECT FROM photos WHERE id = $1 AND owner_id = $2 AND visibility = $3)`,
+		photoID, userID, visibility).Scan(&isOwner)
 	if err != nil {
 		return fmt.Errorf("read owner of photo %s: %w", photoID, err)
 	}

@@ -15,6 +15,8 @@ const optionsByKind: Record<NotificationKind, KindOptions> = {
   payment: { icon: 'card-outline' },
   cancellation: { icon: 'close-circle-outline' },
   refund: { icon: 'arrow-undo-outline' },
+  dispute: { icon: 'alert-circle-outline' },
+  review: { icon: 'star-outline' },
   moderation: { icon: 'flag-outline', partnerTypes: [] },
   partnerAccount: { icon: 'storefront-outline', partnerTypes: ['shop', 'farm'] },
 };

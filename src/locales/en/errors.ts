@@ -3,6 +3,9 @@ import type * as fr from '../fr';
 const codes: typeof fr.errors.codes = {
   account_suspended: 'This account is suspended. Contact Katouri from Help, on the Account tab.',
   already_collected: 'Already collected',
+  already_disputed: 'You have already reported a problem with this order.',
+  already_replied: 'You have already replied.',
+  already_reviewed: 'You have already reviewed this order.',
   basket_locked: 'The price and the slot cannot change while orders are active.',
   basket_unavailable: 'This basket is no longer on sale.',
   body_too_large: 'This file or text is too large.',
@@ -11,6 +14,8 @@ const codes: typeof fr.errors.codes = {
   code_incorrect: 'Wrong code. Check it and try again.',
   code_not_found: 'Code not found',
   conversation_blocked: 'This conversation is blocked.',
+  dispute_decided: 'Katouri has already decided. You can no longer reply.',
+  dispute_period_over: 'The time to report a problem has passed. Contact us from the Help page.',
   email_taken: 'An account already exists with this email address.',
   farm_unavailable: 'This farm is not taking orders at the moment.',
   forbidden: 'Your account does not allow this action.',

@@ -22,6 +22,8 @@ export const notifications: typeof fr.notifications = {
     cancellation: 'Cancellations',
     partnerAccount: 'My partner account',
     refund: 'Refunds',
+    dispute: 'Reported problems',
+    review: 'Reviews and replies',
   },
   settings: {
     title: 'Notification settings',

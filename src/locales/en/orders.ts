@@ -29,6 +29,7 @@ export const orders: typeof fr.orders = {
     offerWithdrawn: 'This offer was withdrawn',
     partnerUnavailable: 'This seller is not available at the moment',
     supportRefund: 'Katouri refunded this order',
+    disputeRefund: 'Refunded after your report',
   },
   outcomes: {
     cancelled: 'You were not charged.',

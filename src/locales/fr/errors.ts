@@ -5,6 +5,9 @@ const codes: Record<ApiErrorCode, string> = {
   account_suspended:
     'Ce compte est suspendu. Contactez Katouri depuis l’aide, dans l’onglet Compte.',
   already_collected: 'Déjà retirée',
+  already_disputed: 'Vous avez déjà signalé un problème sur cette commande.',
+  already_replied: 'Vous avez déjà répondu.',
+  already_reviewed: 'Vous avez déjà donné votre avis sur cette commande.',
   basket_locked: 'Le prix et le créneau ne changent pas tant que des commandes sont en cours.',
   basket_unavailable: 'Ce panier n’est plus en vente.',
   body_too_large: 'Ce fichier ou ce texte est trop volumineux.',
@@ -13,6 +16,9 @@ const codes: Record<ApiErrorCode, string> = {
   code_incorrect: 'Code incorrect. Vérifiez-le, puis réessayez.',
   code_not_found: 'Code introuvable',
   conversation_blocked: 'Cette conversation est bloquée.',
+  dispute_decided: 'Katouri a déjà pris sa décision. Vous ne pouvez plus répondre.',
+  dispute_period_over:
+    'Le délai pour signaler un problème est passé. Contactez-nous depuis la page Aide.',
   email_taken: 'Un compte existe déjà avec cette adresse e-mail.',
   farm_unavailable: 'Cette ferme ne prend pas de commande pour le moment.',
   forbidden: 'Votre compte ne permet pas cette action.',

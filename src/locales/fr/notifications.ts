@@ -21,6 +21,8 @@ export const notifications = {
     cancellation: 'Annulations',
     partnerAccount: 'Mon compte partenaire',
     refund: 'Remboursements',
+    dispute: 'Problèmes signalés',
+    review: 'Avis et réponses',
   },
   settings: {
     title: 'Réglages des notifications',

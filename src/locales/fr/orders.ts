@@ -27,6 +27,7 @@ export const orders = {
     offerWithdrawn: 'Cette offre a été retirée de la vente',
     partnerUnavailable: 'Ce vendeur n’est pas disponible pour le moment',
     supportRefund: 'Katouri a remboursé cette commande',
+    disputeRefund: 'Remboursée après votre signalement',
   },
   outcomes: {
     cancelled: 'Rien ne vous a été facturé.',
