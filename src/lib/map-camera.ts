@@ -25,6 +25,14 @@ export function projectCoordinates(coordinates: Coordinates, { center, zoom }: M
   };
 }
 
+/** The inverse of `projectCoordinates`. */
+export function unprojectOffset(x: number, y: number, { center, zoom }: MapCamera): Coordinates {
+  return {
+    latitude: center.latitude - y / getPointsPerDegree(zoom),
+    longitude: center.longitude + x / getPointsPerDegree(zoom),
+  };
+}
+
 /** Reports whether `coordinates` is less than `maxOffset` from the centre on both axes. */
 export function isNearCenter(
   coordinates: Coordinates,

@@ -7,9 +7,9 @@ import { spacing } from '@/constants/theme';
 import type { Coordinates } from '@/lib/distance';
 import {
   clusterItems,
-  getPointsPerDegree,
   isNearCenter,
   projectCoordinates,
+  unprojectOffset,
   type MapCamera,
   type Size,
 } from '@/lib/map-camera';
@@ -19,14 +19,6 @@ import { BaseMap } from './base-map';
 import { townsByPriority } from './geography';
 
 const LABEL_SIZE = { width: 120, height: 28 };
-
-/** The inverse of `projectCoordinates`. */
-function unprojectOffset(x: number, y: number, { center, zoom }: MapCamera): Coordinates {
-  return {
-    latitude: center.latitude - y / getPointsPerDegree(zoom),
-    longitude: center.longitude + x / getPointsPerDegree(zoom),
-  };
-}
 
 function FakeMapView({
   targetCamera,

@@ -8,7 +8,6 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { excludeEndedBaskets } from '@/lib/basket-availability';
 import type { FarmSummary, Favourite } from '@/services/api/generated';
-import { resolveServerUrl } from '@/services/api/server-url';
 
 export function FavouriteOffers({ favourite: { baskets, farm, type } }: { favourite: Favourite }) {
   const { t } = useTranslation();

@@ -6,7 +6,16 @@ import { Icon, IconButton } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
 import { usePosition } from '@/hooks/use-position';
 import { calculateDistanceKm, type Coordinates } from '@/lib/distance';
-import { clusterItems, fitCamera, isNearCenter, zoomLevels, type Cluster } from '@/lib/map-camera';
+import {
+  clusterItems,
+  fitCamera,
+  isNearCenter,
+  unprojectOffset,
+  zoomLevels,
+  type Cluster,
+  type MapCamera,
+  type Size,
+} from '@/lib/map-camera';
 import type { MapMarker } from '@/services/device/map';
 
 import { MapFrame } from './map-frame';
@@ -18,8 +27,14 @@ import { ZoomButtons } from './zoom-buttons';
 
 /** The share of the window in which a pin is clear of the header, the buttons and the cards. */
 const FIT_RATIOS = { width: 0.66, height: 0.28 };
+const CAROUSEL_HEIGHT = 96;
 
-const listLocations = (offers: MapOffer[]) => offers.map(({ location }) => location);
+function fitOffers(offers: MapOffer[], { width, height }: Size, maxZoom?: number): MapCamera {
+  const locations = offers.map(({ location }) => location);
+  const size = { width: width * FIT_RATIOS.width, height: height * FIT_RATIOS.height };
+  const camera = fitCamera(locations, size, maxZoom);
+  return { ...camera, center: unprojectOffset(0, CAROUSEL_HEIGHT / 2, camera) };
+}
 
 function createPositionMarker(coordinates: Coordinates): MapMarker {
   return { id: 'position', coordinates, view: <Icon name="radio-button-on" color="accent" /> };
@@ -30,11 +45,7 @@ export function OfferMap({ offers, fallback }: { offers: MapOffer[]; fallback: R
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
   const position = usePosition();
-  const fitSize = {
-    width: windowSize.width * FIT_RATIOS.width,
-    height: windowSize.height * FIT_RATIOS.height,
-  };
-  const overview = fitCamera(listLocations(offers), fitSize, zoomLevels.town);
+  const overview = fitOffers(offers, windowSize, zoomLevels.town);
   const { camera, moveCamera, cameraProps } = useMapCamera(overview, JSON.stringify(overview));
   const clusters = useMemo(
     () => clusterItems(offers, camera.zoom, PRICE_PIN_SIZE),
@@ -46,10 +57,9 @@ export function OfferMap({ offers, fallback }: { offers: MapOffer[]; fallback: R
 
   function selectCluster(cluster: Cluster<MapOffer>) {
     const [{ id, location }] = cluster;
-    const locations = listLocations(cluster);
-    const canSplit = locations.some((other) => calculateDistanceKm(location, other) > 0);
+    const canSplit = cluster.some((offer) => calculateDistanceKm(location, offer.location) > 0);
     setSelectedOfferId(id);
-    if (canSplit) moveCamera(fitCamera(locations, fitSize));
+    if (canSplit) moveCamera(fitOffers(cluster, windowSize));
   }
 
   // Each marker is a native view, so those far outside the window are left out.

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MessagesButton } from '@/components/chat/messages-button';
 import { AreaToggle } from '@/components/common/area-toggle';
@@ -12,6 +13,7 @@ import { MunicipalitySheet } from '@/components/municipalities/municipality-shee
 import { ActiveFilterChips } from '@/components/search/active-filter-chips';
 import { FilterSheet } from '@/components/search/filter-sheet';
 import { SearchBar } from '@/components/search/search-bar';
+import { spacing } from '@/constants/theme';
 import { requestPositionPermission } from '@/hooks/use-position';
 import { useSelectedArea, useSelectedMunicipalityCode } from '@/hooks/use-preferences';
 import { setFilters } from '@/stores/filter-store';
@@ -40,14 +42,14 @@ export function HomeScreen() {
   }
 
   const actions = (
-    <>
+    <View style={styles.actions}>
       <IconButton
         icon={isSearchOpen ? 'close' : 'search-outline'}
         label={t(isSearchOpen ? 'search.close' : 'search.open')}
         onPress={toggleSearch}
       />
       <MessagesButton />
-    </>
+    </View>
   );
   const header = (
     <>
@@ -96,3 +98,7 @@ export function HomeScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
