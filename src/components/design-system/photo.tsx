@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { motion, radius } from '@/constants/theme';
@@ -17,10 +17,13 @@ type PhotoProps = {
   previewUri?: string;
   /** The accessible name. Omit it where adjacent text names the subject. */
   label?: string;
+  /** Authorizes the download of a private photo, which is then not cached on disk. */
+  bearerToken?: string;
+  contentFit?: 'cover' | 'contain';
   style?: StyleProp<ViewStyle>;
 };
 
-export function Photo({ uri, previewUri, label, style }: PhotoProps) {
+export function Photo({ uri, previewUri, style, ...props }: PhotoProps) {
   const styles = useStyles();
   // Not a boolean, because a list reuses this component for other photos.
   const [failedUri, setFailedUri] = useState<string>();
@@ -28,21 +31,26 @@ export function Photo({ uri, previewUri, label, style }: PhotoProps) {
     <View style={[styles.frame, style]}>
       {!!uri && uri === failedUri && <Icon name="image-outline" size={24} color="controlBorder" />}
       {!!previewUri && <ImageLayer uri={previewUri} />}
-      <ImageLayer uri={uri} label={label} onError={() => setFailedUri(uri)} />
+      <ImageLayer uri={uri} onError={() => setFailedUri(uri)} {...props} />
     </View>
   );
 }
 
-type ImageLayerProps = Pick<PhotoProps, 'uri' | 'label'> & { onError?: () => void };
+type ImageLayerProps = Omit<PhotoProps, 'previewUri' | 'style'> & { onError?: () => void };
 
-function ImageLayer({ uri, label = '', onError }: ImageLayerProps) {
+function ImageLayer({ uri, label = '', bearerToken, contentFit, onError }: ImageLayerProps) {
+  const source = useMemo(
+    () => (bearerToken ? { uri, headers: { Authorization: `Bearer ${bearerToken}` } } : uri),
+    [uri, bearerToken],
+  );
   return (
     <Image
-      source={uri}
+      source={source}
+      contentFit={contentFit}
       recyclingKey={uri}
       accessible={label !== ''}
       accessibilityLabel={label}
-      cachePolicy="memory-disk"
+      cachePolicy={bearerToken ? 'memory' : 'memory-disk'}
       transition={motion.durationMs.normal}
       onError={onError}
       style={StyleSheet.absoluteFill}

@@ -14,12 +14,13 @@ import {
   FavouriteButton,
   type FavouriteButtonProps,
 } from '@/components/favourites/favourite-button';
+import { InlineRating } from '@/components/reviews/rating';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
-import type { Photo as ApiPhoto } from '@/services/api/generated';
+import type { Photo as ApiPhoto, Rating } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
 
 type OfferCardProps = {
-  partner: FavouriteButtonProps['partner'];
+  partner: FavouriteButtonProps['partner'] & { rating?: Rating };
   photo: ApiPhoto;
   isDimmed?: boolean;
   /** Shown over the photo. */
@@ -43,7 +44,7 @@ export function OfferCard(props: OfferCardProps) {
 }
 
 function OfferButton(props: OfferCardProps) {
-  const { photo, isDimmed, badges, title, subtitle, schedule, price, onPress } = props;
+  const { partner, photo, isDimmed, badges, title, subtitle, schedule, price, onPress } = props;
   return (
     <Card isPadded={false} onPress={onPress}>
       <Photo
@@ -51,9 +52,12 @@ function OfferButton(props: OfferCardProps) {
         style={[styles.photo, isDimmed && styles.dimmed]}
       />
       <View style={styles.body}>
-        <Text variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {partner.rating && <InlineRating rating={partner.rating} />}
+        </View>
         <Text variant="small" color="secondaryText">
           {subtitle}
         </Text>
@@ -101,6 +105,8 @@ const styles = StyleSheet.create({
   },
   heart: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   body: { padding: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -16,7 +16,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
   const cancelOrder = useCancelOrder(order.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const subject = order.status === 'held' ? 'hold' : 'order';
-  const total = formatPrice(order.quote.totalCents);
+  const total = formatPrice(order.quote.totalCents - (order.refundedCents ?? 0));
 
   function closeSheet() {
     setIsSheetOpen(false);

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup, Text } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
+import { useRatingLabels } from '@/hooks/reviews/use-rating-labels';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import type { PartnerProfile } from '@/services/api/generated';
 
 export function PartnerHeading({ partner }: { partner: PartnerProfile }) {
+  const { appendRating } = useRatingLabels();
   const locationLabel = useLocationLabel(partner.location);
   return (
     <View style={styles.heading}>
@@ -14,7 +16,7 @@ export function PartnerHeading({ partner }: { partner: PartnerProfile }) {
         {partner.name}
       </Text>
       <Text variant="small" color="secondaryText">
-        {locationLabel}
+        {appendRating(locationLabel, partner.rating)}
       </Text>
       {!!partner.description && <Text variant="small">{partner.description}</Text>}
     </View>

@@ -18,6 +18,8 @@ type PhotoFieldProps = Omit<ComponentProps<typeof Field>, 'children'> & {
   /** Called once the server has stored the photo, and with null when it is removed. */
   onChange: (photo: Photo | null) => void;
   isRemovable?: boolean;
+  /** Stores the photo for a dispute, without a public URL. */
+  isPrivate?: boolean;
   /** Lets the form disable its submit button during an upload. */
   onUploadingChange?: (isUploading: boolean) => void;
 };
@@ -27,12 +29,14 @@ export function PhotoField({
   value,
   onChange,
   isRemovable,
+  isPrivate,
   onUploadingChange,
   error,
   ...fieldProps
 }: PhotoFieldProps) {
   const { t } = useTranslation();
-  const upload = usePhotoUpload();
+  const upload = usePhotoUpload(isPrivate);
+  const [localCopy, setLocalCopy] = useState<{ photoId: string; uri: string }>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isUploading = upload.isPending;
   const visibleError = isUploading || upload.isError ? undefined : error;
@@ -42,13 +46,19 @@ export function PhotoField({
   }, [isUploading, onUploadingChange]);
 
   function uploadFile(file: PhotoFile) {
-    upload.mutate(file, { onSuccess: (photo) => onChange(photo) });
+    upload.mutate(file, {
+      onSuccess: (photo) => {
+        setLocalCopy({ photoId: photo.id, uri: file.uri });
+        onChange(photo);
+      },
+    });
   }
 
   // The local file spares a download of the photo that was just uploaded.
   function getPreviewUri() {
-    if (isUploading || (value && value.id === upload.data?.id)) return upload.variables?.uri;
-    return value ? resolveServerUrl(value.cardUrl) : undefined;
+    if (isUploading) return upload.variables?.uri;
+    if (!value) return undefined;
+    return value.id === localCopy?.photoId ? localCopy.uri : resolveServerUrl(value.cardUrl);
   }
 
   return (

@@ -29,6 +29,7 @@ import { useCurrentUser } from '@/stores/session-store';
 
 import { CountCard, CountCardSkeleton, type Count } from './count-card';
 import { ProHeader } from './pro-header';
+import { useFeedbackMenu } from './use-feedback-menu';
 
 type ProDashboardProps<Data> = {
   query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
@@ -51,6 +52,7 @@ export function ProDashboard<Data>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const partner = useCurrentUser()?.partner;
+  const feedbackMenu = useFeedbackMenu();
   const canLoad = useIsOnline() && !query.error;
 
   return (
@@ -80,7 +82,7 @@ export function ProDashboard<Data>({
         </QueryView>
         <SectionHeading title={t('pro.menu')} />
         <RowGroup>
-          {menu.map((row) => (
+          {[...menu, ...feedbackMenu].map((row) => (
             <ListRow key={row.title} {...row} />
           ))}
         </RowGroup>

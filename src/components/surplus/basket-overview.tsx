@@ -11,6 +11,7 @@ import {
 } from '@/components/design-system';
 import { PartnerLinkRow } from '@/components/partners/partner-link-row';
 import { spacing } from '@/constants/theme';
+import { useRatingLabels } from '@/hooks/reviews/use-rating-labels';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { useNow } from '@/hooks/use-now';
@@ -23,6 +24,7 @@ import { AllergenRow } from './allergen-row';
 export function BasketOverview({ basket }: { basket: Basket }) {
   const { t } = useTranslation();
   const { formatPrice, formatTimeWindow } = useFormatters();
+  const { appendRating } = useRatingLabels();
   const locationLabel = useLocationLabel(basket.partner.location);
 
   return (
@@ -56,7 +58,7 @@ export function BasketOverview({ basket }: { basket: Basket }) {
         <PartnerLinkRow
           partnerId={basket.partner.id}
           title={basket.partner.name}
-          subtitle={locationLabel}
+          subtitle={appendRating(locationLabel, basket.partner.rating)}
         />
         <ListRow
           icon="time-outline"

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { uploadPhoto } from '@/services/api/generated';
+import { uploadDisputePhoto, uploadPhoto } from '@/services/api/generated';
 import type { PhotoFile } from '@/services/device/photo-picker';
 
 // A photo of 500 kB takes over a minute on a weak mobile network.
@@ -14,13 +14,14 @@ function createFormData(file: Blob): FormData {
   return formData;
 }
 
-export function usePhotoUpload() {
+export function usePhotoUpload(isPrivate = false) {
+  const sendPhoto = isPrivate ? uploadDisputePhoto : uploadPhoto;
   const [progressPercent, setProgressPercent] = useState(0);
   const upload = useMutation({
     onMutate: () => setProgressPercent(0),
     mutationFn: async (photoFile: PhotoFile) => {
       const file = photoFile as unknown as Blob;
-      const { data: photo } = await uploadPhoto({
+      const { data: photo } = await sendPhoto({
         body: { file },
         bodySerializer: () => createFormData(file),
         // Without it axios declares a URL-encoded body, which Android refuses for form data.

@@ -3,6 +3,7 @@ import { applyNewMessage, applyReadReceipt, invalidateChat } from '@/hooks/chat/
 import { invalidateFavouriteOffers } from '@/hooks/favourites/use-favourites';
 import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
 import { invalidateOrders } from '@/hooks/orders/order-cache';
+import { invalidateReviews } from '@/hooks/reviews/use-reviews';
 import { invalidateBaskets } from '@/hooks/surplus/use-basket';
 import { checkConnectivity } from '@/services/api/connectivity';
 import type { Notification, OrderUpdate } from '@/services/api/generated';
@@ -16,6 +17,7 @@ function handleOrderUpdate({ area }: OrderUpdate): void {
 
 function handleNotification({ kind }: Notification): void {
   invalidateNotifications();
+  if (kind === 'review' || kind === 'moderation') invalidateReviews();
   if (kind !== 'newBasket') return;
   invalidateBaskets();
   invalidateFavouriteOffers();

@@ -42,6 +42,7 @@ export const orders: typeof fr.orders = {
     handoverFee: 'Handover fee',
     serviceFee: 'Service fee',
     total: 'Total',
+    refunded: 'Refunded to your card',
   },
   code: {
     label: 'Code',

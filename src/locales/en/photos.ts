@@ -2,6 +2,8 @@ import type * as fr from '../fr';
 
 export const photos: typeof fr.photos = {
   label: 'Photo',
+  optionalLabel: 'Photo (optional)',
+  sentBy: 'Photo from {{name}}',
   add: 'Add a photo',
   change: 'Change the photo',
   remove: 'Remove the photo',

@@ -9,6 +9,13 @@ export const pro: typeof fr.pro = {
     title: 'Your partner account is suspended',
     message: 'Your offers are hidden. You can still hand over orders that are already paid.',
   },
+  reply: {
+    open: 'Reply',
+    title: 'Reply to {{name}}',
+    label: 'Your reply',
+    send: 'Send the reply',
+    sent: 'Reply sent',
+  },
   reason: {
     label: 'Reason',
     hint: 'It is sent with the cancellation.',

@@ -40,6 +40,7 @@ export const orders = {
     handoverFee: 'Frais de remise',
     serviceFee: 'Frais de service',
     total: 'Total',
+    refunded: 'Remboursé sur votre carte',
   },
   code: {
     label: 'Code',

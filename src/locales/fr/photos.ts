@@ -1,5 +1,7 @@
 export const photos = {
   label: 'Photo',
+  optionalLabel: 'Photo (facultative)',
+  sentBy: 'Photo envoyée par {{name}}',
   add: 'Ajouter une photo',
   change: 'Changer la photo',
   remove: 'Retirer la photo',

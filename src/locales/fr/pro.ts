@@ -7,6 +7,13 @@ export const pro = {
     title: 'Votre compte partenaire est suspendu',
     message: 'Vos offres sont masquées. Vous pouvez encore remettre les commandes déjà payées.',
   },
+  reply: {
+    open: 'Répondre',
+    title: 'Répondre à {{name}}',
+    label: 'Votre réponse',
+    send: 'Envoyer la réponse',
+    sent: 'Réponse envoyée',
+  },
   reason: {
     label: 'Motif',
     hint: 'Il sera transmis avec l’annulation.',

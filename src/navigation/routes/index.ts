@@ -4,6 +4,7 @@ import { businessRoutes } from './business-routes';
 import { chatRoutes } from './chat-routes';
 import { farmCatalogRoutes } from './farm-catalog-routes';
 import { farmOrderRoutes } from './farm-order-routes';
+import { feedbackRoutes } from './feedback-routes';
 import { moderationRoutes } from './moderation-routes';
 import { notificationRoutes } from './notification-routes';
 import { orderRoutes } from './order-routes';
@@ -19,6 +20,7 @@ export const routes = {
   ...chatRoutes,
   ...farmCatalogRoutes,
   ...farmOrderRoutes,
+  ...feedbackRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
   ...orderRoutes,

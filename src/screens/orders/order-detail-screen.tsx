@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/common/query-view';
 import { Card, ListRow, ScrollScreen, Skeleton, SkeletonGroup } from '@/components/design-system';
+import { OrderDisputeCard, ReportProblemButton } from '@/components/disputes/order-dispute-links';
 import { FarmOrderContents } from '@/components/farm-orders/farm-order-contents';
 import { CancelOrderButton } from '@/components/orders/cancel-order-button';
 import { OrderQuoteCard } from '@/components/orders/order-quote-card';
@@ -12,6 +13,7 @@ import { PickupCodePanel } from '@/components/orders/pickup-code';
 import { PickupDetailsCard } from '@/components/orders/pickup-details-card';
 import { ReceiptButton } from '@/components/orders/receipt-button';
 import { useReminderFooter } from '@/components/orders/reminder-footer';
+import { OrderReview } from '@/components/reviews/order-review';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
 import { spacing } from '@/constants/theme';
 import { useOrder } from '@/hooks/orders/use-order';
@@ -39,12 +41,15 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
           </Card>
           {order.status === 'held' && <HoldReminder order={order} />}
           <OrderStatusNotice order={order} />
+          <OrderDisputeCard order={order} />
+          <OrderReview order={order} />
           <PickupDetailsCard order={order} />
           {hasFarmDetails(order) && <FarmOrderContents order={order} />}
           <OrderQuoteCard order={order} />
           <View style={styles.links}>
             <ReceiptButton order={order} />
             <CancelOrderButton order={order} />
+            <ReportProblemButton order={order} />
           </View>
         </ScrollScreen>
       )}

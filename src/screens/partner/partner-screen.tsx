@@ -11,6 +11,7 @@ import {
   PartnerSkeleton,
 } from '@/components/partners/partner-identity';
 import { ShopOverview } from '@/components/partners/shop-overview';
+import { PartnerReviewSection } from '@/components/reviews/partner-review-section';
 import { SharePartnerButton } from '@/components/sharing/share-buttons';
 import { usePartnerProfile } from '@/hooks/partners/use-partner-profile';
 import { resolveServerUrl } from '@/services/api/server-url';
@@ -43,6 +44,9 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
             <PartnerHeading partner={profile} />
             {profile.baskets && <ShopOverview shop={profile} baskets={profile.baskets} />}
             {profile.farm && <FarmOverview farm={profile} catalog={profile.farm} />}
+            {profile.rating && (
+              <PartnerReviewSection partnerId={profile.id} rating={profile.rating} />
+            )}
             <LegalIdentity partner={profile} />
           </>
         )}
