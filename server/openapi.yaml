@@ -1029,6 +1029,139 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Installation' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Restock alerts
+  /restock-alerts:
+    get:
+      operationId: getRestockAlertIndex
+      summary: Lists the baskets that the user waits for.
+      responses:
+        '200':
+          description: The basket IDs.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RestockAlertIndex' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /restock-alerts/{basketId}:
+    parameters:
+      - $ref: '#/components/parameters/BasketId'
+    put:
+      operationId: addRestockAlert
+      summary: Asks for one notification when a live basket has stock.
+      responses:
+        '204': { description: The user is subscribed. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeRestockAlert
+      summary: Cancels a restock alert.
+      responses:
+        '204': { description: The user is not subscribed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Closures
+  /pro/closures:
+    get:
+      operationId: listClosures
+      summary: Lists the partner's current and future closures, earliest first.
+      x-partner-types: [shop, farm]
+      responses:
+        '200':
+          description: The closures.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClosureList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: addClosure
+      summary: Closes a range of days, and merges the closures that overlap or touch it.
+      x-partner-types: [shop, farm]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ClosedDays' } } }
+      responses:
+        '204': { description: The days are closed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /pro/closures/{closureId}:
+    parameters:
+      - $ref: '#/components/parameters/ClosureId'
+    delete:
+      operationId: removeClosure
+      summary: Reopens the days of a closure.
+      x-partner-types: [shop, farm]
+      responses:
+        '204': { description: The closure is removed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Recurring baskets
+  /pro/recurring-baskets:
+    get:
+      operationId: listRecurringBaskets
+      summary: Lists the shop's recurring baskets by time of day.
+      x-partner-types: [shop]
+      responses:
+        '200':
+          description: The recurring baskets.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RecurringBasketList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createRecurringBasket
+      summary: Creates a recurring basket.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RecurringBasketInput' } } }
+      responses:
+        '201':
+          description: Its ID.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CreatedRecurringBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /pro/recurring-baskets/{recurringBasketId}:
+    parameters:
+      - $ref: '#/components/parameters/RecurringBasketId'
+    put:
+      operationId: updateRecurringBasket
+      summary: Replaces a recurring basket's fields. Its published baskets do not change.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RecurringBasketInput' } } }
+      responses:
+        '204': { description: The fields are saved. }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteRecurringBasket
+      summary: Deletes a recurring basket. Its published baskets stay on sale.
+      x-partner-types: [shop]
+      responses:
+        '204': { description: The recurring basket is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /pro/recurring-baskets/{recurringBasketId}/pause:
+    parameters:
+      - $ref: '#/components/parameters/RecurringBasketId'
+    put:
+      operationId: setRecurringBasketPause
+      summary: Pauses or resumes the publications.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PauseInput' } } }
+      responses:
+        '204': { description: The state is saved. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /pro/recurring-baskets/{recurringBasketId}/occurrences:
+    parameters:
+      - $ref: '#/components/parameters/RecurringBasketId'
+    put:
+      operationId: changeOccurrence
+      summary: Skips or restores one listed day and sets its quantity, until it is published.
+      x-partner-types: [shop]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OccurrenceInput' } } }
+      responses:
+        '204': { description: The day is saved. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Shop management
   /pro/shop-dashboard:
     get:
@@ -1144,6 +1277,8 @@ components:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
 
   parameters:
+    ClosureId: { name: closureId, in: path, required: true, schema: { type: string, format: uuid } }
+    RecurringBasketId: { name: recurringBasketId, in: path, required: true, schema: { type: string, format: uuid } }
     BasketId: { name: basketId, in: path, required: true, schema: { type: string, format: uuid } }
     OrderId: { name: orderId, in: path, required: true, schema: { type: string, format: uuid } }
     PartnerId: { name: partnerId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -1201,6 +1336,7 @@ components:
         - account_suspended
         - already_collected
         - already_disputed
+        - already_published
         - already_replied
         - already_reviewed
         - basket_locked
@@ -1244,6 +1380,7 @@ components:
         - too_many_farm_requests
         - too_many_holds
         - too_many_products
+        - too_many_recurring_baskets
         - total_mismatch
         - unauthorized
         - unsupported_media_type
@@ -1259,6 +1396,7 @@ components:
       enum:
         - before_availability
         - before_start
+        - closed
         - discount_too_small
         - in_past
         - invalid
@@ -1652,6 +1790,8 @@ components:
         legalName: { type: string }
         siret: { type: string }
         farm: { $ref: '#/components/schemas/FarmCatalog' }
+        closure: { $ref: '#/components/schemas/ClosedDays' }
+        nextBasket: { $ref: '#/components/schemas/NextBasket' }
         baskets:
           description: A shop's live baskets by slot start, with the sold-out ones last.
           type: array
@@ -2316,6 +2456,7 @@ components:
       type: string
       enum:
         - newBasket
+        - restock
         - message
         - farmAnswer
         - relayDropOff
@@ -2393,6 +2534,7 @@ components:
       type: object
       description: Maps each `type` that the server sends to its `data`.
       properties:
+        basket.restocked: { $ref: '#/components/schemas/BasketRestock' }
         message.new: { $ref: '#/components/schemas/Message' }
         message.rejected: { $ref: '#/components/schemas/MessageRejection' }
         message.removed: { type: object }
@@ -2401,6 +2543,7 @@ components:
         pong: { type: object }
         read: { $ref: '#/components/schemas/ReadReceipt' }
         ready: { type: object }
+        recurringBasket.published: { type: object, description: Sent to the shop. }
         user.updated: { type: object, description: The user or their business has changed. }
     SocketCredentials:
       type: object
@@ -2438,6 +2581,146 @@ components:
         orderId: { type: string, format: uuid }
         area: { $ref: '#/components/schemas/Area' }
         status: { $ref: '#/components/schemas/OrderStatus' }
+
+    # Restock alerts
+    RestockAlertIndex:
+      type: object
+      required: [basketIds]
+      properties:
+        basketIds: { type: array, items: { type: string, format: uuid }, x-go-name: BasketIDs }
+    BasketRestock:
+      type: object
+      description: Sent to the subscribers, whose alerts have now ended.
+      required: [basketId]
+      properties:
+        basketId: { type: string, format: uuid }
+
+    # Closures
+    ClosedDays:
+      type: object
+      description: Days in America/Cayenne. Both are included.
+      required: [firstDay, lastDay]
+      properties:
+        firstDay: { type: string, format: date }
+        lastDay: { type: string, format: date, description: At most 365 days ahead. }
+    Closure:
+      allOf:
+        - $ref: '#/components/schemas/ClosedDays'
+        - type: object
+          required: [id, orderCount, basketCount]
+          properties:
+            id: { type: string, format: uuid }
+            orderCount:
+              type: integer
+              description: Paid or answered orders with a window in these days.
+            basketCount: { type: integer, description: Live baskets with a slot in these days. }
+    ClosureList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Closure' } }
+
+    # Recurring baskets
+    BasketSchedule:
+      type: object
+      required: [weekdays, startMinute, durationMinutes, leadMinutes]
+      properties:
+        weekdays:
+          type: array
+          description: The days on which the slot starts. 1 is Monday.
+          minItems: 1
+          uniqueItems: true
+          items: { type: integer, minimum: 1, maximum: 7 }
+        startMinute:
+          type: integer
+          description: Counts from midnight in America/Cayenne.
+          minimum: 0
+          maximum: 1439
+        durationMinutes: { type: integer, minimum: 1, maximum: 1440 }
+        leadMinutes:
+          type: integer
+          description: The time from the publication to the start of the slot.
+          minimum: 5
+          maximum: 1440
+    RecurringBasketInput:
+      type: object
+      required: [title, description, category, allergens, photoId, originalValueCents, priceCents, quantity, schedule]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 80 }
+        description: { type: string, maxLength: 500 }
+        category: { $ref: '#/components/schemas/BasketCategory' }
+        allergens: { $ref: '#/components/schemas/Allergens' }
+        photoId: { type: string, format: uuid }
+        originalValueCents: { type: integer, minimum: 1, maximum: 100000 }
+        priceCents: { type: integer, minimum: 1, maximum: 100000 }
+        quantity: { type: integer, minimum: 1, maximum: 1000000 }
+        schedule: { $ref: '#/components/schemas/BasketSchedule' }
+    CreatedRecurringBasket:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+    RecurringBasket:
+      type: object
+      required: [id, title, description, category, allergens, photo, originalValueCents, priceCents, quantity, schedule, isPaused, occurrences]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        description: { type: string }
+        category: { $ref: '#/components/schemas/BasketCategory' }
+        allergens: { $ref: '#/components/schemas/Allergens' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        originalValueCents: { type: integer }
+        priceCents: { type: integer }
+        quantity: { type: integer }
+        schedule: { $ref: '#/components/schemas/BasketSchedule' }
+        isPaused: { type: boolean }
+        occurrences:
+          type: array
+          description: The next seven. A published one is listed until its slot ends.
+          items: { $ref: '#/components/schemas/Occurrence' }
+    RecurringBasketList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecurringBasket' } }
+    OccurrenceStatus:
+      type: string
+      description: The occurrences of a suspended shop are `paused`.
+      enum: [scheduled, published, skipped, closed, paused]
+    Occurrence:
+      type: object
+      description: One day of a recurring basket. Once published, `basket` holds its current values.
+      required: [day, status, publishesAt, slot, quantity]
+      properties:
+        day: { type: string, format: date }
+        status: { $ref: '#/components/schemas/OccurrenceStatus' }
+        publishesAt: { type: string, format: date-time }
+        slot: { $ref: '#/components/schemas/TimeWindow' }
+        quantity: { type: integer }
+        basket: { $ref: '#/components/schemas/ShopBasket' }
+    OccurrenceInput:
+      type: object
+      required: [day, isSkipped, quantity]
+      properties:
+        day: { type: string, format: date }
+        isSkipped: { type: boolean }
+        quantity: { type: integer, minimum: 1, maximum: 1000000 }
+    PauseInput:
+      type: object
+      required: [isPaused]
+      properties:
+        isPaused: { type: boolean }
+    NextBasket:
+      type: object
+      description: The recurring basket that a shop publishes next.
+      required: [title, photo, priceCents, publishesAt, slot]
+      properties:
+        title: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        priceCents: { type: integer }
+        publishesAt: { type: string, format: date-time }
+        slot: { $ref: '#/components/schemas/TimeWindow' }
 
     # Shop management
     BasketInput:
@@ -2492,7 +2775,7 @@ components:
     ShopDashboard:
       type: object
       description: The counts are numbers of baskets.
-      required: [toHandOverCount, collectedCount, onSaleCount, reservations]
+      required: [toHandOverCount, collectedCount, onSaleCount, reservations, recurringBaskets]
       properties:
         toHandOverCount: { type: integer }
         collectedCount: { type: integer }
@@ -2502,6 +2785,7 @@ components:
           description: At most 100 of today's orders, those to hand over first.
           items: { $ref: '#/components/schemas/Order' }
         republishSuggestion: { $ref: '#/components/schemas/ShopBasket' }
+        recurringBaskets: { type: array, items: { $ref: '#/components/schemas/RecurringBasket' } }
     CancellationInput:
       type: object
       required: [reason]

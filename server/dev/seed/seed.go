@@ -32,6 +32,8 @@ var initialSteps = []step{
 	createReports,
 	createShopConversation,
 	createFavourites,
+	createRecurringBasket,
+	createClosure,
 }
 
 // startupSteps run on every start, at the current time, so that the app has content at any hour.

@@ -28,6 +28,8 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/recurring"
+	"katouri/server/internal/restock"
 	"katouri/server/internal/reviews"
 	"katouri/server/internal/whatsapp"
 )
@@ -60,6 +62,8 @@ type Handlers struct {
 	Partners      *partners.Service
 	Payments      *payments.Service
 	Photos        *photos.Service
+	Recurring     *recurring.Service
+	Restock       *restock.Service
 	Reviews       *reviews.Service
 	WhatsApp      *whatsapp.Service
 }

@@ -22,6 +22,13 @@ func (h *Handlers) GetPartnerProfile(ctx context.Context, request GetPartnerProf
 		LegalName:   profile.LegalName,
 		Siret:       profile.SIRET,
 	}
+	closure, err := h.Catalog.FindAnnouncedClosure(ctx, profile.ID)
+	if err != nil {
+		return nil, err
+	}
+	if closure != nil {
+		response.Closure = new(toClosedDays(*closure))
+	}
 	if profile.Type == partners.TypeFarm {
 		farmCatalog, err := h.Catalog.GetFarmCatalog(ctx, profile.ID)
 		if err != nil {
@@ -35,6 +42,9 @@ func (h *Handlers) GetPartnerProfile(ctx context.Context, request GetPartnerProf
 			return nil, err
 		}
 		response.Baskets = new(mapSlice(offers[profile.ID].Baskets, h.toBasket))
+		if response.NextBasket, err = h.findNextBasket(ctx, profile.ID); err != nil {
+			return nil, err
+		}
 	}
 	return response, nil
 }

@@ -7,11 +7,16 @@ func (h *Handlers) GetShopDashboard(ctx context.Context, _ GetShopDashboardReque
 	if err != nil {
 		return nil, err
 	}
+	overviews, err := h.Recurring.ListOverviews(ctx, getPartner(ctx).ID)
+	if err != nil {
+		return nil, err
+	}
 	response := GetShopDashboard200JSONResponse{
-		ToHandOverCount: dashboard.ToHandOverCount,
-		CollectedCount:  dashboard.CollectedCount,
-		OnSaleCount:     dashboard.OnSaleCount,
-		Reservations:    h.toOrders(ctx, dashboard.Reservations),
+		ToHandOverCount:  dashboard.ToHandOverCount,
+		CollectedCount:   dashboard.CollectedCount,
+		OnSaleCount:      dashboard.OnSaleCount,
+		Reservations:     h.toOrders(ctx, dashboard.Reservations),
+		RecurringBaskets: mapSlice(overviews, h.toRecurringBasket),
 	}
 	if dashboard.RepublishSuggestion != nil {
 		response.RepublishSuggestion = new(h.toShopBasket(*dashboard.RepublishSuggestion))

@@ -19,6 +19,7 @@ const (
 	TooSmall        Reason = "too_small"
 	TooLarge        Reason = "too_large"
 	InPast          Reason = "in_past"
+	TooFarAhead     Reason = "too_far_ahead"
 	BeforeStart     Reason = "before_start"
 	NotMobileNumber Reason = "not_mobile_number"
 )

@@ -20,6 +20,8 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
+	"katouri/server/internal/recurring"
+	"katouri/server/internal/restock"
 	"katouri/server/internal/reviews"
 	"katouri/server/internal/sms"
 	"katouri/server/internal/whatsapp"
@@ -61,6 +63,8 @@ type Application struct {
 	Partners      *partners.Service
 	Payments      *payments.Service
 	Photos        *photos.Service
+	Recurring     *recurring.Service
+	Restock       *restock.Service
 	Reviews       *reviews.Service
 	WhatsApp      *whatsapp.Service
 }
@@ -105,6 +109,10 @@ func (a *Application) createServices() (err error) {
 	a.WhatsApp = &whatsapp.Service{Pool: a.Pool, Clock: a.Clock, Publisher: a.Publisher, Settings: a.Config.WhatsApp}
 	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}
 	a.Favourites = &favourites.Service{Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Notifications: a.Notifications}
+	a.Recurring = &recurring.Service{Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Publisher: a.Publisher}
+	a.Restock = &restock.Service{
+		Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog, Notifications: a.Notifications, Publisher: a.Publisher,
+	}
 	a.Chat = chat.NewService(a.Pool, a.Clock, a.Publisher, a.Notifications)
 	a.Orders = &orders.Service{
 		Pool:          a.Pool,

@@ -29,6 +29,7 @@ func (a *Application) ListJobs() []Job {
 		{"send-refunds", "@every 10s", a.Payments.SendRefunds},
 		a.getNotificationJob(),
 		{"send-mail", "@every 5s", a.Mail.SendQueuedMail},
+		{"publish-recurring-baskets", "@every 30s", a.Recurring.PublishDueBaskets},
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
 		{"remind-farmers", "@every 1m", a.Orders.RemindFarmers},
 		{"close-refunded-disputes", "@every 10s", a.Disputes.CloseRefundedDisputes},
@@ -37,6 +38,8 @@ func (a *Application) ListJobs() []Job {
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
 		{"delete-expired-notifications", "@hourly", a.Notifications.DeleteExpiredNotifications},
 		{"delete-expired-codes", "@hourly", a.Accounts.DeleteExpiredCodes},
+		{"delete-expired-closures", "@hourly", a.Catalog.DeleteExpiredClosures},
+		{"delete-expired-restock-alerts", "@hourly", a.Restock.DeleteExpiredAlerts},
 		{"delete-expired-password-attempts", "@hourly", a.Accounts.DeleteExpiredPasswordAttempts},
 		{"delete-expired-whatsapp-rows", "@hourly", a.WhatsApp.DeleteExpiredRows},
 	}

@@ -14,6 +14,7 @@ func (a *Application) getNotificationJob() Job {
 		return errors.Join(
 			a.Orders.NotifyOrderEvents(ctx),
 			a.Favourites.NotifyFollowers(ctx),
+			a.Restock.NotifySubscribers(ctx),
 			a.Notifications.SendQueuedNotifications(ctx),
 		)
 	}}

@@ -47,6 +47,8 @@ func (a *Application) createRouter() error {
 		Partners:      a.Partners,
 		Payments:      a.Payments,
 		Photos:        a.Photos,
+		Recurring:     a.Recurring,
+		Restock:       a.Restock,
 		Reviews:       a.Reviews,
 		WhatsApp:      a.WhatsApp,
 	}

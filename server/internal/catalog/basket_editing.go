@@ -15,7 +15,7 @@ import (
 func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input BasketInput) (ShopBasket, error) {
 	basketID := database.NewID()
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-		return s.insertBasket(ctx, tx, shop, basketID, input)
+		return s.InsertBasket(ctx, tx, shop, basketID, input)
 	})
 	if err != nil {
 		return ShopBasket{}, fmt.Errorf("create basket: %w", err)
@@ -23,8 +23,9 @@ func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input
 	return s.GetShopBasket(ctx, shop.ID, basketID)
 }
 
-func (s *Service) insertBasket(ctx context.Context, tx *database.Tx, shop partners.Partner, basketID uuid.UUID, input BasketInput) error {
-	input, err := s.parseBasketInput(ctx, tx, shop, input, true)
+// InsertBasket is CreateBasket in the caller's transaction.
+func (s *Service) InsertBasket(ctx context.Context, tx *database.Tx, shop partners.Partner, basketID uuid.UUID, input BasketInput) error {
+	input, err := s.ParseBasketInput(ctx, tx, shop, input, true)
 	if err != nil {
 		return err
 	}
@@ -51,12 +52,15 @@ func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, baske
 			return err
 		}
 		isPublication := basket.Status == BasketDraft && input.IsPublished
-		input, err := s.parseBasketInput(ctx, tx, shop, input, isPublication || !input.SlotStart.Equal(basket.SlotStart))
+		input, err := s.ParseBasketInput(ctx, tx, shop, input, isPublication || !input.SlotStart.Equal(basket.SlotStart))
 		if err != nil {
 			return err
 		}
 		if err := checkBasketChange(basket, input); err != nil {
 			return err
+		}
+		if basket.Status == BasketSoldOut {
+			s.Notifications.RequestDispatch(tx) // A higher quantity makes restock alerts due.
 		}
 		if err := writeBasketFields(ctx, tx, basketID, input); err != nil || !isPublication {
 			return err

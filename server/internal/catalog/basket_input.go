@@ -35,9 +35,9 @@ type BasketInput struct {
 	IsPublished        bool
 }
 
-// parseBasketInput checks the rules that the contract's schema cannot express, and trims the texts.
+// ParseBasketInput checks the rules that the contract's schema cannot express, and trims the texts.
 // A start in the past is accepted only if isStartNew is false.
-func (s *Service) parseBasketInput(ctx context.Context, tx *database.Tx, shop partners.Partner, input BasketInput, isStartNew bool) (BasketInput, error) {
+func (s *Service) ParseBasketInput(ctx context.Context, tx *database.Tx, shop partners.Partner, input BasketInput, isStartNew bool) (BasketInput, error) {
 	if err := shop.RequireApproved(); err != nil {
 		return BasketInput{}, err
 	}

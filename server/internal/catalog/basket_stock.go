@@ -42,14 +42,23 @@ func explainRefusedDecrement(ctx context.Context, tx *database.Tx, basketID uuid
 	if err != nil {
 		return err
 	}
-	if status := basket.GetStatusAt(now); !status.isLive() {
-		return apperror.New(codeBasketUnavailable, "basket has status %s", status)
+	if err := basket.RequireLive(now); err != nil {
+		return err
 	}
 	return apperror.New(codeSoldOut, "quantity %d exceeds remaining %d", quantity, basket.Remaining)
 }
 
+// RequireLive returns an error unless the basket is on sale or sold out.
+func (b Basket) RequireLive(now time.Time) error {
+	if status := b.GetStatusAt(now); !status.isLive() {
+		return apperror.New(codeBasketUnavailable, "basket has status %s", status)
+	}
+	return nil
+}
+
 // IncrementStock returns quantity to a basket. It reopens a sold-out basket, and no other.
 func (s *Service) IncrementStock(ctx context.Context, tx *database.Tx, basketID uuid.UUID, quantity int) error {
+	s.Notifications.RequestDispatch(tx) // Restock alerts may be due.
 	_, err := tx.Exec(ctx, `
 		UPDATE baskets SET
 			remaining = remaining + $2,

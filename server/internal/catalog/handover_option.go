@@ -33,6 +33,8 @@ type HandoverOption struct {
 	RelayPoint   *RelayPoint `db:"-"`
 	// DeliveryMunicipalityCodes is empty unless the mode is HandoverDelivery.
 	DeliveryMunicipalityCodes []string
+	// ClosedPeriods are the farm's closures.
+	ClosedPeriods ClosedPeriods
 }
 
 // fromOfferedOptions leaves out the options whose relay point is not approved.
@@ -40,11 +42,16 @@ const fromOfferedOptions = `
 	FROM handover_options LEFT JOIN relay_points ON relay_points.id = relay_point_id
 	WHERE relay_points.is_approved IS NOT FALSE `
 
-// FindNextWindow returns the option's first window that starts at or after notBefore.
+// FindNextWindow returns the option's first window that starts at or after notBefore, outside
+// the farm's closures.
 func (o HandoverOption) FindNextWindow(notBefore time.Time) TimeWindow {
 	var occurrences []TimeWindow
 	for _, weeklyWindow := range o.WeeklyWindows {
-		occurrences = append(occurrences, weeklyWindow.findNextOccurrence(notBefore))
+		occurrence := weeklyWindow.findNextOccurrence(notBefore)
+		for o.ClosedPeriods.HasOverlap(occurrence) {
+			occurrence = weeklyWindow.findNextOccurrence(occurrence.End)
+		}
+		occurrences = append(occurrences, occurrence)
 	}
 	return slices.MinFunc(occurrences, compareWindowStarts)
 }
@@ -53,6 +60,7 @@ func (o HandoverOption) FindNextWindow(notBefore time.Time) TimeWindow {
 func ListHandoverOptions(ctx context.Context, db database.Querier, farmIDs ...uuid.UUID) ([]HandoverOption, error) {
 	options, err := database.QueryAll[HandoverOption](ctx, db, `
 		SELECT handover_options.id, partner_id, mode, weekly_windows, relay_point_id, delivery_municipality_codes,
+			ARRAY(SELECT ROW(starts_at, ends_at) FROM closures WHERE partner_id = handover_options.partner_id) AS closed_periods,
 			coalesce(relay_points.fee_cents, delivery_fee_cents, 0) AS fee_cents`+fromOfferedOptions+`
 			AND partner_id = ANY($1)
 		ORDER BY array_position(ARRAY['farm', 'relay', 'delivery'], mode), relay_points.name, relay_point_id`, farmIDs)

@@ -116,3 +116,12 @@ func (s *Service) ListShopBaskets(ctx context.Context, shopID uuid.UUID, isActiv
 	}
 	return database.NewPage(baskets, page, ShopBasket.getCursor), nil
 }
+
+// ListShopBasketsByID returns baskets in no particular order. The caller has checked their owner.
+func (s *Service) ListShopBasketsByID(ctx context.Context, basketIDs []uuid.UUID) ([]ShopBasket, error) {
+	baskets, err := database.QueryAll[ShopBasket](ctx, s.Pool, selectShopBaskets+`WHERE baskets.id = ANY($1)`, basketIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list baskets %v: %w", basketIDs, err)
+	}
+	return baskets, nil
+}

@@ -15,6 +15,7 @@ type Kind string
 // The kinds.
 const (
 	KindNewBasket       Kind = "newBasket"
+	KindRestock         Kind = "restock"
 	KindMessage         Kind = "message"
 	KindFarmAnswer      Kind = "farmAnswer"
 	KindRelayDropOff    Kind = "relayDropOff"

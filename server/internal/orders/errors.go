@@ -34,7 +34,7 @@ var (
 
 const (
 	reasonBeforeAvailability apperror.Reason = "before_availability"
-	reasonTooFarAhead        apperror.Reason = "too_far_ahead"
+	reasonClosed             apperror.Reason = "closed"
 )
 
 // TotalMismatchError refuses a payment for another total than the order's, and carries its quote.

@@ -33,6 +33,8 @@ type HandoverOffer struct {
 	// Location has no address for a delivery, and the coordinates of the customer's town hall.
 	Location municipalities.Location
 	Window   catalog.TimeWindow
+	// closedPeriods is set on a proposal only.
+	closedPeriods catalog.ClosedPeriods
 }
 
 // OptionWindow is the window that an answer gives to one handover option.
@@ -62,7 +64,10 @@ func (s *Service) buildProposals(ctx context.Context, db database.Querier, farm 
 	earliestStart := findEarliestStart(details.Lines, s.Clock.Now().Add(proposalLeadTime))
 	var offers []HandoverOffer
 	for _, option := range options {
-		offer := HandoverOffer{OptionID: option.ID, Mode: option.Mode, FeeCents: option.FeeCents, Window: option.FindNextWindow(earliestStart)}
+		offer := HandoverOffer{
+			OptionID: option.ID, Mode: option.Mode, FeeCents: option.FeeCents,
+			Window: option.FindNextWindow(earliestStart), closedPeriods: option.ClosedPeriods,
+		}
 		switch option.Mode {
 		case catalog.HandoverFarm:
 			offer.Location = farm.Location
@@ -106,25 +111,29 @@ func selectOffers(proposals []HandoverOffer, windows []OptionWindow, lines []Far
 		if findOffer(offers, window.OptionID) != nil {
 			violations.Add(field+".optionId", apperror.Invalid)
 		}
-		validateWindow(violations, field+".window", window.Window, now, findEarliestStart(lines, now))
+		validateWindow(violations, field+".window", window.Window, *offer, now, findEarliestStart(lines, now))
 		offer.Window = window.Window
 		offers = append(offers, *offer)
 	}
 	return offers, violations.Err()
 }
 
-func validateWindow(violations apperror.Violations, field string, window catalog.TimeWindow, now, earliestStart time.Time) {
+func validateWindow(violations apperror.Violations, field string, window catalog.TimeWindow, proposal HandoverOffer, now, earliestStart time.Time) {
+	// A long closure can move the proposed window itself past the limit.
+	isNearProposal := window.Start.Sub(proposal.Window.Start) <= clock.Week
 	switch {
 	case !window.Start.After(now):
 		violations.Add(field+".start", apperror.InPast)
 	case window.Start.Before(earliestStart):
 		violations.Add(field+".start", reasonBeforeAvailability)
-	case window.Start.Sub(earliestStart) > maxWindowDaysAhead*clock.Day:
-		violations.AddLimit(field+".start", reasonTooFarAhead, maxWindowDaysAhead)
+	case window.Start.Sub(earliestStart) > maxWindowDaysAhead*clock.Day && !isNearProposal:
+		violations.AddLimit(field+".start", apperror.TooFarAhead, maxWindowDaysAhead)
 	case !window.End.Truncate(time.Second).After(window.Start):
 		violations.Add(field+".end", apperror.BeforeStart)
 	case window.End.Sub(window.Start) > maxWindowHours*time.Hour:
 		violations.AddLimit(field+".end", apperror.TooLarge, maxWindowHours)
+	case proposal.closedPeriods.HasOverlap(window):
+		violations.Add(field+".start", reasonClosed)
 	}
 }
 

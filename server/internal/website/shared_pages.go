@@ -15,6 +15,7 @@ type partnerPage struct {
 	partners.Profile
 	catalog.FarmCatalog
 	Baskets           []catalog.Basket
+	Closure           *catalog.TimeWindow
 	IsFromEndedBasket bool
 }
 
@@ -55,10 +56,14 @@ func (h *Handlers) loadPartnerPage(ctx context.Context, partnerID uuid.UUID) (pa
 	if err != nil {
 		return partnerPage{}, err
 	}
+	closure, err := h.Catalog.FindAnnouncedClosure(ctx, partnerID)
+	if err != nil {
+		return partnerPage{}, err
+	}
 	if profile.Type == partners.TypeFarm {
 		farmCatalog, err := h.Catalog.GetFarmCatalog(ctx, partnerID)
-		return partnerPage{Profile: profile, FarmCatalog: farmCatalog}, err
+		return partnerPage{Profile: profile, Closure: closure, FarmCatalog: farmCatalog}, err
 	}
 	offers, err := h.Catalog.ListPartnerOffers(ctx, partnerID)
-	return partnerPage{Profile: profile, Baskets: offers[partnerID].Baskets}, err
+	return partnerPage{Profile: profile, Closure: closure, Baskets: offers[partnerID].Baskets}, err
 }

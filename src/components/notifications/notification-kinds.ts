@@ -9,6 +9,7 @@ const optionsByKind: Record<NotificationKind, KindOptions> = {
   farmRequest: { icon: 'mail-unread-outline', partnerTypes: ['farm'] },
   requestReminder: { icon: 'hourglass-outline', partnerTypes: ['farm'] },
   newBasket: { icon: 'basket-outline' },
+  restock: { icon: 'refresh-outline' },
   message: { icon: 'chatbubble-ellipses-outline' },
   farmAnswer: { icon: 'leaf-outline' },
   relayDropOff: { icon: 'location-outline' },

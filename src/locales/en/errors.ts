@@ -6,6 +6,7 @@ const codes: typeof fr.errors.codes = {
   already_disputed: 'You have already reported a problem with this order.',
   already_replied: 'You have already replied.',
   already_reviewed: 'You have already reviewed this order.',
+  already_published: 'This basket has just gone on sale. Change it from your offers.',
   basket_locked: 'The price and the slot cannot change while orders are active.',
   basket_unavailable: 'This basket is no longer on sale.',
   body_too_large: 'This file or text is too large.',
@@ -49,6 +50,8 @@ const codes: typeof fr.errors.codes = {
   too_many_farm_requests: 'You already have five unanswered requests with this farm.',
   too_many_holds: 'You already have three unpaid reservations. Pay for one or cancel it.',
   too_many_products: 'You already have 200 products. Remove one to add another.',
+  too_many_recurring_baskets:
+    'You have reached the limit of 10 recurring baskets. Delete one first.',
   total_mismatch: 'The total has changed. Check it before you pay.',
   unauthorized: 'Your session has expired. Sign in again.',
   unsupported_media_type: 'Choose a JPEG, PNG or WebP photo.',
@@ -58,6 +61,7 @@ const codes: typeof fr.errors.codes = {
 const fields: typeof fr.errors.fields = {
   before_availability: 'One of the products is not harvested yet on that date.',
   before_start: 'The end must be after the start.',
+  closed: 'You are closed on that date.',
   discount_too_small: 'The discount must be at least 30 %.',
   in_past: 'This time has already passed.',
   invalid: 'This value is not valid.',

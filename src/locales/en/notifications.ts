@@ -15,6 +15,7 @@ export const notifications: typeof fr.notifications = {
     moderation: 'Moderation decisions',
     requestReminder: 'Requests waiting for 24 hours',
     newBasket: 'New baskets from my favourites',
+    restock: 'Baskets back in stock',
     message: 'Messages',
     farmAnswer: 'Farmers’ answers',
     relayDropOff: 'Arrivals at a relay point',

@@ -8,6 +8,7 @@ const codes: Record<ApiErrorCode, string> = {
   already_disputed: 'Vous avez déjà signalé un problème sur cette commande.',
   already_replied: 'Vous avez déjà répondu.',
   already_reviewed: 'Vous avez déjà donné votre avis sur cette commande.',
+  already_published: 'Ce panier vient d’être mis en vente. Modifiez-le depuis vos offres.',
   basket_locked: 'Le prix et le créneau ne changent pas tant que des commandes sont en cours.',
   basket_unavailable: 'Ce panier n’est plus en vente.',
   body_too_large: 'Ce fichier ou ce texte est trop volumineux.',
@@ -52,6 +53,8 @@ const codes: Record<ApiErrorCode, string> = {
   too_many_farm_requests: 'Vous avez déjà cinq demandes sans réponse auprès de cette ferme.',
   too_many_holds: 'Vous avez déjà trois réservations à payer. Payez-en une ou annulez-la.',
   too_many_products: 'Vous avez déjà 200 produits. Retirez-en un pour en ajouter un autre.',
+  too_many_recurring_baskets:
+    'Vous avez atteint la limite de 10 paniers récurrents. Supprimez-en un d’abord.',
   total_mismatch: 'Le total a changé. Vérifiez-le avant de payer.',
   unauthorized: 'Votre session a expiré. Reconnectez-vous.',
   unsupported_media_type: 'Choisissez une photo au format JPEG, PNG ou WebP.',
@@ -61,6 +64,7 @@ const codes: Record<ApiErrorCode, string> = {
 const fields: Record<FieldErrorReason, string> = {
   before_availability: 'Un des produits n’est pas encore récolté à cette date.',
   before_start: 'La fin doit être après le début.',
+  closed: 'Cette date tombe pendant une de vos fermetures.',
   discount_too_small: 'Il faut au moins 30 % de réduction.',
   in_past: 'Ce moment est déjà passé.',
   invalid: 'Cette valeur n’est pas valide.',

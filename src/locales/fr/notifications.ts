@@ -14,6 +14,7 @@ export const notifications = {
     moderation: 'Décisions de modération',
     requestReminder: 'Demandes en attente depuis 24 heures',
     newBasket: 'Nouveaux paniers de mes favoris',
+    restock: 'Paniers de nouveau disponibles',
     message: 'Messages',
     farmAnswer: 'Réponses des fermes',
     relayDropOff: 'Arrivées au point relais',
