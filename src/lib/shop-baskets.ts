@@ -9,11 +9,7 @@ import { formatPriceInput } from './money';
 /** A valid form or a `ShopBasket`. */
 type BasketContent = z.output<typeof basketContentSchema>;
 
-export function toBasketInput(
-  content: BasketContent,
-  slot: TimeWindow,
-  status: BasketInput['status'] = 'published',
-): BasketInput {
+export function toContentInput(content: BasketContent) {
   return {
     title: content.title,
     description: content.description,
@@ -23,6 +19,16 @@ export function toBasketInput(
     originalValueCents: content.originalValueCents,
     priceCents: content.priceCents,
     quantity: content.quantity,
+  };
+}
+
+export function toBasketInput(
+  content: BasketContent,
+  slot: TimeWindow,
+  status: BasketInput['status'] = 'published',
+): BasketInput {
+  return {
+    ...toContentInput(content),
     slotStart: slot.start,
     slotEnd: slot.end,
     status,

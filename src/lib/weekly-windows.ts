@@ -19,13 +19,13 @@ const REFERENCE_MONDAY = '2024-01-01T12:00:00Z';
 /** The weekly windows that share one time range. The times have the form "08:00". */
 export type WindowGroup = { weekdays: number[]; startTime: string; endTime: string };
 
-function formatMinuteOfDay(minuteOfDay: number): string {
+export function formatMinuteOfDay(minuteOfDay: number): string {
   return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
 }
 
-function parseMinuteOfDay(time: string): number {
+export function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
 }
 
@@ -62,14 +62,20 @@ export function formatWeekday(
   return formatDatePattern(addCalendarDays(REFERENCE_MONDAY, weekday - 1), pattern, language);
 }
 
+/** Returns "Mercredi, samedi", and abbreviates three days or more. */
+export function formatWeekdays(weekdays: number[], language: Language): string {
+  const pattern = weekdays.length > 2 ? 'EEE' : 'EEEE';
+  const names = weekdays.map((weekday) => formatWeekday(weekday, pattern, language));
+  return capitalizeFirstLetter(names.join(', '));
+}
+
 /** Returns one line per time range, such as "Mercredi, samedi · 07:00 – 13:00". */
 export function formatWeeklyWindows(windows: WeeklyWindow[], language: Language): string {
   return groupWeeklyWindows(windows)
-    .map(({ weekdays, startTime, endTime }) => {
-      const pattern = weekdays.length > 2 ? 'EEE' : 'EEEE';
-      const days = weekdays.map((weekday) => formatWeekday(weekday, pattern, language)).join(', ');
-      return `${capitalizeFirstLetter(days)} · ${startTime} – ${endTime}`;
-    })
+    .map(
+      ({ weekdays, startTime, endTime }) =>
+        `${formatWeekdays(weekdays, language)} · ${startTime} – ${endTime}`,
+    )
     .join('\n');
 }
 

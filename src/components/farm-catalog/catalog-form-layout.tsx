@@ -24,6 +24,8 @@ type CatalogFormLayoutProps = {
   saveMutation: MutationState;
   onSave: () => void;
   disabledReason?: string;
+  /** Replaces the root error above the save button. */
+  errorSummary?: ReactNode;
   /** Undefined for something that has not been saved yet. */
   removal: Removal | undefined;
   children: ReactNode;
@@ -31,7 +33,7 @@ type CatalogFormLayoutProps = {
 
 /** The save, remove and discard controls of the form in the enclosing `FormProvider`. */
 export function CatalogFormLayout(props: CatalogFormLayoutProps) {
-  const { saveMutation, onSave, disabledReason, removal, children } = props;
+  const { saveMutation, onSave, disabledReason, errorSummary, removal, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { errors, isDirty } = useFormState();
@@ -46,7 +48,8 @@ export function CatalogFormLayout(props: CatalogFormLayoutProps) {
 
   const footer = (
     <>
-      {!!errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
+      {errorSummary ??
+        (!!errors.root?.message && <Notice tone="danger" message={errors.root.message} />)}
       <Button
         label={t('farmCatalog.save')}
         isLoading={saveMutation.isPending}

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClosuresMenuRow } from '@/components/closures/use-closures-menu-row';
 import type { ListRow } from '@/components/design-system';
 
 /** The rows of the Pro menu that lead to a farm's catalog. */
 export function useFarmCatalogMenu(): ComponentProps<typeof ListRow>[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closuresMenuRow = useClosuresMenuRow();
   return [
     {
       icon: 'leaf-outline',
@@ -27,5 +29,6 @@ export function useFarmCatalogMenu(): ComponentProps<typeof ListRow>[] {
       subtitle: t('farmCatalog.relayPoints.menuHint'),
       onPress: () => navigation.navigate('RelayPoints'),
     },
+    closuresMenuRow,
   ];
 }

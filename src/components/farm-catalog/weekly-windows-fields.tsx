@@ -2,24 +2,13 @@ import { useController, useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TimeRangeFields } from '@/components/common/time-field';
-import {
-  Button,
-  Card,
-  Chip,
-  ChipGroup,
-  Field,
-  SectionHeading,
-  Text,
-} from '@/components/design-system';
-import { useFormatters } from '@/hooks/use-formatters';
-import { capitalizeFirstLetter } from '@/lib/dates';
+import { WeekdaysField } from '@/components/common/weekdays-field';
+import { Button, Card, SectionHeading, Text } from '@/components/design-system';
 import {
   MAX_WINDOW_GROUP_COUNT,
   NEW_WINDOW_GROUP,
   type HandoverFormValues,
 } from '@/lib/farm-catalog-forms';
-import { toggleValue } from '@/lib/lists';
-import { formatWeekday, WEEKDAYS } from '@/lib/weekly-windows';
 
 export function WeeklyWindowsFields() {
   const { t } = useTranslation();
@@ -34,7 +23,7 @@ export function WeeklyWindowsFields() {
       </Text>
       {groups.map((group, index) => (
         <Card key={group.id}>
-          <WeekdaysField index={index} />
+          <WindowDaysField index={index} />
           <WindowTimeFields index={index} />
           {groups.length > 1 && (
             <Button
@@ -58,27 +47,18 @@ export function WeeklyWindowsFields() {
   );
 }
 
-function WeekdaysField({ index }: { index: number }) {
+function WindowDaysField({ index }: { index: number }) {
   const { t } = useTranslation();
-  const { language } = useFormatters();
   const { control } = useFormContext<HandoverFormValues>();
   const { field, fieldState } = useController({ control, name: `windowGroups.${index}.weekdays` });
 
   return (
-    <Field label={t('farmCatalog.windows.weekdays')} error={fieldState.error?.message}>
-      <ChipGroup>
-        {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={capitalizeFirstLetter(formatWeekday(weekday, 'EEE', language))}
-            aria-label={formatWeekday(weekday, 'EEEE', language)}
-            isSelected={field.value.includes(weekday)}
-            onPress={() => field.onChange(toggleValue(field.value, weekday))}
-          />
-        ))}
-      </ChipGroup>
-    </Field>
+    <WeekdaysField
+      label={t('farmCatalog.windows.weekdays')}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
   );
 }
 

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useClosuresMenuRow } from '@/components/closures/use-closures-menu-row';
+import { SectionHeading } from '@/components/design-system';
 import { ProDashboard } from '@/components/pro/pro-dashboard';
 import { ScanButton } from '@/components/pro/scan-button';
+import { RecurringBasketCard } from '@/components/recurring/recurring-basket-card';
 import { useShopDashboard } from '@/hooks/shop/use-shop-queries';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -14,6 +17,7 @@ export function ShopDashboard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useShopDashboard();
+  const closuresMenuRow = useClosuresMenuRow();
   const canPublish = useCurrentUser()?.partner?.status === 'approved';
 
   return (
@@ -38,19 +42,30 @@ export function ShopDashboard() {
           onPress: () => navigation.navigate('ShopOffers'),
         },
         {
+          icon: 'repeat',
+          title: t('recurring.title'),
+          subtitle: t('recurring.menuHint'),
+          onPress: () => navigation.navigate('RecurringBaskets'),
+        },
+        {
           icon: 'qr-code-outline',
           title: t('pickups.title'),
           subtitle: t('shop.menu.pickups'),
           onPress: () => navigation.navigate('Pickups'),
         },
+        closuresMenuRow,
       ]}
     >
-      {({ republishSuggestion, reservations }) => (
+      {({ republishSuggestion, reservations, recurringBaskets }) => (
         <>
           {canPublish && republishSuggestion && (
             <RepublishCard key={republishSuggestion.id} basket={republishSuggestion} />
           )}
           <ReservationList orders={reservations} />
+          {recurringBaskets.length > 0 && <SectionHeading title={t('recurring.title')} />}
+          {recurringBaskets.map((recurringBasket) => (
+            <RecurringBasketCard key={recurringBasket.id} recurringBasket={recurringBasket} />
+          ))}
         </>
       )}
     </ProDashboard>

@@ -43,7 +43,13 @@ export function ReservationFooter({
   const isJustSoldOut = hasErrorCode(reservation.error, 'sold_out');
 
   if (availability !== 'available' && !reservation.isPending) {
-    return <UnavailableBasketFooter availability={availability} isJustSoldOut={isJustSoldOut} />;
+    return (
+      <UnavailableBasketFooter
+        basket={basket}
+        availability={availability}
+        isJustSoldOut={isJustSoldOut}
+      />
+    );
   }
 
   function changeQuantity(newQuantity: number) {

@@ -3,19 +3,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/components/design-system';
 import type { BasketAvailability } from '@/lib/basket-availability';
+import type { Basket } from '@/services/api/generated';
+import { useCurrentUser } from '@/stores/session-store';
+
+import { RestockAlertButton } from './restock-alert-button';
 
 type UnavailableBasketFooterProps = {
+  basket: Basket;
   availability: Exclude<BasketAvailability, 'available'>;
   /** The customer's own reservation has just been refused for lack of stock. */
   isJustSoldOut: boolean;
 };
 
 export function UnavailableBasketFooter({
+  basket,
   availability,
   isJustSoldOut,
 }: UnavailableBasketFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOwnOffer = useCurrentUser()?.partner?.id === basket.partner.id;
+  const hasRestockAlert = availability === 'soldOut' && !isOwnOffer;
   return (
     <>
       <Notice
@@ -23,8 +31,9 @@ export function UnavailableBasketFooter({
         title={isJustSoldOut ? t('errors.codes.sold_out') : undefined}
         message={t(`basket.${availability}.message`)}
       />
+      {hasRestockAlert && <RestockAlertButton basketId={basket.id} />}
       <Button
-        variant="outline"
+        variant={hasRestockAlert ? 'text' : 'outline'}
         label={t('basket.seeOtherOffers')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
       />

@@ -33,6 +33,9 @@ export function subscribeToEvents(): (() => void)[] {
 
     realtimeClient.subscribe('order.updated', handleOrderUpdate),
     realtimeClient.subscribe('ready', invalidateOrders),
+    realtimeClient.subscribe('recurringBasket.published', invalidateOrders),
+    realtimeClient.subscribe('basket.restocked', invalidateBaskets),
+    realtimeClient.subscribe('basket.restocked', invalidateFavouriteOffers),
 
     realtimeClient.subscribe('notification.new', handleNotification),
     realtimeClient.subscribe('read', invalidateNotifications),

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { invalidatePartnerProfiles } from '@/hooks/partners/use-partner-profile';
@@ -7,11 +8,17 @@ import { queryClient } from '@/services/api/query-client';
 
 import { basketKeys } from './use-basket-list';
 
+// Only subscribers receive an event when stock returns.
+const SOLD_OUT_POLL_INTERVAL_MS = 15_000;
+
 /** A basket, at once if a list has loaded it. `quote` is undefined until it matches `quantity`. */
 export function useBasket(basketId: string, quantity: number) {
+  const isFocused = useIsFocused();
   const { data, error, refetch, isPlaceholderData } = useQuery<Basket & Partial<BasketDetail>>({
     queryKey: basketKeys.detail(basketId, { quantity }),
     queryFn: async () => (await getBasket({ path: { basketId }, query: { quantity } })).data,
+    refetchInterval: ({ state }) =>
+      isFocused && state.data?.status === 'soldOut' && SOLD_OUT_POLL_INTERVAL_MS,
     placeholderData: (previousBasket) =>
       previousBasket ?? findInCachedPages<Basket>(basketKeys.list(), basketId),
   });

@@ -10,6 +10,7 @@ import { notificationRoutes } from './notification-routes';
 import { orderRoutes } from './order-routes';
 import { partnerProfileRoutes } from './partner-profile-routes';
 import { pickupRoutes } from './pickup-routes';
+import { scheduleRoutes } from './schedule-routes';
 import { shopRoutes } from './shop-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
@@ -26,5 +27,6 @@ export const routes = {
   ...orderRoutes,
   ...partnerProfileRoutes,
   ...pickupRoutes,
+  ...scheduleRoutes,
   ...shopRoutes,
 };

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
+import { ClosureNotice } from '@/components/closures/closure-notice';
 import { QueryView } from '@/components/common/query-view';
 import { DetailScreen } from '@/components/design-system';
 import { FarmOverview } from '@/components/farm/farm-overview';
@@ -42,6 +43,7 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
         {(profile) => (
           <>
             <PartnerHeading partner={profile} />
+            {profile.closure && <ClosureNotice closure={profile.closure} />}
             {profile.baskets && <ShopOverview shop={profile} baskets={profile.baskets} />}
             {profile.farm && <FarmOverview farm={profile} catalog={profile.farm} />}
             {profile.rating && (
