@@ -370,6 +370,70 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/WhatsAppLink' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Payouts
+  /pro/payout-summary:
+    get:
+      operationId: getPayoutSummary
+      summary: Returns the partner's next payout and the earnings of the current week.
+      x-partner-types: [shop, farm]
+      responses:
+        '200':
+          description: The summary.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PayoutSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/payouts:
+    get:
+      operationId: listPayouts
+      summary: Lists the partner's payouts, latest period first.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of payouts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PayoutPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/payouts/{payoutId}:
+    get:
+      operationId: getPayout
+      summary: Returns one of the partner's payouts.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/PayoutId'
+      responses:
+        '200':
+          description: The payout.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payout' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/payouts/{payoutId}/items:
+    get:
+      operationId: listPayoutItems
+      summary: Lists a payout's sales and deductions, oldest first.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/PayoutId'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of items.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PayoutItemPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/payouts/{payoutId}/statement:
+    get:
+      operationId: getPayoutStatement
+      summary: Returns a payout's items as a CSV file, with French headings by default.
+      x-partner-types: [shop, farm]
+      parameters:
+        - $ref: '#/components/parameters/PayoutId'
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The statement.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PayoutStatement' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Farm catalog management
   /pro/farm-catalog:
     get:
@@ -1282,6 +1346,7 @@ components:
     BasketId: { name: basketId, in: path, required: true, schema: { type: string, format: uuid } }
     OrderId: { name: orderId, in: path, required: true, schema: { type: string, format: uuid } }
     PartnerId: { name: partnerId, in: path, required: true, schema: { type: string, format: uuid } }
+    PayoutId: { name: payoutId, in: path, required: true, schema: { type: string, format: uuid } }
     ProductId: { name: productId, in: path, required: true, schema: { type: string, format: uuid } }
     ConversationId:
       { name: conversationId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -1882,6 +1947,87 @@ components:
         recipientNumber: { type: string }
         chatUrl: { type: string, description: Opens WhatsApp with the code filled in. }
 
+    # Payouts
+    PayoutStatus: { type: string, enum: [pending, sent, failed] }
+    Payout:
+      type: object
+      required:
+        - id
+        - reference
+        - periodStart
+        - periodEnd
+        - orderCount
+        - saleCents
+        - refundCents
+        - amountCents
+        - status
+        - statusChangedAt
+      properties:
+        id: { type: string, format: uuid }
+        reference: { type: string, description: Also appears on the bank transfer. }
+        periodStart: { type: string, format: date, description: A Monday. }
+        periodEnd: { type: string, format: date, description: The Sunday of the same week. }
+        orderCount: { type: integer }
+        saleCents: { type: integer }
+        refundCents: { type: integer }
+        amountCents: { type: integer, minimum: 1 }
+        status: { $ref: '#/components/schemas/PayoutStatus' }
+        statusChangedAt: { type: string, format: date-time }
+        failureReason: { type: string }
+        maskedIban: { type: string, description: Present once the payout is in a bank file. }
+    PayoutPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Payout' } }
+        nextCursor: { type: string, nullable: true }
+    PayoutItem:
+      type: object
+      description: A deduction takes back what was refunded after the order's sale entered a payout.
+      required: [id, orderId, kind, title, photo, saleCents, refundCents, amountCents, occurredAt]
+      properties:
+        id: { type: string, format: uuid }
+        orderId: { type: string, format: uuid }
+        kind: { type: string, enum: [sale, deduction] }
+        title: { type: string }
+        photo: { $ref: '#/components/schemas/Photo' }
+        basketCount: { type: integer, description: Absent for a farm order. }
+        saleCents: { type: integer }
+        refundCents: { type: integer }
+        amountCents: { type: integer }
+        occurredAt: { type: string, format: date-time }
+    PayoutItemPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PayoutItem' } }
+        nextCursor: { type: string, nullable: true }
+    PayoutStatement:
+      type: object
+      description: The CSV travels inside JSON, because HTTP clients strip the byte order mark of a text response.
+      required: [fileName, content]
+      properties:
+        fileName: { type: string }
+        content: { type: string }
+    PayoutSummary:
+      type: object
+      required:
+        - nextPayoutAt
+        - nextAmountCents
+        - disputedCents
+        - debtCents
+        - weekStart
+        - weekEarningsCents
+        - dailyEarningsCents
+      properties:
+        nextPayoutAt: { type: string, format: date-time }
+        nextAmountCents: { type: integer }
+        disputedCents: { type: integer, description: Waits for the outcome of open disputes. }
+        debtCents: { type: integer, description: Refunds that later sales have to cover. }
+        weekStart: { type: string, format: date-time }
+        weekEarningsCents: { type: integer }
+        dailyEarningsCents: { type: array, minItems: 7, maxItems: 7, items: { type: integer } }
+
     # Farm catalog management
     ProductInput:
       type: object
@@ -2466,6 +2612,7 @@ components:
         - farmRequest
         - requestReminder
         - moderation
+        - payout
         - partnerAccount
         - dispute
         - review

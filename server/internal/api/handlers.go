@@ -26,6 +26,7 @@ import (
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
+	"katouri/server/internal/payouts"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
 	"katouri/server/internal/recurring"
@@ -61,6 +62,7 @@ type Handlers struct {
 	Orders        *orders.Service
 	Partners      *partners.Service
 	Payments      *payments.Service
+	Payouts       *payouts.Service
 	Photos        *photos.Service
 	Recurring     *recurring.Service
 	Restock       *restock.Service

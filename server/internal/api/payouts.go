@@ -3,9 +3,6 @@ package api
 import (
 	"context"
 
-	"github.com/oapi-codegen/runtime/types"
-
-	"katouri/server/internal/clock"
 	"katouri/server/internal/localization"
 	"katouri/server/internal/payouts"
 )
@@ -78,8 +75,8 @@ func toPayout(payout payouts.Payout) Payout {
 	return Payout{
 		ID:              payout.ID,
 		Reference:       payout.FormatReference(),
-		PeriodStart:     types.Date{Time: payout.PeriodStart.In(clock.Cayenne)},
-		PeriodEnd:       types.Date{Time: payout.GetLastDay().In(clock.Cayenne)},
+		PeriodStart:     toCalendarDate(payout.PeriodStart),
+		PeriodEnd:       toCalendarDate(payout.GetLastDay()),
 		OrderCount:      payout.OrderCount,
 		SaleCents:       payout.SaleCents,
 		RefundCents:     payout.RefundCents,

@@ -18,6 +18,7 @@ import (
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
 	"katouri/server/internal/payments"
+	"katouri/server/internal/payouts"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/realtime"
 	"katouri/server/internal/recurring"
@@ -62,6 +63,7 @@ type Application struct {
 	Orders        *orders.Service
 	Partners      *partners.Service
 	Payments      *payments.Service
+	Payouts       *payouts.Service
 	Photos        *photos.Service
 	Recurring     *recurring.Service
 	Restock       *restock.Service
@@ -105,6 +107,10 @@ func (a *Application) createServices() (err error) {
 	}
 	if a.Partners.IBANCipher, err = partners.NewIBANCipher(a.Config.IBANEncryptionKey); err != nil {
 		return err
+	}
+	a.Payouts = &payouts.Service{
+		Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications, Partners: a.Partners,
+		Account: a.Config.PayoutAccount, BankFileCipher: a.Partners.IBANCipher,
 	}
 	a.WhatsApp = &whatsapp.Service{Pool: a.Pool, Clock: a.Clock, Publisher: a.Publisher, Settings: a.Config.WhatsApp}
 	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}

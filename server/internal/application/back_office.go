@@ -19,6 +19,7 @@ func (a *Application) registerBackOffice() {
 		Moderation: a.Moderation,
 		Orders:     a.Orders,
 		Partners:   a.Partners,
+		Payouts:    a.Payouts,
 		Photos:     a.Photos,
 	})
 }

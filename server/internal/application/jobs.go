@@ -34,6 +34,7 @@ func (a *Application) ListJobs() []Job {
 		{"remind-farmers", "@every 1m", a.Orders.RemindFarmers},
 		{"close-refunded-disputes", "@every 10s", a.Disputes.CloseRefundedDisputes},
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
+		{"create-payouts", "@every 10m", a.Payouts.CreateDuePayouts},
 		{"summarize-sales", "@hourly", a.Orders.SummarizeSales},
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
 		{"delete-expired-notifications", "@hourly", a.Notifications.DeleteExpiredNotifications},

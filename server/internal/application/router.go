@@ -46,6 +46,7 @@ func (a *Application) createRouter() error {
 		Orders:        a.Orders,
 		Partners:      a.Partners,
 		Payments:      a.Payments,
+		Payouts:       a.Payouts,
 		Photos:        a.Photos,
 		Recurring:     a.Recurring,
 		Restock:       a.Restock,

@@ -19,6 +19,7 @@ import (
 	"katouri/server/internal/orders"
 	"katouri/server/internal/pages"
 	"katouri/server/internal/partners"
+	"katouri/server/internal/payouts"
 	"katouri/server/internal/photos"
 	"katouri/server/internal/ratelimit"
 )
@@ -40,6 +41,7 @@ type Dependencies struct {
 	Moderation *moderation.Service
 	Orders     *orders.Service
 	Partners   *partners.Service
+	Payouts    *payouts.Service
 	Photos     *photos.Service
 }
 

@@ -64,6 +64,7 @@ func parseTemplates(sections []section) pages.Templates {
 		},
 		"formatTimestamp":   createTimeFormatter("02/01/2006\u00a015:04"),
 		"formatDayAndMonth": createTimeFormatter("02/01"),
+		"formatNumericDate": createTimeFormatter("02/01/2006"),
 	}, localization.French)
 }
 

@@ -26,11 +26,12 @@ type Config struct {
 	LogLevel          slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	SMSDailyLimit     int        `env:"SMS_DAILY_LIMIT" envDefault:"1000"`
 
-	SMTP      SMTP
-	Kannel    Kannel
-	MobileApp MobileApp
-	Operator  Operator
-	WhatsApp  WhatsApp
+	SMTP          SMTP
+	Kannel        Kannel
+	MobileApp     MobileApp
+	Operator      Operator
+	PayoutAccount PayoutAccount
+	WhatsApp      WhatsApp
 }
 
 // Parse reads the settings from "NAME=value" entries, of which the last one of a name wins.
@@ -46,6 +47,9 @@ func Parse(environment []string) (Config, error) {
 		return Config{}, errors.New("IBAN_ENCRYPTION_KEY is not 64 hexadecimal digits")
 	}
 	if settings.PublicURL, err = parsePublicURL(settings.PublicURL); err != nil {
+		return Config{}, err
+	}
+	if settings.PayoutAccount, err = parsePayoutAccount(settings.PayoutAccount); err != nil {
 		return Config{}, err
 	}
 	return settings, validateWhatsApp(settings.WhatsApp)

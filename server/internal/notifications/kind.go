@@ -25,6 +25,7 @@ const (
 	KindFarmRequest     Kind = "farmRequest"
 	KindRequestReminder Kind = "requestReminder"
 	KindModeration      Kind = "moderation"
+	KindPayout          Kind = "payout"
 	KindPartnerAccount  Kind = "partnerAccount"
 	KindDispute         Kind = "dispute"
 	KindReview          Kind = "review"

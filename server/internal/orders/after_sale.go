@@ -80,6 +80,9 @@ func (s *Service) RefundDisputedOrder(ctx context.Context, tx *database.Tx, orde
 	if err := s.Payments.StoreRefund(ctx, tx, payments.Refund{ID: refundID, OrderID: order.ID, AmountCents: amountCents}); err != nil {
 		return err
 	}
+	if err := markOrderUnsettled(ctx, tx, order.ID); err != nil {
+		return err
+	}
 	order.RefundedCents += amountCents
 	if order.GetRefundableCents() > 0 {
 		return nil

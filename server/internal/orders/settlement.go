@@ -32,7 +32,7 @@ func MarkOrdersSettled(ctx context.Context, tx *database.Tx, orderIDs []uuid.UUI
 	return nil
 }
 
-// markOrderUnsettled accompanies every refund, so that the next payout deducts it.
+// markOrderUnsettled accompanies every refund of a completed order, so that the next payout deducts it.
 func markOrderUnsettled(ctx context.Context, tx *database.Tx, orderID uuid.UUID) error {
 	if _, err := tx.Exec(ctx, `UPDATE orders SET is_settled = false WHERE id = $1 AND is_settled`, orderID); err != nil {
 		return fmt.Errorf("mark order %s as unsettled: %w", orderID, err)

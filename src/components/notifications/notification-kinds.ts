@@ -19,6 +19,7 @@ const optionsByKind: Record<NotificationKind, KindOptions> = {
   dispute: { icon: 'alert-circle-outline' },
   review: { icon: 'star-outline' },
   moderation: { icon: 'flag-outline', partnerTypes: [] },
+  payout: { icon: 'wallet-outline', partnerTypes: ['shop', 'farm'] },
   partnerAccount: { icon: 'storefront-outline', partnerTypes: ['shop', 'farm'] },
 };
 

@@ -21,6 +21,7 @@ export const notifications: typeof fr.notifications = {
     relayDropOff: 'Arrivals at a relay point',
     payment: 'Payments',
     cancellation: 'Cancellations',
+    payout: 'Payouts',
     partnerAccount: 'My partner account',
     refund: 'Refunds',
     dispute: 'Reported problems',

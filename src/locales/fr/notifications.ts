@@ -20,6 +20,7 @@ export const notifications = {
     relayDropOff: 'Arrivées au point relais',
     payment: 'Paiements',
     cancellation: 'Annulations',
+    payout: 'Versements',
     partnerAccount: 'Mon compte partenaire',
     refund: 'Remboursements',
     dispute: 'Problèmes signalés',
