@@ -26,6 +26,8 @@ var initialSteps = []step{
 	createApplications,
 	createSurplusHistory,
 	createFarmOrders,
+	createDisputes,
+	createReviews,
 	createNoShows,
 	createOverdueFarmOrder,
 	createDeactivatedRelayPoint,
