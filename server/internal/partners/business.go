@@ -25,8 +25,8 @@ type Business struct {
 }
 
 const selectBusinesses = `
-	SELECT ` + partnerColumns + `, description, legal_name, siret, photo_id, alert_email, rejection_reason, submitted_at,
-		review_count, star_total, holder_name, masked_iban, bank_accounts.updated_at, owner_name, owner_email, owner_language
+	SELECT ` + profileColumns + `, alert_email, rejection_reason, submitted_at,
+		holder_name, masked_iban, bank_accounts.updated_at, owner_name, owner_email, owner_language
 	FROM partners
 	JOIN bank_accounts ON partner_id = id
 	JOIN (SELECT id, display_name, email, language FROM users) AS owners (user_id, owner_name, owner_email, owner_language)

@@ -22,7 +22,7 @@ type Record struct {
 }
 
 const selectRecords = `
-	SELECT ` + partnerColumns + `, description, legal_name, siret, photo_id, alert_email, created_at,
+	SELECT ` + profileColumns + `, alert_email, created_at,
 		(SELECT display_name FROM users WHERE id = user_id) AS owner_name, holder_name AS account_holder_name, masked_iban
 	FROM partners LEFT JOIN bank_accounts ON partner_id = id WHERE status IN ('approved', 'suspended') `
 

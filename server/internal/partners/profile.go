@@ -19,11 +19,12 @@ type Profile struct {
 	PhotoID     uuid.UUID
 }
 
+const profileColumns = partnerColumns + `, review_count, star_total, description, legal_name, siret, photo_id`
+
 // GetProfile returns the profile of an approved partner. Any other partner is not found.
 func GetProfile(ctx context.Context, db database.Querier, partnerID uuid.UUID) (Profile, error) {
-	profile, err := database.QueryOne[Profile](ctx, db, `
-		SELECT `+partnerColumns+`, description, legal_name, siret, photo_id, review_count, star_total
-		FROM partners WHERE id = $1 AND status = 'approved'`, partnerID)
+	profile, err := database.QueryOne[Profile](ctx, db, 
+		`SELECT `+profileColumns+` FROM partners WHERE id = $1 AND status = 'approved'`, partnerID)
 	if err != nil {
 		return Profile{}, fmt.Errorf("get profile of partner %s: %w", partnerID, err)
 	}
