@@ -1,25 +1,12 @@
-import type { Page } from '@playwright/test';
 import { addHours } from 'date-fns/addHours';
 
 import { getOrder, listShopBaskets } from '@/services/api/generated';
 
 import { createCustomer, createPartner } from './support/accounts';
-import { publishBasket } from './support/baskets';
+import { publishBasket, submitBasketForm } from './support/baskets';
 import { setServerTime } from './support/dev-server';
 import { buyBasket } from './support/orders';
-import { addPhoto } from './support/photos';
 import { expect, test } from './support/test';
-
-async function submitBasketForm(page: Page, price: string): Promise<void> {
-  await page.getByRole('button', { name: 'Publish', exact: true }).click();
-  await addPhoto(page);
-  await page.getByRole('textbox', { name: 'Title' }).fill('Panier traiteur');
-  await page.getByRole('textbox', { name: 'Original value' }).fill('10');
-  await page.getByRole('textbox', { name: 'Selling price' }).fill(price);
-  await page.getByRole('radio', { name: 'Meals' }).click();
-  await page.getByRole('checkbox', { name: 'Fish' }).click();
-  await page.getByRole('button', { name: 'Publish the basket' }).click();
-}
 
 test(
   'a price of 8 € for a value of 10 € blocks saving',

@@ -5,8 +5,9 @@ import { formatDistance } from '@/lib/distance';
 import { formatDuration } from '@/lib/durations';
 import { formatHandoverWindow } from '@/lib/farm-orders';
 import { formatPrice, formatPriceInput } from '@/lib/money';
+import { formatPayoutDay, formatPayoutPeriod } from '@/lib/payouts';
 import * as quantities from '@/lib/quantities';
-import type { Language, ProductUnit, TimeWindow } from '@/services/api/generated';
+import type { Language, Payout, ProductUnit, TimeWindow } from '@/services/api/generated';
 import { getServerTime } from '@/services/api/server-clock';
 
 function createFormatters(language: Language) {
@@ -37,6 +38,9 @@ function createFormatters(language: Language) {
       formatHandoverWindow(window, getServerTime(), language),
     formatTimeWindow: (window: TimeWindow) =>
       dates.formatTimeWindow(window, getServerTime(), language),
+    formatPayoutDay: (instant: dates.Instant) =>
+      formatPayoutDay(instant, getServerTime(), language),
+    formatPayoutPeriod: (payout: Payout) => formatPayoutPeriod(payout, getServerTime(), language),
   };
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   Children,
   type ComponentProps,
@@ -23,7 +24,9 @@ import {
 } from '@/components/design-system';
 import { SuspensionNotice } from '@/components/moderation/suspension-notice';
 import { PermissionCard } from '@/components/notifications/permission-card';
+import { PayoutSummaryCard } from '@/components/payouts/payout-summary-card';
 import { spacing } from '@/constants/theme';
+import { invalidatePayouts } from '@/hooks/payouts/use-payouts';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -49,16 +52,23 @@ export function ProDashboard<Data>({
   children,
 }: ProDashboardProps<Data>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const partner = useCurrentUser()?.partner;
   const feedbackMenu = useFeedbackMenu();
   const canLoad = useIsOnline() && !query.error;
+  const payoutRow = {
+    icon: 'wallet-outline',
+    title: t('payouts.title'),
+    subtitle: t('payouts.menuHint'),
+    onPress: () => navigation.navigate('Payouts'),
+  } as const;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <LightStatusBar />
-      <ScrollScreen onRefresh={query.refetch}>
+      <ScrollScreen onRefresh={() => Promise.all([query.refetch(), invalidatePayouts()])}>
         <ProHeader
           partnerName={partner?.name}
           card={
@@ -80,9 +90,10 @@ export function ProDashboard<Data>({
         <QueryView query={query} skeleton={<ContentSkeleton />}>
           {children}
         </QueryView>
+        {query.data !== undefined && <PayoutSummaryCard />}
         <SectionHeading title={t('pro.menu')} />
         <RowGroup>
-          {[...menu, ...feedbackMenu].map((row) => (
+          {[...menu, payoutRow, ...feedbackMenu].map((row) => (
             <ListRow key={row.title} {...row} />
           ))}
         </RowGroup>

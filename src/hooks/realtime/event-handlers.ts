@@ -3,6 +3,7 @@ import { applyNewMessage, applyReadReceipt, invalidateChat } from '@/hooks/chat/
 import { invalidateFavouriteOffers } from '@/hooks/favourites/use-favourites';
 import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
 import { invalidateOrders } from '@/hooks/orders/order-cache';
+import { invalidatePayouts } from '@/hooks/payouts/use-payouts';
 import { invalidateReviews } from '@/hooks/reviews/use-reviews';
 import { invalidateBaskets } from '@/hooks/surplus/use-basket';
 import { checkConnectivity } from '@/services/api/connectivity';
@@ -17,6 +18,7 @@ function handleOrderUpdate({ area }: OrderUpdate): void {
 
 function handleNotification({ kind }: Notification): void {
   invalidateNotifications();
+  if (kind === 'payout') void invalidatePayouts();
   if (kind === 'review' || kind === 'moderation') invalidateReviews();
   if (kind !== 'newBasket') return;
   invalidateBaskets();
@@ -41,6 +43,7 @@ export function subscribeToEvents(): (() => void)[] {
     realtimeClient.subscribe('read', invalidateNotifications),
     realtimeClient.subscribe('message.removed', invalidateNotifications),
     realtimeClient.subscribe('ready', invalidateNotifications),
+    realtimeClient.subscribe('ready', invalidatePayouts),
 
     realtimeClient.subscribe('user.updated', invalidateProfile),
     realtimeClient.subscribe('ready', invalidateProfile),

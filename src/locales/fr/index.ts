@@ -25,6 +25,7 @@ export { notifications } from './notifications';
 export { orders } from './orders';
 export { partnerProfile } from './partner-profile';
 export { payment } from './payment';
+export { payouts } from './payouts';
 export { photos } from './photos';
 export { pickups } from './pickups';
 export { pro } from './pro';

@@ -9,6 +9,7 @@ import { moderationRoutes } from './moderation-routes';
 import { notificationRoutes } from './notification-routes';
 import { orderRoutes } from './order-routes';
 import { partnerProfileRoutes } from './partner-profile-routes';
+import { payoutRoutes } from './payout-routes';
 import { pickupRoutes } from './pickup-routes';
 import { scheduleRoutes } from './schedule-routes';
 import { shopRoutes } from './shop-routes';
@@ -26,6 +27,7 @@ export const routes = {
   ...notificationRoutes,
   ...orderRoutes,
   ...partnerProfileRoutes,
+  ...payoutRoutes,
   ...pickupRoutes,
   ...scheduleRoutes,
   ...shopRoutes,
