@@ -197,6 +197,36 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Privacy
+  /me/export:
+    get:
+      operationId: exportData
+      summary: Returns what the server holds about the user and their business.
+      responses:
+        '200':
+          description: The data.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DataExport' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion-blockers:
+    get:
+      operationId: listDeletionBlockers
+      summary: Lists what must end before the account can be deleted.
+      responses:
+        '200':
+          description: The blockers.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DeletionBlockers' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Erases the account and revokes its sessions, or answers `deletion_blocked`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/IdentityProofInput' } } }
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Legal texts
   /legal/{documentName}:
     get:
@@ -1412,6 +1442,8 @@ components:
         - code_incorrect
         - code_not_found
         - conversation_blocked
+        - correspondent_deleted
+        - deletion_blocked
         - dispute_decided
         - dispute_period_over
         - email_taken
@@ -1636,6 +1668,29 @@ components:
       properties:
         newPassword: { $ref: '#/components/schemas/NewPassword' }
         proof: { $ref: '#/components/schemas/IdentityProof' }
+
+    # Privacy
+    DataExport:
+      type: object
+      required: [exportedAt, photoUrls, tables]
+      properties:
+        exportedAt: { type: string, format: date-time }
+        photoUrls: { type: array, items: { type: string } }
+        tables:
+          type: object
+          description: Maps the name of a table to the user's rows. An empty table is left out.
+          additionalProperties: true
+    DeletionBlockers:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DeletionBlocker' } }
+    DeletionBlocker:
+      type: object
+      required: [kind, count]
+      properties:
+        kind: { type: string, enum: [placedOrders, receivedOrders, disputes, payouts] }
+        count: { type: integer, description: Always 1 for `payouts`. }
 
     # Legal texts
     LegalDocumentName: { type: string, enum: [terms, privacy] }

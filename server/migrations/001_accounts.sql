@@ -9,6 +9,8 @@ CREATE TABLE users (
     language          text NOT NULL CHECK (language IN ('fr', 'en')),
     last_area         text NOT NULL DEFAULT 'surplus' CHECK (last_area IN ('surplus', 'farm')),
     terms_accepted_at timestamptz NOT NULL,
+    -- A deleted account keeps an anonymised row, because its orders refer to it.
+    deleted_at        timestamptz,
     created_at        timestamptz NOT NULL
 );
 

@@ -5,3 +5,8 @@ CREATE TABLE photos (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX photos_by_owner ON photos (owner_id);
+
+-- A row is deleted once the photo's files are removed.
+CREATE TABLE photo_erasures (
+    photo_id uuid PRIMARY KEY REFERENCES photos
+);

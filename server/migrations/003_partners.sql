@@ -3,7 +3,7 @@ CREATE TABLE partners (
     id                uuid PRIMARY KEY,
     user_id           uuid NOT NULL UNIQUE REFERENCES users,
     type              text NOT NULL CHECK (type IN ('shop', 'farm')),
-    status            text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'suspended')),
+    status            text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'suspended', 'deleted')),
     name              text NOT NULL,
     description       text NOT NULL,
     legal_name        text NOT NULL,

@@ -7,12 +7,14 @@ CREATE TABLE notifications (
     texts           jsonb NOT NULL,
     path            text NOT NULL,
     conversation_id uuid REFERENCES conversations,
+    quoted_user_id  uuid REFERENCES users,
     is_seen         boolean NOT NULL,
     created_at      timestamptz NOT NULL
 );
 CREATE INDEX notifications_by_user ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unseen ON notifications (user_id, created_at) WHERE NOT is_seen;
 CREATE INDEX notifications_of_messages ON notifications (conversation_id, user_id) WHERE kind = 'message';
+CREATE INDEX notifications_by_quoted_user ON notifications (quoted_user_id) WHERE quoted_user_id IS NOT NULL;
 CREATE INDEX notifications_by_age ON notifications (created_at);
 
 -- A row is deleted once its notification is sent or given up.

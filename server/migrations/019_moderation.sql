@@ -17,6 +17,7 @@ CREATE TABLE blocks (
     created_at      timestamptz NOT NULL,
     PRIMARY KEY (blocker_id, blocked_id)
 );
+CREATE INDEX blocks_by_blocked_user ON blocks (blocked_id);
 
 CREATE TABLE reports (
     id               uuid PRIMARY KEY,
@@ -34,4 +35,5 @@ CREATE TABLE reports (
 );
 CREATE UNIQUE INDEX reports_one_open_per_reporter ON reports (target_id, reporter_id) WHERE status = 'open';
 CREATE INDEX reports_by_status ON reports (status, created_at, id);
+CREATE INDEX reports_by_reporter ON reports (reporter_id);
 CREATE INDEX reports_by_author ON reports (author_id);

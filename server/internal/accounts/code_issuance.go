@@ -21,10 +21,11 @@ const (
 type codePurpose string
 
 const (
-	purposePhoneSignIn   codePurpose = "phoneSignIn"
-	purposePhoneLink     codePurpose = "phoneLink"
-	purposeIdentityProof codePurpose = "identityProof"
-	purposePasswordReset codePurpose = "passwordReset"
+	purposePhoneSignIn     codePurpose = "phoneSignIn"
+	purposePhoneLink       codePurpose = "phoneLink"
+	purposeIdentityProof   codePurpose = "identityProof"
+	purposePasswordReset   codePurpose = "passwordReset"
+	purposeAccountDeletion codePurpose = "accountDeletion"
 )
 
 // codeScope is all that a code is valid for. userID is zero for a code requested without a session.

@@ -40,16 +40,16 @@ func (s *Service) openSession(ctx context.Context, userID uuid.UUID) (SignedSess
 	if err != nil {
 		return SignedSession{}, fmt.Errorf("sign token of user %s: %w", userID, err)
 	}
-	// The lock keeps a concurrent suspension from missing the new session.
+	// The lock keeps a concurrent suspension or deletion from missing the new session.
 	result, err := s.Pool.Exec(ctx, `
 		INSERT INTO sessions (id, user_id, expires_at)
-		SELECT $1, id, $3 FROM users WHERE id = $2 AND suspension_reason IS NULL FOR SHARE`,
+		SELECT $1, id, $3 FROM users WHERE id = $2 AND suspension_reason IS NULL AND deleted_at IS NULL FOR SHARE`,
 		session.ID, userID, session.ExpiresAt)
 	if err != nil {
 		return SignedSession{}, fmt.Errorf("open session of user %s: %w", userID, err)
 	}
 	if result.RowsAffected() == 0 {
-		return SignedSession{}, apperror.New(codeAccountSuspended, "user %s is suspended", userID)
+		return SignedSession{}, apperror.New(codeAccountSuspended, "user %s is suspended or deleted", userID)
 	}
 	return SignedSession{Session: session, Token: token}, nil
 }

@@ -17,20 +17,28 @@ type credentials struct {
 
 // SignIn opens a session for the account with this email address and password.
 func (s *Service) SignIn(ctx context.Context, email, password string) (SignedSession, error) {
+	stored, err := s.verifyCredentials(ctx, email, password)
+	if err != nil {
+		return SignedSession{}, err
+	}
+	return s.openPasswordSession(ctx, stored)
+}
+
+func (s *Service) verifyCredentials(ctx context.Context, email, password string) (credentials, error) {
 	email = normalizeEmail(email)
 	stored, err := database.QueryOne[credentials](ctx, s.Pool,
 		`SELECT id AS user_id, password_hash FROM users WHERE email = $1`, email)
 	if err != nil && !apperror.HasCode(err, apperror.NotFound) {
-		return SignedSession{}, fmt.Errorf("read credentials: %w", err)
+		return credentials{}, fmt.Errorf("read credentials: %w", err)
 	}
 	isCorrect, err := s.attemptPassword(ctx, buildSignInKey(email), stored.PasswordHash, password)
 	if err != nil {
-		return SignedSession{}, err
+		return credentials{}, err
 	}
 	if !isCorrect {
-		return SignedSession{}, apperror.New(codeInvalidCredentials, "email or password is incorrect")
+		return credentials{}, apperror.New(codeInvalidCredentials, "email or password is incorrect")
 	}
-	return s.openPasswordSession(ctx, stored)
+	return stored, nil
 }
 
 // openPasswordSession withholds the token if the password changed while it was being compared,

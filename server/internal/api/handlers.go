@@ -28,6 +28,7 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/payouts"
 	"katouri/server/internal/photos"
+	"katouri/server/internal/privacy"
 	"katouri/server/internal/realtime"
 	"katouri/server/internal/recurring"
 	"katouri/server/internal/restock"
@@ -64,6 +65,7 @@ type Handlers struct {
 	Payments      *payments.Service
 	Payouts       *payouts.Service
 	Photos        *photos.Service
+	Privacy       *privacy.Service
 	Recurring     *recurring.Service
 	Restock       *restock.Service
 	Reviews       *reviews.Service

@@ -20,6 +20,7 @@ import (
 	"katouri/server/internal/payments"
 	"katouri/server/internal/payouts"
 	"katouri/server/internal/photos"
+	"katouri/server/internal/privacy"
 	"katouri/server/internal/realtime"
 	"katouri/server/internal/recurring"
 	"katouri/server/internal/restock"
@@ -65,6 +66,7 @@ type Application struct {
 	Payments      *payments.Service
 	Payouts       *payouts.Service
 	Photos        *photos.Service
+	Privacy       *privacy.Service
 	Recurring     *recurring.Service
 	Restock       *restock.Service
 	Reviews       *reviews.Service
@@ -111,6 +113,10 @@ func (a *Application) createServices() (err error) {
 	a.Payouts = &payouts.Service{
 		Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications, Partners: a.Partners,
 		Account: a.Config.PayoutAccount, BankFileCipher: a.Partners.IBANCipher,
+	}
+	a.Privacy = &privacy.Service{
+		Pool: a.Pool, Clock: a.Clock, Mail: a.Mail, Publisher: a.Publisher,
+		PublicURL: a.Config.PublicURL, ExportLimiter: privacy.NewExportLimiter(),
 	}
 	a.WhatsApp = &whatsapp.Service{Pool: a.Pool, Clock: a.Clock, Publisher: a.Publisher, Settings: a.Config.WhatsApp}
 	a.Catalog = &catalog.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}

@@ -30,6 +30,7 @@ func (a *Application) ListJobs() []Job {
 		a.getNotificationJob(),
 		{"send-mail", "@every 5s", a.Mail.SendQueuedMail},
 		{"publish-recurring-baskets", "@every 30s", a.Recurring.PublishDueBaskets},
+		{"erase-photos", "@every 10s", a.Photos.EraseQueuedFiles},
 		{"mark-no-shows", "@every 1m", a.Orders.MarkNoShows},
 		{"remind-farmers", "@every 1m", a.Orders.RemindFarmers},
 		{"close-refunded-disputes", "@every 10s", a.Disputes.CloseRefundedDisputes},

@@ -48,6 +48,7 @@ func (a *Application) createRouter() error {
 		Payments:      a.Payments,
 		Payouts:       a.Payouts,
 		Photos:        a.Photos,
+		Privacy:       a.Privacy,
 		Recurring:     a.Recurring,
 		Restock:       a.Restock,
 		Reviews:       a.Reviews,
@@ -58,7 +59,9 @@ func (a *Application) createRouter() error {
 
 // registerWebsite also answers every unknown path: with an error body under the API, else with a page.
 func (a *Application) registerWebsite() {
-	handlers := &website.Handlers{Config: a.Config, Pool: a.Pool, Clock: a.Clock, Catalog: a.Catalog}
+	handlers := &website.Handlers{
+		Config: a.Config, Pool: a.Pool, Clock: a.Clock, Accounts: a.Accounts, Catalog: a.Catalog, Privacy: a.Privacy,
+	}
 	handlers.RegisterRoutes(a.Router)
 	a.Router.NoRoute(func(c *gin.Context) {
 		if strings.HasPrefix(c.Request.URL.Path, api.BasePath) {

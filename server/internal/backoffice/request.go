@@ -2,11 +2,7 @@ package backoffice
 
 import (
 	"context"
-	"errors"
-	"net/http"
-	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -14,10 +10,10 @@ import (
 	"katouri/server/internal/accounts"
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/database"
+	"katouri/server/internal/pages"
 )
 
 const (
-	maxFormBytes   = 64 << 10
 	pageSize       = 25
 	requestTimeout = 30 * time.Second
 )
@@ -52,24 +48,10 @@ func (s *site) serveRequest(handle handler) gin.HandlerFunc {
 
 // parseValues refuses a POST from another origin (CSRF), and text that PostgreSQL cannot store.
 func (r *request) parseValues() error {
-	httpRequest := r.Gin.Request
-	if err := r.crossOriginProtection.Check(httpRequest); err != nil {
+	if err := r.crossOriginProtection.Check(r.Gin.Request); err != nil {
 		return apperror.New(apperror.Forbidden, "%v", err)
 	}
-	httpRequest.Body = http.MaxBytesReader(r.Gin.Writer, httpRequest.Body, maxFormBytes)
-	err := httpRequest.ParseForm()
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return apperror.NewSizeError("form", maxFormBytes)
-	}
-	if err != nil {
-		return apperror.New(apperror.InvalidInput, "parse form: %v", err)
-	}
-	for name, values := range httpRequest.Form {
-		if text := strings.Join(values, " "); !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
-			return apperror.NewFieldError(name, apperror.Invalid)
-		}
-	}
-	return nil
+	return pages.ParseForm(r.Gin)
 }
 
 func (r *request) parseCommonParameters() (err error) {

@@ -17,7 +17,8 @@ type parties struct {
 	PartnerUserID uuid.UUID
 	PartnerName   string
 	// IsBlocked is set if either of them blocks the other.
-	IsBlocked bool
+	IsBlocked       bool
+	HasDeletedParty bool
 }
 
 // OpenConversation returns the conversation of a customer with an approved partner, and creates it
@@ -66,7 +67,9 @@ func lockConversation(ctx context.Context, tx *database.Tx, userID, conversation
 		SELECT conversations.customer_id, partners.user_id AS partner_user_id, partners.name AS partner_name,
 			(SELECT display_name FROM users WHERE id = conversations.customer_id) AS customer_name,
 			EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN
-				((conversations.customer_id, partners.user_id), (partners.user_id, conversations.customer_id))) AS is_blocked
+				((conversations.customer_id, partners.user_id), (partners.user_id, conversations.customer_id))) AS is_blocked,
+			EXISTS (SELECT FROM users WHERE id IN (conversations.customer_id, partners.user_id) AND deleted_at IS NOT NULL)
+				AS has_deleted_party
 		FROM conversations JOIN partners ON partners.id = conversations.partner_id
 		WHERE conversations.id = $1 AND $2 IN (conversations.customer_id, partners.user_id)
 		FOR NO KEY UPDATE OF conversations`, conversationID, userID)

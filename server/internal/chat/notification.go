@@ -18,6 +18,7 @@ func (s *Service) notifyRecipient(ctx context.Context, tx *database.Tx, parties 
 	}
 	return s.notifications.NotifyUsers(ctx, tx, notifications.Draft{
 		RecipientIDs: []uuid.UUID{recipientID},
+		QuotedUserID: &input.SenderID,
 		Kind:         notifications.KindMessage,
 		MessageID:    "notifications.message",
 		Target:       notifications.NewConversationTarget(input.ConversationID),

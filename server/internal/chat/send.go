@@ -11,6 +11,8 @@ import (
 	"katouri/server/internal/database"
 )
 
+var codeCorrespondentDeleted = apperror.NewConflictCode("correspondent_deleted")
+
 // MessageInput is a text that a user sends. ClientID identifies it across resends.
 type MessageInput struct {
 	ConversationID uuid.UUID
@@ -47,6 +49,9 @@ func (s *Service) saveMessage(ctx context.Context, tx *database.Tx, input Messag
 	}
 	if !apperror.HasCode(err, apperror.NotFound) {
 		return err
+	}
+	if parties.HasDeletedParty {
+		return apperror.New(codeCorrespondentDeleted, "the correspondent's account is deleted")
 	}
 	if parties.IsBlocked {
 		return apperror.New(codeConversationBlocked, "a party of the conversation blocks the other")

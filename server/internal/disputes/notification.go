@@ -18,6 +18,7 @@ import (
 func (d Dispute) buildDraft(recipientID uuid.UUID, messageName string, refundCents int) notifications.Draft {
 	return notifications.Draft{
 		RecipientIDs: []uuid.UUID{recipientID},
+		QuotedUserID: &d.CustomerID,
 		Kind:         notifications.KindDispute,
 		MessageID:    "disputes." + messageName,
 		Target:       notifications.Target{Path: "/disputes/" + d.OrderID.String()},

@@ -23,7 +23,8 @@ type outboxEntry struct {
 // Enqueue stores message in the caller's transaction, so that it is sent only after the commit.
 // It does nothing on a server without mail settings.
 func (s *Service) Enqueue(ctx context.Context, db database.Querier, message Message) error {
-	if !s.IsAvailable() {
+	// A phone account and a deleted account have no address.
+	if !s.IsAvailable() || message.To == "" {
 		return nil
 	}
 	_, err := db.Exec(ctx, `INSERT INTO mail_outbox (id, message, next_send_at) VALUES ($1, $2, $3)`,

@@ -22,6 +22,8 @@ type Draft struct {
 	MessageID string
 	// BuildData returns the values of their placeholders, formatted for one language.
 	BuildData func(localization.Localizer) localization.Data
+	// QuotedUserID is the user whose name or words the texts hold. Deleting their account deletes the notification.
+	QuotedUserID *uuid.UUID
 	Target
 }
 
@@ -87,11 +89,11 @@ func (s *Service) queueInsert(batch *pgx.Batch, draft Draft) {
 	}
 	batch.Queue(`
 		WITH stored AS (
-			INSERT INTO notifications (id, user_id, kind, texts, path, conversation_id, created_at, is_seen)
-			SELECT id, user_id, $3, $4, $5, $6, $7,
+			INSERT INTO notifications (id, user_id, kind, texts, path, conversation_id, created_at, quoted_user_id, is_seen)
+			SELECT id, user_id, $3, $4, $5, $6, $7, $8,
 				EXISTS (SELECT FROM muted_notification_kinds WHERE user_id = recipients.user_id AND kind = $3)
 			FROM unnest($1::uuid[], $2::uuid[]) AS recipients (id, user_id)
 			RETURNING id, is_seen)
 		INSERT INTO push_outbox (notification_id, next_send_at) SELECT id, $7 FROM stored WHERE NOT is_seen`,
-		notificationIDs, draft.RecipientIDs, draft.Kind, texts, draft.Path, draft.ConversationID, s.clock.Now())
+		notificationIDs, draft.RecipientIDs, draft.Kind, texts, draft.Path, draft.ConversationID, s.clock.Now(), draft.QuotedUserID)
 }

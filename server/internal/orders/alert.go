@@ -40,6 +40,7 @@ func (a alert) buildDraft() notifications.Draft {
 	}
 	return notifications.Draft{
 		RecipientIDs: []uuid.UUID{recipientID},
+		QuotedUserID: &a.order.CustomerID,
 		Kind:         a.kind,
 		MessageID:    fmt.Sprintf("notifications.%s.%s", a.recipient, a.name),
 		BuildData:    a.order.buildAlertData,

@@ -84,6 +84,7 @@ func (s *Service) notifyUser(ctx context.Context, tx *database.Tx, review Review
 	}
 	return s.Notifications.NotifyUsers(ctx, tx, notifications.Draft{
 		RecipientIDs: []uuid.UUID{userID},
+		QuotedUserID: &review.CustomerID,
 		Kind:         notifications.KindReview,
 		MessageID:    messageID,
 		Target:       notifications.Target{Path: path},

@@ -1,5 +1,5 @@
 // Package website serves the public pages: what a shared link shows without the app, the legal
-// texts, and the files that let a link open the app.
+// texts, account deletion, and the files that let a link open the app.
 package website
 
 import (
@@ -10,6 +10,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"katouri/server/internal/accounts"
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/clock"
@@ -17,6 +18,7 @@ import (
 	"katouri/server/internal/legal"
 	"katouri/server/internal/money"
 	"katouri/server/internal/pages"
+	"katouri/server/internal/privacy"
 )
 
 //go:embed templates
@@ -28,10 +30,12 @@ var templates = pages.MustParseTemplates(templateFiles, template.FuncMap{
 
 // Handlers serves the website.
 type Handlers struct {
-	Config  config.Config
-	Pool    *pgxpool.Pool
-	Clock   clock.Clock
-	Catalog *catalog.Service
+	Config   config.Config
+	Pool     *pgxpool.Pool
+	Clock    clock.Clock
+	Catalog  *catalog.Service
+	Accounts *accounts.Service
+	Privacy  *privacy.Service
 }
 
 // pageData is what every template receives.
@@ -53,6 +57,7 @@ func (h *Handlers) RegisterRoutes(router gin.IRouter) {
 	router.Match(readMethods, "/privacy", h.createLegalHandler("privacy"))
 	router.Match(readMethods, "/.well-known/apple-app-site-association", h.serveAppleAssociation)
 	router.Match(readMethods, "/.well-known/assetlinks.json", h.serveAndroidAssociation)
+	h.registerDeletionRoutes(router)
 }
 
 // ShowNotFound answers with the 404 page.

@@ -17,6 +17,8 @@ const codes: typeof fr.errors.codes = {
   conversation_blocked: 'This conversation is blocked.',
   dispute_decided: 'Katouri has already decided. You can no longer reply.',
   dispute_period_over: 'The time to report a problem has passed. Contact us from the Help page.',
+  correspondent_deleted: 'This person has deleted their account.',
+  deletion_blocked: 'An order, a reported problem or a payout is still open.',
   email_taken: 'An account already exists with this email address.',
   farm_unavailable: 'This farm is not taking orders at the moment.',
   forbidden: 'Your account does not allow this action.',

@@ -20,6 +20,8 @@ const codes: Record<ApiErrorCode, string> = {
   dispute_decided: 'Katouri a déjà pris sa décision. Vous ne pouvez plus répondre.',
   dispute_period_over:
     'Le délai pour signaler un problème est passé. Contactez-nous depuis la page Aide.',
+  correspondent_deleted: 'Votre correspondant a supprimé son compte.',
+  deletion_blocked: 'Une commande, un problème signalé ou un versement est encore en cours.',
   email_taken: 'Un compte existe déjà avec cette adresse e-mail.',
   farm_unavailable: 'Cette ferme ne prend pas de commande pour le moment.',
   forbidden: 'Votre compte ne permet pas cette action.',

@@ -28,6 +28,7 @@ export { payment } from './payment';
 export { payouts } from './payouts';
 export { photos } from './photos';
 export { pickups } from './pickups';
+export { privacy } from './privacy';
 export { pro } from './pro';
 export { receipt } from './receipt';
 export { recurring } from './recurring';

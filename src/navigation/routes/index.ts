@@ -12,6 +12,7 @@ import { partnerProfileRoutes } from './partner-profile-routes';
 import { payoutRoutes } from './payout-routes';
 import { pickupRoutes } from './pickup-routes';
 import { scheduleRoutes } from './schedule-routes';
+import { privacyRoutes } from './privacy-routes';
 import { shopRoutes } from './shop-routes';
 
 /** The screens that cover the tab bar. A screen's `StaticScreenProps` type its parameters. */
@@ -30,5 +31,6 @@ export const routes = {
   ...payoutRoutes,
   ...pickupRoutes,
   ...scheduleRoutes,
+  ...privacyRoutes,
   ...shopRoutes,
 };

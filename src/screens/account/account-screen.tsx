@@ -8,6 +8,7 @@ import { SignOutButton } from '@/components/account/sign-out-button';
 import { PartnerAccountRow } from '@/components/business/partner-account-row';
 import { RowGroup, ScrollScreen, SectionHeading, TabScreen } from '@/components/design-system';
 import { NotificationRows } from '@/components/notifications/notification-rows';
+import { PrivacySection } from '@/components/privacy/privacy-section';
 import { useCurrentUser } from '@/stores/session-store';
 
 export function AccountScreen() {
@@ -26,6 +27,7 @@ export function AccountScreen() {
           <ThemeRow />
         </RowGroup>
         {user && <SecuritySection user={user} />}
+        {user && <PrivacySection />}
         <InformationSection />
         {user && <SignOutButton />}
       </ScrollScreen>

@@ -20,8 +20,6 @@
 
 .notice.success, .button.danger { border: 1px solid currentcolor; }
 
-.button.destructive { background: var(--danger); color: var(--surface); }
-
 .chip { display: inline-flex; align-items: center; gap: 4px; min-height: 44px; padding: 0 16px; border: 1px solid var(--control-border); border-radius: var(--radius-full); background: var(--surface); color: var(--text); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
 
 .chip:hover { background: var(--primary-tint); }

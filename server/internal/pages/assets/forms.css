@@ -21,3 +21,9 @@ textarea { resize: vertical; }
 .search input { min-width: 0; padding-inline: 20px; border-radius: var(--radius-full); }
 
 .search .button { flex: none; width: 48px; padding: 0; }
+
+.button.destructive { background: var(--danger); color: var(--surface); }
+
+.checkbox { display: flex; align-items: center; gap: 12px; min-height: 48px; font-size: 0.875rem; }
+
+.checkbox input { flex: none; width: 24px; min-height: 24px; accent-color: var(--primary); }
