@@ -23,6 +23,8 @@ async function simulateRestart(elapsedMs = 0) {
   await startQueryPersistence();
 }
 
+const listQueryKeys = () => queryClient.getQueriesData({}).map(([queryKey]) => queryKey);
+
 beforeAll(startQueryPersistence);
 beforeEach(() => queryClient.clear());
 
@@ -68,6 +70,41 @@ it('drops the oldest query beyond 150', async () => {
 
   expect(queryClient.getQueryData(['basket', 1])).toBeUndefined();
   expect(queryClient.getQueryData(['basket', 2])).toBe(2);
+});
+
+it('drops the oldest query beyond 1.5 MB of UTF-8', async () => {
+  queryClient.setQueryData(['older'], 'é'.repeat(400_000), { updatedAt: 1 });
+  queryClient.setQueryData(['newer'], 'é'.repeat(400_000), { updatedAt: 2 });
+
+  await simulateRestart();
+
+  expect(listQueryKeys()).toEqual([['newer']]);
+});
+
+it('saves the other queries when one exceeds the size limit', async () => {
+  queryClient.setQueryData(['orders'], ['order-1'], { updatedAt: 1 });
+  queryClient.setQueryData(['messages'], 'a'.repeat(1_500_000), { updatedAt: 2 });
+
+  await simulateRestart();
+
+  expect(listQueryKeys()).toEqual([['orders']]);
+});
+
+it('saves the first five pages of a list', async () => {
+  await queryClient.prefetchInfiniteQuery({
+    queryKey: ['baskets'],
+    queryFn: ({ pageParam }) => pageParam,
+    initialPageParam: 1,
+    getNextPageParam: (pageNumber: number) => pageNumber + 1,
+    pages: 6,
+  });
+
+  await simulateRestart();
+
+  expect(queryClient.getQueryData(['baskets'])).toEqual({
+    pages: [1, 2, 3, 4, 5],
+    pageParams: [1, 2, 3, 4, 5],
+  });
 });
 
 it('leaves no data on the disk after the cache is cleared', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
@@ -16,14 +16,48 @@ declare module '@tanstack/react-query' {
 // AsyncStorage is not encrypted. These values belong in the secure storage.
 const SECRET_PROPERTY_NAMES = new Set(['pickupCode', 'token']);
 const MAX_QUERY_COUNT = 150;
+const MAX_PAGE_COUNT = 5;
+// The cache is one AsyncStorage row, and Android cannot read a row above 2 MiB.
+const MAX_CACHE_BYTES = 1_500_000;
 
-function serializeCache(cache: PersistedClient): string {
-  const queries = [...cache.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_QUERY_COUNT);
-  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } }, (name, value) =>
+type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+function truncatePages(query: SavedQuery): SavedQuery {
+  if (query.queryType !== 'infinite') return query;
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = {
+    pages: pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+  return { ...query, state: { ...query.state, data } };
+}
+
+function serializeQuery(query: SavedQuery): string {
+  return JSON.stringify(truncatePages(query), (name, value) =>
     SECRET_PROPERTY_NAMES.has(name) ? undefined : value,
   );
+}
+
+/** Returns a JSON array of the most recent `queries` that fit in `MAX_CACHE_BYTES`. */
+function serializeQueries(queries: SavedQuery[]): string {
+  const recentQueries = [...queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_QUERY_COUNT);
+  const serializedQueries = [];
+  let remainingBytes = MAX_CACHE_BYTES;
+
+  for (const json of recentQueries.map(serializeQuery)) {
+    const byteCount = new TextEncoder().encode(json).length;
+    if (byteCount > remainingBytes) continue;
+    serializedQueries.push(json);
+    remainingBytes -= byteCount;
+  }
+  return `[${serializedQueries.join()}]`;
+}
+
+function serializeCache({ buster, timestamp, clientState }: PersistedClient): string {
+  const state = `{"mutations":[],"queries":${serializeQueries(clientState.queries)}}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${state}}`;
 }
 
 // TanStack Query's default would drop the data of a query whose latest refetch failed.
