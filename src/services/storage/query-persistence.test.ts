@@ -114,3 +114,11 @@ it('leaves no data on the disk after the cache is cleared', async () => {
 
   expect(await readSavedCache()).not.toContain('order-1');
 });
+
+it('leaves no initial data on the disk after the cache is cleared', async () => {
+  await queryClient.ensureQueryData({ queryKey: ['conversations'], initialData: 'Bonjour' });
+
+  await clearQueryCache();
+
+  expect(await readSavedCache()).not.toContain('Bonjour');
+});

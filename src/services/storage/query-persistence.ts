@@ -88,6 +88,8 @@ export async function clearQueryCache(): Promise<void> {
   await persister.removeClient();
   // Unlike `clear`, this also empties the screens that are mounted.
   void queryClient.resetQueries();
+  // A reset keeps a query's `initialData`.
+  queryClient.removeQueries({ predicate: (query) => query.state.data !== undefined });
 }
 
 /** Returns when the newest cached response arrived, by the server's clock. */
