@@ -34,3 +34,20 @@ it('stays offline during the next probe', () => {
 
   expect(onlineManager.isOnline()).toBe(false);
 });
+
+it('stays offline when Android reports internet access before the server answers', () => {
+  emitReachability(false);
+
+  emitReachability(true);
+
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+it('is online once the health endpoint answers', async () => {
+  emitReachability(false);
+  const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
+
+  await configuration?.reachabilityTest?.({ ok: true } as Response);
+
+  expect(onlineManager.isOnline()).toBe(true);
+});

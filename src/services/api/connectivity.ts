@@ -9,13 +9,16 @@ export function monitorConnectivity(): void {
     useNativeReachability: false,
     reachabilityUrl: `${getApiBaseUrl()}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    reachabilityTest: async (response) => {
+      onlineManager.setOnline(response.ok);
+      return response.ok;
+    },
   });
 
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isInternetReachable }) => {
-      // The value is null during a probe.
-      if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
+      // On Android, true can be the system's own value, even without `useNativeReachability`.
+      if (isInternetReachable === false) setOnline(false);
     }),
   );
 }
