@@ -77,6 +77,8 @@ export function MessageList({ conversation, messages, unsentEntries, orderId }: 
       )}
       ListFooterComponent={oldestSequence > 1 ? historyLoader : null}
       initialNumToRender={15}
+      // Android dismisses the sheet of a clipped card, such as one that the keyboard pushes out.
+      removeClippedSubviews={false}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       onEndReached={() => canLoadOlder && loadOlder(oldestSequence)}

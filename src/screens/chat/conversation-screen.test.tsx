@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
+import { FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { setOnline } from '@/dev/test-utilities/app-state';
@@ -256,6 +257,12 @@ describe('composer', () => {
 describe('rendering', () => {
   // Each render of a bubble formats its time once.
   const spyOnBubbleRenders = () => jest.spyOn(dates, 'formatTime').mockClear();
+
+  it('keeps rows attached outside the viewport, so that their sheets stay open', async () => {
+    await openConversation();
+
+    expect(screen.UNSAFE_getByType(FlatList).props.removeClippedSubviews).toBe(false);
+  });
 
   it('renders no bubble while typing', async () => {
     await openConversation();
