@@ -126,6 +126,15 @@ describe('a tap on a system notification', () => {
     await waitForRoute({ name: 'Conversation', params });
   });
 
+  it('opens another conversation above the one on screen', async () => {
+    await launchApp('katouri://messages/conversation-1');
+    await act(async () => systemNotifications.emitTap({ path: '/messages/conversation-2' }));
+
+    await act(async () => navigationRef.goBack());
+
+    expect(navigationRef.getCurrentRoute()?.params).toEqual({ conversationId: 'conversation-1' });
+  });
+
   it('opens the list for a path that this version lacks', async () => {
     await launchApp();
 

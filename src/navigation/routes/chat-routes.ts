@@ -14,6 +14,7 @@ export const chatRoutes = {
   }),
   Conversation: createNativeStackScreen({
     screen: ConversationScreen,
+    getId: ({ params }) => params.conversationId,
     layout: requireAccount,
     linking: 'messages/:conversationId',
     options: () => ({ title: i18n.t('chat.conversationTitle') }),
