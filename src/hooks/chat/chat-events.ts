@@ -1,7 +1,5 @@
-import type { QueryKey } from '@tanstack/react-query';
-
 import type { Conversation, Message, ReadReceipt } from '@/services/api/generated';
-import { queryClient } from '@/services/api/query-client';
+import { queryClient, restartQueries } from '@/services/api/query-client';
 import { useSessionStore } from '@/stores/session-store';
 
 import {
@@ -11,12 +9,6 @@ import {
   messageKeys,
 } from './message-cache';
 import { conversationKeys, unreadCountKey } from './use-conversations';
-
-/** Invalidation alone would keep a first fetch that is in flight, whose response can be outdated. */
-async function restartQueries(queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 function isCurrentUser(userId: string): boolean {
   return userId === useSessionStore.getState().user?.id;

@@ -1,5 +1,5 @@
 import type { Order } from '@/services/api/generated';
-import { queryClient } from '@/services/api/query-client';
+import { queryClient, restartQueries } from '@/services/api/query-client';
 import { createQueryKeys } from '@/services/api/query-options';
 import { updatePickupCode } from '@/stores/pickup-code-store';
 
@@ -18,5 +18,5 @@ export async function applyOrderUpdate(order: Order): Promise<void> {
 }
 
 export function invalidateOrders(): void {
-  void queryClient.invalidateQueries({ queryKey: orderKeys.all });
+  void restartQueries(orderKeys.all);
 }
