@@ -11,7 +11,17 @@ import (
 
 // AppendOrderCard adds the card of a new order to a conversation.
 func (s *Service) AppendOrderCard(ctx context.Context, tx *database.Tx, conversationID, senderID, orderID uuid.UUID) error {
-	return s.appendMessage(ctx, tx, Message{ConversationID: conversationID, SenderID: senderID, Kind: KindOrderCard, OrderID: &orderID})
+	parties, err := lockConversation(ctx, tx, senderID, conversationID)
+	if err != nil {
+		return fmt.Errorf("lock conversation %s: %w", conversationID, err)
+	}
+	return s.insertMessage(ctx, tx, parties, Message{
+		ConversationID: conversationID,
+		SenderID:       senderID,
+		ClientID:       uuid.NewString(),
+		Kind:           KindOrderCard,
+		OrderID:        &orderID,
+	})
 }
 
 // RepostOrderCard appends the card of an order that has changed, which moves its conversation up
@@ -23,18 +33,4 @@ func (s *Service) RepostOrderCard(ctx context.Context, tx *database.Tx, senderID
 		return fmt.Errorf("find the card of order %s: %w", orderID, err)
 	}
 	return s.AppendOrderCard(ctx, tx, conversationID, senderID, orderID)
-}
-
-// AppendText adds a text that accompanies an order operation, such as the note of a request.
-func (s *Service) AppendText(ctx context.Context, tx *database.Tx, conversationID, senderID uuid.UUID, body string) error {
-	return s.appendMessage(ctx, tx, Message{ConversationID: conversationID, SenderID: senderID, Kind: KindText, Body: body})
-}
-
-func (s *Service) appendMessage(ctx context.Context, tx *database.Tx, draft Message) error {
-	parties, err := lockConversation(ctx, tx, draft.SenderID, draft.ConversationID)
-	if err != nil {
-		return fmt.Errorf("lock conversation %s: %w", draft.ConversationID, err)
-	}
-	draft.ClientID = uuid.NewString()
-	return s.insertMessage(ctx, tx, parties, draft)
 }
