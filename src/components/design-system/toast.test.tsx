@@ -21,3 +21,11 @@ it('disappears after 4 seconds', () => {
 
   expect(toast).not.toBeOnTheScreen();
 });
+
+it('leaves no timer after it unmounts', () => {
+  screen.unmount();
+
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
@@ -33,6 +34,9 @@ const toastRenderers = {
 /** Rendered once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+
+  // The library leaves its timer running after it unmounts.
+  useLayoutEffect(() => () => Toast.hide(), []);
   return (
     <ToastManager
       config={toastRenderers}
