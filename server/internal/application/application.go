@@ -13,6 +13,7 @@ import (
 	"katouri/server/internal/disputes"
 	"katouri/server/internal/favourites"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/metrics"
 	"katouri/server/internal/moderation"
 	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
@@ -52,6 +53,7 @@ type Application struct {
 	Router    *gin.Engine
 	Hub       *realtime.Hub
 	Publisher *realtime.Publisher
+	Metrics   *metrics.Registry
 
 	Accounts      *accounts.Service
 	Catalog       *catalog.Service
@@ -88,6 +90,7 @@ func New(dependencies Dependencies) (*Application, error) {
 func (a *Application) createServices() (err error) {
 	a.Hub = realtime.NewHub(a.Pool)
 	a.Publisher = realtime.NewPublisher(a.Pool)
+	a.Metrics = metrics.NewRegistry(a.Pool, a.Hub.CountSockets)
 	if a.Photos, err = photos.NewService(a.Pool, a.Clock, a.Config.PhotoDirectory); err != nil {
 		return err
 	}

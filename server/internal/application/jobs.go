@@ -55,21 +55,24 @@ func (a *Application) runScheduler(ctx context.Context) error {
 		cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)),
 	)
 	for _, job := range a.ListJobs() {
-		if _, err := scheduler.AddFunc(job.Schedule, func() { runJob(ctx, job) }); err != nil {
+		if _, err := scheduler.AddFunc(job.Schedule, func() { a.runJob(ctx, job) }); err != nil {
 			return fmt.Errorf("schedule job %s: %w", job.Name, err)
 		}
 	}
 	scheduler.Start()
-	dispatch := cron.Recover(logger)(cron.FuncJob(func() { runJob(ctx, a.getNotificationJob()) }))
+	dispatch := cron.Recover(logger)(cron.FuncJob(func() { a.runJob(ctx, a.getNotificationJob()) }))
 	a.runRequestedDispatches(ctx, dispatch.Run)
 	<-scheduler.Stop().Done()
 	return nil
 }
 
-func runJob(ctx context.Context, job Job) {
+func (a *Application) runJob(ctx context.Context, job Job) {
 	jobCtx, cancel := context.WithTimeout(ctx, jobTimeout)
 	defer cancel()
-	if err := job.Run(jobCtx); err != nil && ctx.Err() == nil {
+	startedAt := time.Now()
+	err := job.Run(jobCtx)
+	a.Metrics.RecordJob(job.Name, time.Since(startedAt), err)
+	if err != nil && ctx.Err() == nil {
 		slog.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 	}
 }

@@ -23,7 +23,7 @@ func (a *Application) createRouter() error {
 	if err := a.Router.SetTrustedProxies(a.Config.TrustedProxies); err != nil {
 		return fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	a.Router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, handlePanic), disableContentSniffing)
+	a.Router.Use(a.recordRequest, gin.CustomRecoveryWithWriter(nil, handlePanic), disableContentSniffing)
 	a.Router.Use(a.Middleware...)
 	a.Router.GET(photos.URLPrefix+":fileName", gin.WrapH(a.Photos))
 	pages.RegisterAssetRoutes(a.Router)
@@ -72,17 +72,19 @@ func (a *Application) registerWebsite() {
 	})
 }
 
-// logRequest writes one line per request. It logs the route's pattern, never the URL or the body,
-// which can hold secrets.
-func logRequest(c *gin.Context) {
+// recordRequest counts a request and writes one line for it. It uses the route's pattern, never the
+// URL or the body, which can hold secrets.
+func (a *Application) recordRequest(c *gin.Context) {
 	startedAt, ctx := time.Now(), c.Request.Context()
 	c.Next()
+	duration := time.Since(startedAt)
+	a.Metrics.RecordRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), duration)
 	level := slog.LevelInfo
 	attributes := []slog.Attr{
 		slog.String("method", c.Request.Method),
 		slog.String("route", c.FullPath()),
 		slog.Int("status", c.Writer.Status()),
-		slog.Duration("duration", time.Since(startedAt)),
+		slog.Duration("duration", duration),
 	}
 	// An error after the client has disconnected is no fault of the server.
 	if err := c.Errors.Last(); err != nil && ctx.Err() == nil {

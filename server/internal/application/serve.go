@@ -23,6 +23,9 @@ func (a *Application) Serve(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.runScheduler(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, fmt.Sprintf(":%d", a.Config.Port), a.Router) })
+	if address := a.Config.MetricsAddress; address != "" {
+		group.Go(func() error { return serveHTTP(ctx, address, a.Metrics.NewHandler()) })
+	}
 	return group.Wait()
 }
 

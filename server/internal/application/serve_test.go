@@ -33,9 +33,9 @@ func listenOnFreePort(t *testing.T) (listener net.Listener, port string) {
 	return listener, strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 }
 
-func startServer(t *testing.T) listeningServer {
+func startServer(t *testing.T, environment ...string) listeningServer {
 	listener, port := listenOnFreePort(t)
-	server := testserver.New(t, "PORT="+port)
+	server := testserver.New(t, append(environment, "PORT="+port)...)
 	require.NoError(t, listener.Close())
 	ctx, stop := context.WithCancel(t.Context())
 	var group errgroup.Group
@@ -102,4 +102,15 @@ func TestServeFailsWhenPortIsTaken(t *testing.T) {
 	err := testserver.New(t, "PORT="+port).Serve(t.Context())
 
 	assert.ErrorContains(t, err, "serve HTTP on :"+port)
+}
+
+func TestMetricsAreServedOnTheirOwnAddress(t *testing.T) {
+	listener, port := listenOnFreePort(t)
+	require.NoError(t, listener.Close())
+	startServer(t, "METRICS_ADDRESS=127.0.0.1:"+port)
+
+	assert.Eventually(t, func() bool {
+		response, err := http.Get("http://127.0.0.1:" + port + "/metrics")
+		return err == nil && response.Body.Close() == nil && response.StatusCode == http.StatusOK
+	}, time.Minute, time.Millisecond)
 }

@@ -18,6 +18,7 @@ var encryptionKeyPattern = regexp.MustCompile(`^[[:xdigit:]]{64}$`)
 type Config struct {
 	DatabaseURL       string     `env:"DATABASE_URL,notEmpty"`
 	Port              int        `env:"PORT" envDefault:"8080"`
+	MetricsAddress    string     `env:"METRICS_ADDRESS"`
 	TokenSecret       string     `env:"TOKEN_SECRET,notEmpty"`
 	IBANEncryptionKey string     `env:"IBAN_ENCRYPTION_KEY,notEmpty"`
 	PhotoDirectory    string     `env:"PHOTO_DIRECTORY,notEmpty"`

@@ -41,6 +41,16 @@ func (h *Hub) IsListening() bool {
 	return h.isListening
 }
 
+// CountSockets returns the number of authenticated sockets.
+func (h *Hub) CountSockets() (socketCount int) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	for _, sockets := range h.socketsByUser {
+		socketCount += len(sockets)
+	}
+	return socketCount
+}
+
 func (h *Hub) listenForEnvelopes(ctx context.Context, connection *pgx.Conn) error {
 	if _, err := connection.Exec(ctx, "LISTEN "+notificationChannel); err != nil {
 		return fmt.Errorf("listen on channel %s: %w", notificationChannel, err)
