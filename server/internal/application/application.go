@@ -146,7 +146,7 @@ func (a *Application) createServices() (err error) {
 	a.Reviews = &reviews.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}
 	a.Moderation = &moderation.Service{
 		Pool: a.Pool, Clock: a.Clock, Accounts: a.Accounts, Catalog: a.Catalog, Chat: a.Chat, Orders: a.Orders,
-		Notifications: a.Notifications, Publisher: a.Publisher, Reviews: a.Reviews, ReportLimiter: moderation.NewReportLimiter(),
+		Notifications: a.Notifications, Partners: a.Partners, Reviews: a.Reviews, ReportLimiter: moderation.NewReportLimiter(),
 	}
 	return nil
 }

@@ -19,7 +19,7 @@ func TestAuditLogDescribesAction(t *testing.T) {
 
 	assert.Equal(t, []string{
 		"Commande remboursée Panier boulangerie · Fournil des Palmistes", "Vérifié par téléphone",
-		administrator.Email, "12/01/2027 12:00",
+		administrator.Email, "12/01/2027 à 12:00",
 	}, cells)
 }
 

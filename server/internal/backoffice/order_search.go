@@ -6,7 +6,7 @@ import (
 )
 
 func buildOrderSearchForm(r *request) searchForm {
-	return searchForm{ordersPath + "/search", "Numéro de reçu, client ou partenaire", r.getSearchText()}
+	return searchForm{ordersPath + "/search", "Reçu, client ou partenaire", r.getSearchText()}
 }
 
 // searchOrders opens the order that the text refers to. Otherwise it lists the matching partners
@@ -23,7 +23,7 @@ func searchOrders(r *request) error {
 	if order != nil {
 		return r.redirectTo(ordersPath + "/" + order.ID.String())
 	}
-	partnerPage, err := r.Partners.ListRecords(r.Context, partners.RecordFilter{SearchText: search.Text}, r.Page)
+	partnerPage, err := r.Partners.ListBusinesses(r.Context, partners.BusinessFilter{SearchText: search.Text}, r.Page)
 	if err != nil {
 		return err
 	}

@@ -3,6 +3,7 @@ package backoffice
 import (
 	"katouri/server/internal/moderation"
 	"katouri/server/internal/partners"
+	"katouri/server/internal/whatsapp"
 )
 
 const partnersPath = "/admin/partners"
@@ -19,11 +20,6 @@ var partnerSection = section{
 		moderation.AuditActionSuspendPartner:   "Partenaire suspendu",
 		moderation.AuditActionReinstatePartner: "Partenaire rétabli",
 	},
-	Labels: map[any]string{partners.TypeShop: "Commerce", partners.TypeFarm: "Ferme"},
-	Badges: map[any]badge{
-		partners.StatusApproved:  {"Actif", "checkmark-circle", toneSuccess},
-		partners.StatusSuspended: {"Suspendu", "ban-outline", toneDanger},
-	},
 }
 
 const suspendedTab = "suspended"
@@ -32,8 +28,8 @@ var suspensionTabs = []option{{"all", "Tous"}, {suspendedTab, "Suspendus"}}
 
 func listPartners(r *request) error {
 	tabs := r.selectTab(suspensionTabs)
-	filter := partners.RecordFilter{SearchText: r.getSearchText(), IsSuspendedOnly: tabs.Selected == suspendedTab}
-	page, err := r.Partners.ListRecords(r.Context, filter, r.Page)
+	filter := partners.BusinessFilter{SearchText: r.getSearchText(), IsSuspendedOnly: tabs.Selected == suspendedTab}
+	page, err := r.Partners.ListBusinesses(r.Context, filter, r.Page)
 	if err != nil {
 		return err
 	}
@@ -46,7 +42,14 @@ func listPartners(r *request) error {
 }
 
 func showPartner(r *request) error {
-	partner, err := r.Partners.GetRecord(r.Context, r.ID)
+	partner, err := partners.GetBusiness(r.Context, r.Pool, r.ID)
+	if err != nil {
+		return err
+	}
+	if !partner.HasProAccess() {
+		return r.redirectTo(applicationsPath + "/" + r.ID.String())
+	}
+	link, err := whatsapp.GetLink(r.Context, r.Pool, r.ID, r.Clock.Now())
 	if err != nil {
 		return err
 	}
@@ -54,7 +57,9 @@ func showPartner(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.renderPage("partner", pageData{"Partner": partner, "Orders": page.Items, "Pagination": r.buildPagination(page.NextCursor)})
+	return r.renderPage("partner", pageData{
+		"Partner": partner, "WhatsAppNumber": link.PhoneNumber, "Orders": page.Items, "Pagination": r.buildPagination(page.NextCursor),
+	})
 }
 
 // newDecision returns the signed-in administrator's decision on the subject of the request's path.
@@ -63,7 +68,7 @@ func newDecision(r *request) moderation.Decision {
 }
 
 func buildPartnerSuspensionForm(r *request) (*form, error) {
-	partner, err := r.Partners.GetRecord(r.Context, r.ID)
+	partner, err := partners.GetBusiness(r.Context, r.Pool, r.ID)
 	decision := newDecision(r)
 	return &form{
 		Title: "Suspendre " + partner.Name + "\u00a0?",
@@ -79,7 +84,7 @@ func buildPartnerSuspensionForm(r *request) (*form, error) {
 }
 
 func buildPartnerReinstatementForm(r *request) (*form, error) {
-	partner, err := r.Partners.GetRecord(r.Context, r.ID)
+	partner, err := partners.GetBusiness(r.Context, r.Pool, r.ID)
 	return &form{
 		Title:          "Rétablir " + partner.Name + "\u00a0?",
 		Message:        "Ses offres en cours redeviennent visibles et ses versements reprennent.",

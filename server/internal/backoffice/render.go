@@ -62,7 +62,7 @@ func parseTemplates(sections []section) pages.Templates {
 		"formatLineQuantity": func(thousandths int, unit catalog.Unit) string {
 			return french.FormatQuantity(thousandths, string(unit))
 		},
-		"formatTimestamp":   createTimeFormatter("02/01/2006\u00a015:04"),
+		"formatTimestamp":   createTimeFormatter("02/01/2006\u00a0à\u00a015:04"),
 		"formatDayAndMonth": createTimeFormatter("02/01"),
 		"formatNumericDate": createTimeFormatter("02/01/2006"),
 	}, localization.French)

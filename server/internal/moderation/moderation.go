@@ -17,8 +17,8 @@ import (
 	"katouri/server/internal/database"
 	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
+	"katouri/server/internal/partners"
 	"katouri/server/internal/ratelimit"
-	"katouri/server/internal/realtime"
 	"katouri/server/internal/reviews"
 )
 
@@ -31,7 +31,7 @@ type Service struct {
 	Chat          *chat.Service
 	Notifications *notifications.Service
 	Orders        *orders.Service
-	Publisher     *realtime.Publisher
+	Partners      *partners.Service
 	Reviews       *reviews.Service
 
 	ReportLimiter *ratelimit.Limiter

@@ -73,7 +73,7 @@ func (s *Service) notifyAuthor(ctx context.Context, tx *database.Tx, report Repo
 	return s.Notifications.NotifyUsers(ctx, tx, notifications.Draft{
 		RecipientIDs: []uuid.UUID{report.AuthorID},
 		Kind:         notifications.KindModeration,
-		MessageID:    "notifications.contentRemoved",
+		MessageID:    "moderation.removed",
 		Target:       notifications.Target{Path: "/help"},
 		BuildData: func(localizer localization.Localizer) localization.Data {
 			return localization.Data{"Content": localizer.Translate("moderation."+string(report.TargetType), nil), "Reason": reason}

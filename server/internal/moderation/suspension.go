@@ -7,8 +7,6 @@ import (
 
 	"katouri/server/internal/audit"
 	"katouri/server/internal/database"
-	"katouri/server/internal/localization"
-	"katouri/server/internal/notifications"
 	"katouri/server/internal/partners"
 )
 
@@ -28,37 +26,24 @@ func (s *Service) SuspendPartner(ctx context.Context, decision Decision) error {
 }
 
 func (s *Service) suspendPartner(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, reason string) (partnerName string, err error) {
-	partner, err := partners.MarkSuspended(ctx, tx, partnerID, reason)
+	business, err := partners.MarkSuspended(ctx, tx, partnerID, reason)
 	if err != nil {
 		return "", err
 	}
 	if err := s.Orders.CancelUnpaidOrdersOfPartner(ctx, tx, partnerID); err != nil {
 		return "", err
 	}
-	return partner.Name, s.announcePartnerStatus(ctx, tx, partner, "notifications.partnerSuspended")
+	return business.Name, s.Partners.NotifyOwner(ctx, tx, business, "moderation.suspended", reason)
 }
 
 // ReinstatePartner ends a suspension. The offers that have not ended meanwhile show again.
 func (s *Service) ReinstatePartner(ctx context.Context, decision Decision) error {
 	return s.applyDecision(ctx, AuditActionReinstatePartner, decision, func(tx *database.Tx) (string, error) {
-		partner, err := partners.ClearSuspension(ctx, tx, decision.SubjectID)
+		business, err := partners.ClearSuspension(ctx, tx, decision.SubjectID)
 		if err != nil {
 			return "", err
 		}
-		return partner.Name, s.announcePartnerStatus(ctx, tx, partner, "notifications.partnerReinstated")
-	})
-}
-
-func (s *Service) announcePartnerStatus(ctx context.Context, tx *database.Tx, partner partners.Partner, messageID string) error {
-	s.Publisher.PublishAfterCommit(tx, partners.UserUpdatedEvent, partner.UserID)
-	return s.Notifications.NotifyUsers(ctx, tx, notifications.Draft{
-		RecipientIDs: []uuid.UUID{partner.UserID},
-		Kind:         notifications.KindPartnerAccount,
-		MessageID:    messageID,
-		Target:       notifications.Target{Path: "/pro"},
-		BuildData: func(localization.Localizer) localization.Data {
-			return localization.Data{"Reason": partner.SuspensionReason}
-		},
+		return business.Name, s.Partners.NotifyOwner(ctx, tx, business, "moderation.reinstated", "")
 	})
 }
 

@@ -12,14 +12,14 @@ import (
 var codeOwnerSuspended = apperror.NewConflictCode("account_suspended")
 
 // MarkSuspended suspends an approved partner. Its owner reads reason.
-func MarkSuspended(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, reason string) (Partner, error) {
+func MarkSuspended(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, reason string) (Business, error) {
 	return writeSuspension(ctx, tx, partnerID, StatusApproved, StatusSuspended, &reason)
 }
 
 // ClearSuspension approves a suspended partner again.
-func ClearSuspension(ctx context.Context, tx *database.Tx, partnerID uuid.UUID) (Partner, error) {
+func ClearSuspension(ctx context.Context, tx *database.Tx, partnerID uuid.UUID) (Business, error) {
 	if err := requireActiveOwner(ctx, tx, partnerID); err != nil {
-		return Partner{}, err
+		return Business{}, err
 	}
 	return writeSuspension(ctx, tx, partnerID, StatusSuspended, StatusApproved, nil)
 }
@@ -35,12 +35,14 @@ func requireActiveOwner(ctx context.Context, tx *database.Tx, partnerID uuid.UUI
 	return err
 }
 
-func writeSuspension(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, oldStatus, newStatus Status, reason *string) (Partner, error) {
-	partner, err := database.QueryOne[Partner](ctx, tx, `
-		UPDATE partners SET status = $3, suspension_reason = $4 WHERE id = $1 AND status = $2
-		RETURNING `+partnerColumns, partnerID, oldStatus, newStatus, reason)
-	if apperror.HasCode(err, apperror.NotFound) {
-		return Partner{}, apperror.New(apperror.InvalidTransition, "partner does not have status %s", oldStatus)
+func writeSuspension(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, oldStatus, newStatus Status, reason *string) (Business, error) {
+	result, err := tx.Exec(ctx, `UPDATE partners SET status = $3, suspension_reason = $4 WHERE id = $1 AND status = $2`,
+		partnerID, oldStatus, newStatus, reason)
+	if err != nil {
+		return Business{}, err
 	}
-	return partner, err
+	if result.RowsAffected() == 0 {
+		return Business{}, apperror.New(apperror.InvalidTransition, "partner does not have status %s", oldStatus)
+	}
+	return GetBusiness(ctx, tx, partnerID)
 }

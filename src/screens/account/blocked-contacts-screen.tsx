@@ -1,42 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { LoadFailure } from '@/components/common/load-failure';
-import { QueryView } from '@/components/common/query-view';
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListRow,
-  ListSkeleton,
-  RefreshableList,
-} from '@/components/design-system';
+import { PagedList } from '@/components/common/paged-list';
+import { Button, Card, EmptyState, ListRow } from '@/components/design-system';
 import { UnblockButton } from '@/components/moderation/unblock-button';
 import { useBlockedConversations } from '@/hooks/moderation/use-blocks';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Conversation } from '@/services/api/generated';
-import { loadNextPage } from '@/services/api/query-options';
 import { resolveServerUrl } from '@/services/api/server-url';
 
 export function BlockedContactsScreen() {
   const query = useBlockedConversations();
   return (
-    <QueryView query={query} skeleton={<ListSkeleton />}>
-      {(conversations) => (
-        <RefreshableList
-          data={conversations}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <BlockedContactCard conversation={item} />}
-          ListEmptyComponent={NoBlockedContacts}
-          ListFooterComponent={
-            query.error && <LoadFailure error={query.error} onRetry={() => query.refetch()} />
-          }
-          isLoadingMore={query.isFetchingNextPage}
-          onEndReached={() => loadNextPage(query)}
-          onRefresh={query.refetch}
-        />
-      )}
-    </QueryView>
+    <PagedList
+      query={query}
+      renderItem={({ item }) => <BlockedContactCard conversation={item} />}
+      ListEmptyComponent={NoBlockedContacts}
+    />
   );
 }
 

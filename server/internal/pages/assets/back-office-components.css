@@ -1,61 +1,184 @@
-.icon { display: inline-flex; flex: none; width: 1.3em; height: 1.3em; fill: currentcolor; }
+.icon {
+  display: inline-flex;
+  flex: none;
+  width: 1.3em;
+  height: 1.3em;
+  fill: currentcolor;
+}
 
-.icon svg { width: 100%; }
+.icon svg {
+  width: 100%;
+}
 
-.thumbnail, .icon-tile { flex: none; width: 44px; height: 44px; border-radius: var(--radius-field); object-fit: cover; }
+.thumbnail,
+.icon-tile {
+  flex: none;
+  width: 44px;
+  height: 44px;
+  border-radius: var(--radius-field);
+  object-fit: cover;
+}
 
-.icon-tile { display: grid; place-items: center; font-size: 1rem; }
+.icon-tile {
+  display: grid;
+  place-items: center;
+  font-size: 1rem;
+}
 
-.icon-tile:not(.warning, .danger) { background: var(--primary-tint); color: var(--primary); }
+.icon-tile:not(.warning, .danger) {
+  background: var(--primary-tint);
+  color: var(--primary);
+}
 
-.photo { width: 100%; aspect-ratio: 16 / 9; border-radius: var(--radius-card); object-fit: cover; }
+.photo {
+  width: 100%;
+  aspect-ratio: 16 / 9;
+  border-radius: var(--radius-card);
+  object-fit: cover;
+}
 
-.media { display: flex; align-items: center; gap: 12px; overflow-wrap: anywhere; }
+.media {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  overflow-wrap: anywhere;
+}
 
-.badge { white-space: nowrap; }
+.badge {
+  white-space: nowrap;
+}
 
-.notice { display: flex; gap: 8px; overflow-wrap: anywhere; }
+.notice {
+  display: flex;
+  gap: 8px;
+  overflow-wrap: anywhere;
+}
 
-.notice > .icon { margin-top: 1px; }
+.notice > .icon {
+  margin-top: 1px;
+}
 
-.notice.success, .button.danger { border: 1px solid currentcolor; }
+.notice.success,
+.button.danger {
+  border: 1px solid currentcolor;
+}
 
-.chip { display: inline-flex; align-items: center; gap: 4px; min-height: 44px; padding: 0 16px; border: 1px solid var(--control-border); border-radius: var(--radius-full); background: var(--surface); color: var(--text); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
+.chip {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid var(--control-border);
+  border-radius: var(--radius-full);
+  background: var(--surface);
+  color: var(--text);
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+}
 
-.chip:hover { background: var(--primary-tint); }
+.chip:hover {
+  background: var(--primary-tint);
+}
 
-.chip[aria-current] { border-color: var(--primary); background: var(--primary); color: var(--on-primary); }
+.chip[aria-current] {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: var(--on-primary);
+}
 
-.pagination { justify-content: end; }
+.pagination {
+  justify-content: end;
+}
 
-.empty-state { display: grid; justify-items: center; gap: 12px; padding: 48px 24px; text-align: center; }
+.empty-state {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  padding: 48px 24px;
+  text-align: center;
+}
 
-.empty-state p { color: var(--secondary-text); overflow-wrap: anywhere; }
+.empty-state p {
+  color: var(--secondary-text);
+  overflow-wrap: anywhere;
+}
 
-.figure { display: block; font-size: 1.5rem; font-weight: 700; line-height: 1.25; }
+.figure {
+  display: block;
+  font-size: 1.5rem;
+  font-weight: 700;
+  line-height: 1.25;
+}
 
-.identifier { color: var(--secondary-text); font-size: 0.75rem; overflow-wrap: anywhere; user-select: all; }
+.identifier {
+  color: var(--secondary-text);
+  font-size: 0.75rem;
+  overflow-wrap: anywhere;
+  user-select: all;
+}
 
-blockquote, .summary { padding: 12px 16px; border-radius: var(--radius-card); background: var(--muted-surface); }
+blockquote,
+.summary {
+  padding: 12px 16px;
+  border-radius: var(--radius-card);
+  background: var(--muted-surface);
+}
 
-blockquote { white-space: pre-line; overflow-wrap: anywhere; }
+blockquote {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
 
-.rows { padding: 0; list-style: none; }
+.rows {
+  padding: 0;
+  list-style: none;
+}
 
-.facts > div, .rows > li { display: flex; justify-content: space-between; gap: 16px; padding-block: 10px; font-size: 0.875rem; }
+.facts > div,
+.rows > li {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding-block: 10px;
+  font-size: 0.875rem;
+}
 
-.rows > li { align-items: center; overflow-wrap: anywhere; }
+.rows > li {
+  align-items: center;
+  overflow-wrap: anywhere;
+}
 
-:is(.facts, .rows) > :first-child { padding-top: 0; }
+:is(.facts, .rows) > :first-child {
+  padding-top: 0;
+}
 
-:is(.facts, .rows) > :last-child { padding-bottom: 0; }
+:is(.facts, .rows) > :last-child {
+  padding-bottom: 0;
+}
 
-:is(.facts, .rows) > * + * { border-top: 1px solid var(--card-border); }
+:is(.facts, .rows) > * + * {
+  border-top: 1px solid var(--card-border);
+}
 
-.facts dt { flex: none; max-width: 65%; color: var(--secondary-text); }
+.facts dt {
+  flex: none;
+  max-width: 65%;
+  color: var(--secondary-text);
+}
 
-.facts dd { text-align: end; overflow-wrap: anywhere; }
+.facts dd {
+  text-align: end;
+  overflow-wrap: anywhere;
+}
 
-.facts dd:not(.identifier) { font-weight: 600; }
+.facts dd:not(.identifier) {
+  font-weight: 600;
+}
 
-.facts .total :is(dt, dd) { color: var(--text); font-size: 1rem; font-weight: 700; }
+.facts .total :is(dt, dd) {
+  color: var(--text);
+  font-size: 1rem;
+  font-weight: 700;
+}
