@@ -65,7 +65,7 @@ it('asks before closing over typed details', async () => {
   await openSheet();
   fireEvent.changeText(getDetails(), 'Prix faux');
 
-  pressButton('Back');
+  pressButton('Close');
 
   await screen.findByRole('alert');
   expect(getDetails()).toHaveDisplayValue('Prix faux');
