@@ -15,10 +15,11 @@ import (
 type Record struct {
 	User
 	SuspensionReason *string
+	IsDeleted        bool
 	CreatedAt        time.Time
 }
 
-const selectRecords = `SELECT ` + userColumns + `, suspension_reason, created_at FROM users `
+const selectRecords = `SELECT ` + userColumns + `, suspension_reason, deleted_at IS NOT NULL AS is_deleted, created_at FROM users `
 
 // RecordFilter narrows the list of users. SearchText matches the name, the email or the phone number.
 type RecordFilter struct {
@@ -35,14 +36,14 @@ func (s *Service) GetRecord(ctx context.Context, userID uuid.UUID) (Record, erro
 	return record, nil
 }
 
-// ListRecords returns users, newest first.
+// ListRecords returns the users who have not deleted their account, newest first.
 func (s *Service) ListRecords(ctx context.Context, filter RecordFilter, page database.PageRequest) (database.Page[Record], error) {
 	if e164, isPhoneNumber := phonenumber.Parse(filter.SearchText); isPhoneNumber {
 		filter.SearchText = e164
 	}
 	records, err := database.QueryAll[Record](ctx, s.Pool, selectRecords+`
 		WHERE strpos(search_text, (SELECT normalize_search_text($1))) > 0 AND (NOT $2 OR suspension_reason IS NOT NULL)
-			AND (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT $5`,
+			AND deleted_at IS NULL AND (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT $5`,
 		filter.SearchText, filter.IsSuspendedOnly, page.Before.Time, page.Before.ID, page.RowLimit)
 	if err != nil {
 		return database.Page[Record]{}, fmt.Errorf("list users: %w", err)
