@@ -78,7 +78,8 @@ test('messages queued offline survive a restart and arrive once, in order', asyn
   await expect(farmerPage.getByText('Sent', { exact: true })).toHaveCount(2);
   const farmRequest = { auth: farm.token, path: { orderId: order.id } };
   const { data: proposal } = await getHandoverProposal(farmRequest);
-  await answerFarmRequest({ ...farmRequest, body: { lines, offers: proposal.offers } });
+  const body = { clientId: randomUUID(), lines, offers: proposal.offers };
+  await answerFarmRequest({ ...farmRequest, body });
   await reconnectServer(customerPage);
 
   for (const page of [customerPage, farmerPage]) {

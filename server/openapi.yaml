@@ -780,6 +780,28 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Review' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  # Impact
+  /me/impact:
+    get:
+      operationId: getCustomerImpact
+      summary: Adds up the baskets that the user has collected.
+      responses:
+        '200':
+          description: The sums.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CustomerImpact' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /pro/impact:
+    get:
+      operationId: getShopImpact
+      summary: Adds up the baskets that were collected from the shop.
+      x-partner-types: [shop]
+      responses:
+        '200':
+          description: The sums.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopImpact' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   # Farm orders
   /farm-orders:
     post:
@@ -848,6 +870,20 @@ paths:
           content:
             application/json: { schema: { $ref: '#/components/schemas/HandoverProposal' } }
         default: { $ref: '#/components/responses/Error' }
+  /pro/handover-proposals:
+    get:
+      operationId: listHandoverProposals
+      summary: Lists the proposal of each request to answer, for use offline.
+      x-partner-types: [farm]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of proposals.
+          content: { application/json: { schema: { $ref: '#/components/schemas/HandoverProposalPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /pro/farm-orders/{orderId}/answer:
     post:
       operationId: answerFarmRequest
@@ -860,7 +896,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/FarmAnswerInput' } } }
       responses:
         '200':
-          description: The answered order.
+          description: The order. Repeating `clientId` changes nothing and returns its current state.
           content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
         default: { $ref: '#/components/responses/Error' }
   /pro/farm-orders/{orderId}/complete:
@@ -870,9 +906,12 @@ paths:
       x-partner-types: [farm]
       parameters:
         - $ref: '#/components/parameters/OrderId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FarmCompletionInput' } } }
       responses:
         '200':
-          description: The completed order.
+          description: The order. Repeating `clientId` changes nothing and returns its current state.
           content: { application/json: { schema: { $ref: '#/components/schemas/Order' } } }
         default: { $ref: '#/components/responses/Error' }
   /pro/farm-orders/{orderId}/cancel:
@@ -2389,6 +2428,20 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Review' } }
         nextCursor: { type: string, nullable: true }
 
+    # Impact
+    CustomerImpact:
+      type: object
+      required: [basketCount, savedCents]
+      properties:
+        basketCount: { type: integer }
+        savedCents: { type: integer, description: The original value minus the totals paid. }
+    ShopImpact:
+      type: object
+      required: [basketCount, recoveredCents]
+      properties:
+        basketCount: { type: integer }
+        recoveredCents: { type: integer, description: The shop's earnings after partial refunds. }
+
     # Farm orders
     FarmRequestInput:
       type: object
@@ -2407,10 +2460,16 @@ components:
       properties:
         productId: { type: string, format: uuid }
         quantityThousandths: { type: integer, minimum: 1, maximum: 1000000 }
+    FarmCompletionInput:
+      type: object
+      required: [clientId]
+      properties:
+        clientId: { type: string, format: uuid }
     FarmAnswerInput:
       type: object
-      required: [lines, offers]
+      required: [clientId, lines, offers]
       properties:
+        clientId: { type: string, format: uuid }
         lines:
           type: array
           description: Every line of the request, once.
@@ -2484,10 +2543,17 @@ components:
         isAvailable:
           type: boolean
           description: False once the window has started, or if the customer left the municipality of a delivery.
+    HandoverProposalPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/HandoverProposal' } }
+        nextCursor: { type: string, nullable: true }
     HandoverProposal:
       type: object
-      required: [offers]
+      required: [orderId, offers]
       properties:
+        orderId: { type: string, format: uuid }
         offers: { type: array, items: { $ref: '#/components/schemas/HandoverOffer' } }
     OrderHandover:
       type: object

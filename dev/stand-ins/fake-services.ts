@@ -9,6 +9,7 @@ import { FakeLocation } from './fake-location';
 import { FakeNativeAppearance } from './fake-native-appearance';
 import { FakePhotoPicker } from './fake-photo-picker';
 import { FakeQrScanner } from './fake-qr-scanner';
+import { FakeScreenBrightness } from './fake-screen-brightness';
 import { FakeSecureStorage } from './fake-secure-storage';
 import { FakeShareSheet } from './fake-share-sheet';
 import { FakeSystemNotifications } from './fake-system-notifications';
@@ -27,6 +28,7 @@ export function createFakeServices() {
     nativeAppearance: new FakeNativeAppearance(),
     photoPicker: new FakePhotoPicker(),
     qrScanner: new FakeQrScanner(),
+    screenBrightness: new FakeScreenBrightness(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: new FakeShareSheet(),
     systemNotifications: new FakeSystemNotifications(),

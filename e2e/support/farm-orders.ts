@@ -46,7 +46,7 @@ export async function createAcceptedFarmOrder(scenario: FarmScenario): Promise<O
   const path = { orderId: (await createFarmRequest(scenario)).id };
   const auth = scenario.farm.token;
   const { data: proposal } = await getHandoverProposal({ auth, path });
-  const body = { lines: createLines(scenario), offers: proposal.offers };
+  const body = { clientId: randomUUID(), lines: createLines(scenario), offers: proposal.offers };
   return (await answerFarmRequest({ auth, path, body })).data;
 }
 

@@ -1,4 +1,5 @@
 import { usePreferenceUpload, useProfileRefresh } from '@/hooks/account/use-profile';
+import { useFarmOrderSync } from '@/hooks/farm-orders/use-farm-order-sync';
 import { useFirstPermissionRequest } from '@/hooks/notifications/use-notification-settings';
 import { usePickupCodeSync } from '@/hooks/orders/use-order-lists';
 import { useRealtime } from '@/hooks/realtime/use-realtime';
@@ -9,6 +10,7 @@ export function AppEffects() {
   useProfileRefresh();
   usePreferenceUpload();
   usePickupCodeSync();
+  useFarmOrderSync();
   useReminderCancellation();
   useRealtime();
   useFirstPermissionRequest();

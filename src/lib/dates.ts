@@ -54,6 +54,11 @@ export function formatDate(instant: Instant, now: Instant, language: Language): 
   return formatDatePattern(instant, isCurrentYear ? 'd MMMM' : 'd MMMM yyyy', language);
 }
 
+/** Returns "mardi 12 janvier", for shared text that can be read on another day. */
+export function formatAbsoluteDay(instant: Instant, language: Language): string {
+  return formatDatePattern(instant, 'EEEE d MMMM', language);
+}
+
 /** Returns "demain" or "mardi 12 janvier", in the case used inside a sentence. */
 export function formatInlineDay(instant: Instant, now: Instant, language: Language): string {
   return (

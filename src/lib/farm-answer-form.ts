@@ -1,13 +1,9 @@
 import { z } from 'zod';
 
-import type {
-  FarmAnswerInput,
-  FarmOrderLine,
-  HandoverOffer,
-  TimeWindow,
-} from '@/services/api/generated';
+import type { FarmOrderLine, HandoverOffer, TimeWindow } from '@/services/api/generated';
 
 import { addCalendarDays, formatIsoDate, formatTime, parseLocalDateTime } from './dates';
+import { applyAnswer, type FarmAnswer } from './farm-orders';
 import { getLanguage, i18n } from './i18n';
 import { formatQuantityInput, parseQuantity } from './quantities';
 
@@ -30,16 +26,29 @@ const valuesSchema = z.object({
 export type AnswerValues = z.infer<typeof valuesSchema>;
 type OfferValues = AnswerValues['offers'][number];
 
-export function createAnswerValues(lines: FarmOrderLine[], offers: HandoverOffer[]): AnswerValues {
+/** Starts from the request and its proposal, or from a `rejectedAnswer` that needs a correction. */
+export function createAnswerValues(
+  requestedLines: FarmOrderLine[],
+  proposedOffers: HandoverOffer[],
+  rejectedAnswer?: FarmAnswer,
+): AnswerValues {
+  const lines = rejectedAnswer ? applyAnswer(requestedLines, rejectedAnswer) : requestedLines;
+  const offers = rejectedAnswer?.offers ?? proposedOffers;
   return {
-    quantities: lines.map((line) => formatQuantityInput(line.requestedThousandths, getLanguage())),
-    offers: offers.map(({ optionId, window }) => ({
-      optionId,
-      isOffered: true,
-      date: formatIsoDate(window.start),
-      startTime: formatTime(window.start),
-      endTime: formatTime(window.end),
-    })),
+    quantities: lines.map((line) =>
+      formatQuantityInput(line.acceptedThousandths ?? line.requestedThousandths, getLanguage()),
+    ),
+    offers: proposedOffers.map((proposedOffer) => {
+      const offer = offers.find(({ optionId }) => optionId === proposedOffer.optionId);
+      const { optionId, window } = offer ?? proposedOffer;
+      return {
+        optionId,
+        isOffered: offer !== undefined,
+        date: formatIsoDate(window.start),
+        startTime: formatTime(window.start),
+        endTime: formatTime(window.end),
+      };
+    }),
   };
 }
 
@@ -103,7 +112,7 @@ export function createAnswerSchema(lines: FarmOrderLine[], now: Date) {
 }
 
 /** `values` must satisfy the schema of `createAnswerSchema`. */
-export function toAnswerInput(lines: FarmOrderLine[], values: AnswerValues): FarmAnswerInput {
+export function toAnswerInput(lines: FarmOrderLine[], values: AnswerValues): FarmAnswer {
   return {
     lines: parseLines(lines, values.quantities).map(({ productId, thousandths }) => ({
       productId,

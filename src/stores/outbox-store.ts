@@ -2,11 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { ErrorBody } from '@/services/api/generated';
+import type { FarmAnswer } from '@/lib/farm-orders';
+import type { ErrorBody, Order } from '@/services/api/generated';
+
+type FarmOrderChange = { kind: 'farmAnswer'; answer: FarmAnswer } | { kind: 'farmCompletion' };
 
 /** What can be done offline. `deliverEntry` has one case per `kind`. */
-type OutboxOperation = { kind: 'message'; conversationId: string; body: string };
+type OutboxOperation =
+  | { kind: 'message'; conversationId: string; body: string }
+  | (FarmOrderChange & { orderId: string; customerName: string });
 
 export type OutboxEntry = OutboxOperation & {
   /** The server applies an operation once per ID. */
@@ -16,6 +22,7 @@ export type OutboxEntry = OutboxOperation & {
 };
 
 export type MessageEntry = Extract<OutboxEntry, { kind: 'message' }>;
+export type FarmOrderEntry = Exclude<OutboxEntry, MessageEntry>;
 
 type OutboxState = { entries: OutboxEntry[] };
 
@@ -46,4 +53,36 @@ export function setOutboxRejection(id: string, rejection: ErrorBody | undefined)
   updateEntries((entries) =>
     entries.map((entry) => (entry.id === id ? { ...entry, rejection } : entry)),
   );
+}
+
+function findOrderEntry({ entries }: OutboxState, orderId: string): FarmOrderEntry | undefined {
+  return entries
+    .filter((entry) => entry.kind !== 'message')
+    .find((entry) => entry.orderId === orderId);
+}
+
+/** An order has at most one entry: `change` replaces a rejected one, and never an unsent one. */
+export function queueOrderChange(
+  { id: orderId, customerName }: Order,
+  change: FarmOrderChange,
+): void {
+  const previousEntry = findOrderEntry(useOutboxStore.getState(), orderId);
+  if (previousEntry && !previousEntry.rejection) return;
+  if (previousEntry) removeOutboxEntry(previousEntry.id);
+  addOutboxEntry({ ...change, orderId, customerName });
+}
+
+export function useFarmOrderEntries(): FarmOrderEntry[] {
+  return useOutboxStore(
+    useShallow(({ entries }) => entries.filter((entry) => entry.kind !== 'message')),
+  );
+}
+
+export function useOrderEntry(orderId: string): FarmOrderEntry | undefined {
+  return useOutboxStore((state) => findOrderEntry(state, orderId));
+}
+
+export function useUnsentOrderEntry(orderId: string): FarmOrderEntry | undefined {
+  const entry = useOrderEntry(orderId);
+  return entry?.rejection ? undefined : entry;
 }

@@ -41,6 +41,15 @@ export function setDraftQuantity(farmId: string, product: Product, quantityThous
   });
 }
 
+/** Each of `addedLines` replaces the draft's line of the same product. */
+export function addDraftLines(farmId: string, addedLines: DraftLine[]): void {
+  const productIds = addedLines.map((line) => line.productId);
+  updateDraftLines(farmId, (lines) => [
+    ...lines.filter((line) => !productIds.includes(line.productId)),
+    ...addedLines,
+  ]);
+}
+
 export function removeDraftLines(farmId: string, removedLines: DraftLine[]): void {
   updateDraftLines(farmId, (lines) => lines.filter((line) => !removedLines.includes(line)));
 }

@@ -88,7 +88,7 @@ func advanceFarmOrder(ctx context.Context, app *devapp.App, farm partners.Partne
 		return app.Orders.CancelFarmOrder(ctx, farm.ID, order.ID, "La route de Cacao est coupée par un éboulement.")
 	default:
 		app.Clock.Set(order.WindowStart.Add(farmOrderStepInterval))
-		return app.Orders.CompleteFarmOrder(ctx, farm.ID, order.ID)
+		return app.Orders.CompleteFarmOrder(ctx, farm.ID, order.ID, uuid.New())
 	}
 }
 

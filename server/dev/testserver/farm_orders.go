@@ -38,7 +38,7 @@ func (c *Client) GetHandoverProposal(orderID uuid.UUID) []api.HandoverOffer {
 // unless overridden.
 func (c *Client) AnswerFarmRequest(order api.Order, overrides ...func(*api.FarmAnswerInput)) *Response {
 	c.server.t.Helper()
-	input := api.FarmAnswerInput{Offers: []api.HandoverOfferInput{}}
+	input := api.FarmAnswerInput{ClientID: uuid.New(), Offers: []api.HandoverOfferInput{}}
 	for _, line := range order.Farm.Lines {
 		input.Lines = append(input.Lines, api.FarmAnswerLine{ProductID: line.ProductID, QuantityThousandths: line.RequestedThousandths})
 	}
@@ -73,7 +73,7 @@ func (c *Client) CreatePaidFarmOrder(farm *Client, mode api.HandoverMode, lines 
 
 // CompleteFarmOrder marks an order as done as this farm.
 func (c *Client) CompleteFarmOrder(orderID uuid.UUID) *Response {
-	return c.Post("/pro/farm-orders/"+orderID.String()+"/complete", nil)
+	return c.Post("/pro/farm-orders/"+orderID.String()+"/complete", api.FarmCompletionInput{ClientID: uuid.New()})
 }
 
 // CancelFarmOrder requests a cancellation as this farm.

@@ -51,6 +51,13 @@ func toHandoverOffer(offer orders.HandoverOffer, isAvailable bool) HandoverOffer
 	}
 }
 
+func toHandoverProposal(proposal orders.HandoverProposal) HandoverProposal {
+	return HandoverProposal{
+		OrderID: proposal.OrderID,
+		Offers:  mapSlice(proposal.Offers, func(offer orders.HandoverOffer) HandoverOffer { return toHandoverOffer(offer, true) }),
+	}
+}
+
 func toOrderHandover(order orders.Order) *OrderHandover {
 	offer := order.FindChosenOffer()
 	if offer == nil {

@@ -62,14 +62,25 @@ func (h *Handlers) GetHandoverProposal(ctx context.Context, request GetHandoverP
 	if err != nil {
 		return nil, err
 	}
-	return GetHandoverProposal200JSONResponse{
-		Offers: mapSlice(offers, func(offer orders.HandoverOffer) HandoverOffer { return toHandoverOffer(offer, true) }),
-	}, nil
+	return GetHandoverProposal200JSONResponse(toHandoverProposal(orders.HandoverProposal{OrderID: request.OrderID, Offers: offers})), nil
+}
+
+func (h *Handlers) ListHandoverProposals(ctx context.Context, request ListHandoverProposalsRequestObject) (ListHandoverProposalsResponseObject, error) {
+	pageRequest, err := parsePageRequest(request.Params.Limit, request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	page, err := h.Orders.ListHandoverProposals(ctx, getPartner(ctx), pageRequest)
+	if err != nil {
+		return nil, err
+	}
+	return ListHandoverProposals200JSONResponse{Items: mapSlice(page.Items, toHandoverProposal), NextCursor: page.NextCursor}, nil
 }
 
 func (h *Handlers) AnswerFarmRequest(ctx context.Context, request AnswerFarmRequestRequestObject) (AnswerFarmRequestResponseObject, error) {
 	order, err := h.Orders.AnswerFarmRequest(ctx, getPartner(ctx), request.OrderID, orders.FarmAnswer{
-		Lines: mapSlice(request.Body.Lines, func(line FarmAnswerLine) orders.ProductQuantity { return orders.ProductQuantity(line) }),
+		ClientID: request.Body.ClientID,
+		Lines:    mapSlice(request.Body.Lines, func(line FarmAnswerLine) orders.ProductQuantity { return orders.ProductQuantity(line) }),
 		Offers: mapSlice(request.Body.Offers, func(offer HandoverOfferInput) orders.OptionWindow {
 			return orders.OptionWindow{OptionID: offer.OptionID, Window: catalog.TimeWindow{Start: offer.Window.Start, End: offer.Window.End}}
 		}),
@@ -81,7 +92,7 @@ func (h *Handlers) AnswerFarmRequest(ctx context.Context, request AnswerFarmRequ
 }
 
 func (h *Handlers) CompleteFarmOrder(ctx context.Context, request CompleteFarmOrderRequestObject) (CompleteFarmOrderResponseObject, error) {
-	order, err := h.Orders.CompleteFarmOrder(ctx, getPartner(ctx).ID, request.OrderID)
+	order, err := h.Orders.CompleteFarmOrder(ctx, getPartner(ctx).ID, request.OrderID, request.Body.ClientID)
 	if err != nil {
 		return nil, err
 	}

@@ -21,13 +21,15 @@ const farmPaymentTimeout = 48 * time.Hour
 
 // FarmAnswer gives the accepted quantity of every line, and the handover options on offer.
 type FarmAnswer struct {
-	Lines  []ProductQuantity
-	Offers []OptionWindow
+	// ClientID identifies the answer, so that repeating it changes nothing.
+	ClientID uuid.UUID
+	Lines    []ProductQuantity
+	Offers   []OptionWindow
 }
 
 // AnswerFarmRequest accepts a request, accepts part of it or declines it, as its quantities say.
 func (s *Service) AnswerFarmRequest(ctx context.Context, farm partners.Partner, orderID uuid.UUID, answer FarmAnswer) (Order, error) {
-	return s.changeFarmOrder(ctx, farm.ID, orderID, func(tx *database.Tx, order *Order) error {
+	return s.changeFarmOrderOnce(ctx, farm.ID, orderID, answer.ClientID, func(tx *database.Tx, order *Order) error {
 		if err := order.checkAnswerable(s.Clock.Now()); err != nil {
 			return err
 		}

@@ -9,8 +9,9 @@ import (
 )
 
 // CompleteFarmOrder records a handover without its code, such as a drop-off at a relay point.
-func (s *Service) CompleteFarmOrder(ctx context.Context, farmID, orderID uuid.UUID) (Order, error) {
-	return s.changeFarmOrder(ctx, farmID, orderID, func(tx *database.Tx, order *Order) error {
+// Repeating clientID changes nothing.
+func (s *Service) CompleteFarmOrder(ctx context.Context, farmID, orderID, clientID uuid.UUID) (Order, error) {
+	return s.changeFarmOrderOnce(ctx, farmID, orderID, clientID, func(tx *database.Tx, order *Order) error {
 		return s.completeOrder(ctx, tx, order)
 	})
 }

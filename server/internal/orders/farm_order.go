@@ -137,3 +137,18 @@ func (s *Service) changeFarmOrder(ctx context.Context, farmID, orderID uuid.UUID
 	}
 	return readOrder(ctx, s.Pool, orderID)
 }
+
+// changeFarmOrderOnce is changeFarmOrder, but skips change if one with clientID has already succeeded.
+func (s *Service) changeFarmOrderOnce(ctx context.Context, farmID, orderID, clientID uuid.UUID, change func(*database.Tx, *Order) error) (Order, error) {
+	return s.changeFarmOrder(ctx, farmID, orderID, func(tx *database.Tx, order *Order) error {
+		result, err := tx.Exec(ctx, `
+			INSERT INTO farm_order_operations (order_id, client_id) VALUES ($1, $2) ON CONFLICT DO NOTHING`, orderID, clientID)
+		if err != nil {
+			return fmt.Errorf("record clientId %s: %w", clientID, err)
+		}
+		if result.RowsAffected() == 0 {
+			return nil
+		}
+		return change(tx, order)
+	})
+}

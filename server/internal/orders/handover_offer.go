@@ -55,12 +55,39 @@ func (s *Service) ProposeHandoverOffers(ctx context.Context, farm partners.Partn
 	return s.buildProposals(ctx, s.Pool, farm, *order.Farm)
 }
 
-// buildProposals leaves out a delivery that does not serve the customer's municipality.
+// HandoverProposal holds the prefilled offers of one request.
+type HandoverProposal struct {
+	OrderID uuid.UUID
+	Offers  []HandoverOffer
+}
+
+// ListHandoverProposals is ProposeHandoverOffers for each request that the farm has to answer.
+func (s *Service) ListHandoverProposals(ctx context.Context, farm partners.Partner, page database.PageRequest) (database.Page[HandoverProposal], error) {
+	requests, err := s.ListFarmOrders(ctx, farm.ID, StageToAnswer, page)
+	if err != nil {
+		return database.Page[HandoverProposal]{}, err
+	}
+	options, err := catalog.ListHandoverOptions(ctx, s.Pool, farm.ID)
+	if err != nil {
+		return database.Page[HandoverProposal]{}, err
+	}
+	proposals := make([]HandoverProposal, len(requests.Items))
+	for index, request := range requests.Items {
+		proposals[index] = HandoverProposal{OrderID: request.ID, Offers: s.buildOffers(farm, options, *request.Farm)}
+	}
+	return database.Page[HandoverProposal]{Items: proposals, NextCursor: requests.NextCursor}, nil
+}
+
 func (s *Service) buildProposals(ctx context.Context, db database.Querier, farm partners.Partner, details FarmDetails) ([]HandoverOffer, error) {
 	options, err := catalog.ListHandoverOptions(ctx, db, farm.ID)
 	if err != nil {
 		return nil, err
 	}
+	return s.buildOffers(farm, options, details), nil
+}
+
+// buildOffers leaves out a delivery that does not serve the customer's municipality.
+func (s *Service) buildOffers(farm partners.Partner, options []catalog.HandoverOption, details FarmDetails) []HandoverOffer {
 	earliestStart := findEarliestStart(details.Lines, s.Clock.Now().Add(proposalLeadTime))
 	var offers []HandoverOffer
 	for _, option := range options {
@@ -82,7 +109,7 @@ func (s *Service) buildProposals(ctx context.Context, db database.Querier, farm 
 		}
 		offers = append(offers, offer)
 	}
-	return offers, nil
+	return offers
 }
 
 // findEarliestStart returns notBefore, or the later time at which every supplied product is available.

@@ -32,6 +32,7 @@ var orderRules = []TableRule{
 			FROM farm_order_lines` + whereOwnOrder,
 		KeptReason: accountingRecord,
 	},
+	{Table: "farm_order_operations", KeptReason: "random IDs without personal data"},
 	{Table: "handover_offers", KeptReason: accountingRecord},
 	{Table: "order_history", KeptReason: accountingRecord},
 	{

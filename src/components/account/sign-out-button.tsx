@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet } from '@/components/design-system';
+import { Button, ConfirmSheet, Notice } from '@/components/design-system';
 import { useSignOut } from '@/hooks/account/use-authentication';
+import { useOutboxStore } from '@/stores/outbox-store';
 
 export function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const hasUnsentEntries = useOutboxStore(({ entries }) => entries.length > 0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -25,7 +27,9 @@ export function SignOutButton() {
         isDestructive
         onConfirm={() => signOut.mutate()}
         onClose={() => setIsSheetOpen(false)}
-      />
+      >
+        {hasUnsentEntries && <Notice tone="warning" message={t('offlineWork.signOutWarning')} />}
+      </ConfirmSheet>
     </>
   );
 }

@@ -11,12 +11,10 @@ import {
   SkeletonGroup,
   Text,
 } from '@/components/design-system';
-import { useAnswerFarmRequest } from '@/hooks/farm-orders/use-farm-order-mutations';
 import { useHandoverProposal } from '@/hooks/farm-orders/use-farm-order-queries';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { FarmOrder } from '@/lib/farm-orders';
-import { getErrorMessage } from '@/services/api/error-messages';
 import type { HandoverOffer } from '@/services/api/generated';
+import { queueOrderChange } from '@/stores/outbox-store';
 
 import { useOfferRowContent } from './handover-rows';
 
@@ -25,9 +23,7 @@ type AcceptanceSheetProps = { order: FarmOrder; onEdit: () => void; onClose: () 
 /** Accepts the requested quantities with the prefilled windows. It is open while it is mounted. */
 export function AcceptanceSheet({ order, onEdit, onClose }: AcceptanceSheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const proposalQuery = useHandoverProposal(order.id);
-  const answerRequest = useAnswerFarmRequest(order.id);
   const proposedOffers = proposalQuery.data ?? [];
 
   function acceptRequest() {
@@ -36,20 +32,12 @@ export function AcceptanceSheet({ order, onEdit, onClose }: AcceptanceSheetProps
       quantityThousandths: requestedThousandths,
     }));
     const offers = proposedOffers.map(({ optionId, window }) => ({ optionId, window }));
-    answerRequest.mutate({ lines, offers }, { onError: () => proposalQuery.refetch() });
+    queueOrderChange(order, { kind: 'farmAnswer', answer: { lines, offers } });
   }
 
   const footer = proposedOffers.length > 0 && (
     <>
-      {answerRequest.error && (
-        <Notice tone="danger" message={getErrorMessage(answerRequest.error)} />
-      )}
-      <Button
-        label={t('farmOrders.acceptance.confirm')}
-        isLoading={answerRequest.isPending}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
-        onPress={acceptRequest}
-      />
+      <Button label={t('farmOrders.acceptance.confirm')} onPress={acceptRequest} />
       <Button variant="outline" label={t('farmOrders.acceptance.editWindows')} onPress={onEdit} />
     </>
   );

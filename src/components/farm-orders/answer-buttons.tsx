@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '@/components/design-system';
+import { Button, ConfirmSheet, Text } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
-import { useAnswerFarmRequest } from '@/hooks/farm-orders/use-farm-order-mutations';
 import type { FarmOrder } from '@/lib/farm-orders';
+import { queueOrderChange } from '@/stores/outbox-store';
 
 import { AcceptanceSheet } from './acceptance-sheet';
-import { ConfirmationSheet } from './confirmation-sheet';
 import { useDeadlineValues } from './use-deadline-values';
 
 export function AnswerButtons({ order }: { order: FarmOrder }) {
@@ -58,17 +57,19 @@ export function AnswerButtons({ order }: { order: FarmOrder }) {
 
 function RefusalSheet({ order, onClose }: { order: FarmOrder; onClose: () => void }) {
   const { t } = useTranslation();
-  const answerRequest = useAnswerFarmRequest(order.id);
   const lines = order.farm.lines.map(({ productId }) => ({ productId, quantityThousandths: 0 }));
 
   return (
-    <ConfirmationSheet
+    <ConfirmSheet
+      isOpen
       title={t('farmOrders.refusal.title')}
       message={t('farmOrders.refusal.message', { name: order.customerName })}
       confirmLabel={t('farmOrders.refusal.confirm')}
+      cancelLabel={t('common.back')}
       isDestructive
-      mutation={answerRequest}
-      onConfirm={() => answerRequest.mutate({ lines, offers: [] })}
+      onConfirm={() =>
+        queueOrderChange(order, { kind: 'farmAnswer', answer: { lines, offers: [] } })
+      }
       onClose={onClose}
     />
   );

@@ -13,8 +13,6 @@ import {
   SectionHeading,
   Text,
 } from '@/components/design-system';
-import { useAnswerFarmRequest } from '@/hooks/farm-orders/use-farm-order-mutations';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import {
   createAnswerSchema,
@@ -24,8 +22,9 @@ import {
   toAnswerInput,
 } from '@/lib/farm-answer-form';
 import type { FarmOrder } from '@/lib/farm-orders';
-import { setFormErrors } from '@/services/api/error-messages';
+import { setRejectionErrors } from '@/services/api/error-messages';
 import type { HandoverOffer } from '@/services/api/generated';
+import { queueOrderChange, useOrderEntry } from '@/stores/outbox-store';
 
 import { AnswerOfferCard } from './answer-offer-card';
 import { AnswerQuantityRow } from './answer-quantity-row';
@@ -35,37 +34,38 @@ type AnswerFormProps = { order: FarmOrder; proposedOffers: HandoverOffer[] };
 export function AnswerForm({ order, proposedOffers }: AnswerFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const answerRequest = useAnswerFarmRequest(order.id);
+  const entry = useOrderEntry(order.id);
+  const { answer, rejection } = entry?.kind === 'farmAnswer' ? entry : {};
   const { lines } = order.farm;
   const form = useForm({
     resolver: zodResolver(createAnswerSchema(lines, useNow())),
-    defaultValues: createAnswerValues(lines, proposedOffers),
+    defaultValues: createAnswerValues(lines, proposedOffers, answer),
   });
   const { control, formState } = form;
   const [quantities, offers] = useWatch({ control, name: ['quantities', 'offers'] });
   const answerKind = getAnswerKind(lines, quantities);
-  const isAnswerable = order.allowedActions.includes('answer');
-  const hasStartedSaving = answerRequest.isPending || answerRequest.isSuccess;
+  const isAnswerable = order.allowedActions.includes('answer') && (!entry || !!rejection);
+  const isQueued = formState.isSubmitSuccessful;
   // An invalid window can lie outside the visible part of the form.
   const errorMessage = formState.errors.offers
     ? t('farmOrders.answer.errors.windows')
     : formState.errors.root?.message;
 
+  useEffect(() => {
+    if (rejection) setRejectionErrors(form, rejection, getAnswerFieldNames(form.getValues()));
+  }, [form, rejection]);
+
   // An effect runs after `DiscardChangesSheet` has stopped blocking the navigation.
   useEffect(() => {
-    if (answerRequest.isSuccess) navigation.goBack();
-  }, [answerRequest.isSuccess, navigation]);
+    if (isQueued) navigation.goBack();
+  }, [isQueued, navigation]);
 
   const submitForm = form.handleSubmit((values) =>
-    answerRequest.mutate(toAnswerInput(lines, values), {
-      onError: (error) => setFormErrors(form, error, getAnswerFieldNames(values)),
-    }),
+    queueOrderChange(order, { kind: 'farmAnswer', answer: toAnswerInput(lines, values) }),
   );
 
   function getDisabledReason() {
-    if (!isAnswerable && !hasStartedSaving) return t('errors.codes.invalid_transition');
-    if (!isOnline) return t('common.requiresConnection');
+    if (!isAnswerable && !isQueued) return t('errors.codes.invalid_transition');
     const lacksOffer = answerKind !== 'declined' && !offers.some((offer) => offer.isOffered);
     return lacksOffer ? t('farmOrders.answer.errors.noOffer') : undefined;
   }
@@ -76,7 +76,7 @@ export function AnswerForm({ order, proposedOffers }: AnswerFormProps) {
       <Button
         variant={answerKind === 'declined' ? 'danger' : 'primary'}
         label={t(`farmOrders.answer.submit.${answerKind}`)}
-        isLoading={hasStartedSaving}
+        isLoading={isQueued}
         disabledReason={getDisabledReason()}
         onPress={submitForm}
       />
@@ -101,7 +101,7 @@ export function AnswerForm({ order, proposedOffers }: AnswerFormProps) {
       {proposedOffers.map((offer, index) => (
         <AnswerOfferCard key={offer.optionId} control={control} index={index} offer={offer} />
       ))}
-      <DiscardChangesSheet hasChanges={formState.isDirty && isAnswerable && !hasStartedSaving} />
+      <DiscardChangesSheet hasChanges={formState.isDirty && isAnswerable && !isQueued} />
     </ScrollScreen>
   );
 }

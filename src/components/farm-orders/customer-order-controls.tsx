@@ -12,6 +12,7 @@ import { useSavedOrder } from '@/stores/pickup-code-store';
 
 import { FarmCheckout } from './farm-checkout';
 import { ChosenHandoverRow } from './handover-rows';
+import { OrderAgainButton } from './order-again-button';
 import { useDeadlineValues } from './use-deadline-values';
 
 type ControlsProps = { order: FarmOrder };
@@ -23,6 +24,7 @@ export function CustomerOrderControls({ order }: ControlsProps) {
       {order.status === 'requested' && <RequestSummary order={order} />}
       {order.farm.offers.length > 0 && <FarmCheckout order={order} />}
       {!!order.paidAt && <PaidOrderSummary order={order} />}
+      <OrderAgainButton order={order} variant="outline" />
       <CancelOrderButton order={order} />
     </>
   );

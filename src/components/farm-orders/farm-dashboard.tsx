@@ -11,6 +11,7 @@ import { hasFarmDetails } from '@/lib/farm-orders';
 import type { Order } from '@/services/api/generated';
 
 import { ReceivedOrderCard } from './received-order-card';
+import { RejectedChanges } from './rejected-changes';
 
 export function FarmDashboard() {
   const { t } = useTranslation();
@@ -45,7 +46,16 @@ export function FarmDashboard() {
     >
       {({ requests, handovers }) => (
         <>
+          <RejectedChanges />
           <ListingNotice />
+          <Card>
+            <ListRow
+              icon="leaf-outline"
+              title={t('harvest.title')}
+              subtitle={t('harvest.hint')}
+              onPress={() => navigation.navigate('HarvestList')}
+            />
+          </Card>
           {requests.length > 0 && <SectionHeading title={t('farmOrders.dashboard.requests')} />}
           <OrderCards orders={requests} />
           <SectionHeading title={t('farmOrders.dashboard.handovers')} />

@@ -4,16 +4,18 @@ import { StyleSheet } from 'react-native';
 import { LoadFailure } from '@/components/common/load-failure';
 import { Card, Notice, SectionHeading, Skeleton, SkeletonGroup } from '@/components/design-system';
 import { OrderStatusBadge } from '@/components/orders/order-status-badge';
-import { PartnerStatusBadge } from '@/components/pro/partner-order-row';
 import { spacing } from '@/constants/theme';
 import { useOrder } from '@/hooks/orders/use-order';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { hasFarmDetails, type FarmOrder } from '@/lib/farm-orders';
+import { applyAnswer, hasFarmDetails, type FarmOrder } from '@/lib/farm-orders';
+import { useUnsentOrderEntry } from '@/stores/outbox-store';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { CustomerOrderControls } from './customer-order-controls';
 import { FarmOrderLines } from './farm-order-lines';
 import { FarmerOrderControls } from './farmer-order-controls';
+import { RejectedChanges } from './rejected-changes';
+import { FarmerStatusBadge, UnsentChangeNotice } from './unsent-change';
 
 /** The current state of a farm order in its conversation, with what the reader can do next. */
 export function FarmOrderCard({ orderId }: { orderId: string }) {
@@ -47,18 +49,7 @@ function OrderContent({ order }: { order: FarmOrder }) {
   const { t } = useTranslation();
   const isFarmer = useCurrentUser()?.partner?.id === order.partnerId;
 
-  if (isFarmer) {
-    return (
-      <>
-        <SectionHeading
-          title={t(`farmOrders.titles.${order.paidAt ? 'order' : 'request'}`)}
-          trailing={<PartnerStatusBadge order={order} />}
-        />
-        <FarmOrderLines lines={order.farm.lines} />
-        <FarmerOrderControls order={order} />
-      </>
-    );
-  }
+  if (isFarmer) return <FarmerOrderContent order={order} />;
   return (
     <>
       <SectionHeading
@@ -67,6 +58,30 @@ function OrderContent({ order }: { order: FarmOrder }) {
       />
       <FarmOrderLines lines={order.farm.lines} isCompact={order.farm.offers.length > 0} />
       <CustomerOrderControls order={order} />
+    </>
+  );
+}
+
+function FarmerOrderContent({ order }: { order: FarmOrder }) {
+  const { t } = useTranslation();
+  const unsentEntry = useUnsentOrderEntry(order.id);
+  const { lines } = order.farm;
+
+  return (
+    <>
+      <SectionHeading
+        title={t(`farmOrders.titles.${order.paidAt ? 'order' : 'request'}`)}
+        trailing={<FarmerStatusBadge order={order} />}
+      />
+      <RejectedChanges orderId={order.id} />
+      <FarmOrderLines
+        lines={unsentEntry?.kind === 'farmAnswer' ? applyAnswer(lines, unsentEntry.answer) : lines}
+      />
+      {unsentEntry ? (
+        <UnsentChangeNotice entry={unsentEntry} />
+      ) : (
+        <FarmerOrderControls order={order} />
+      )}
     </>
   );
 }

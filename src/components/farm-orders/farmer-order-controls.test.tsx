@@ -9,6 +9,7 @@ import {
 } from '@/dev/test-utilities/fixtures/farm-orders';
 import { createFarmOwner } from '@/dev/test-utilities/fixtures/farms';
 import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
+import { runOutboxSenderInTests } from '@/dev/test-utilities/outbox';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
 import type { Order } from '@/services/api/generated';
 
@@ -19,6 +20,8 @@ const paidOrder = createPaidFarmOrder({
   allowedActions: ['complete', 'cancelSale'],
   pickupCode: undefined,
 });
+
+runOutboxSenderInTests();
 
 async function renderCard(order: Order) {
   mockApi('GET /orders/order-1', order);
@@ -40,6 +43,7 @@ it('accepts the requested quantities and the prefilled windows in two taps', asy
   await screen.findByText(/^Maëlys has until/);
 
   expect(answerRequest.mock.lastCall?.[0].body).toEqual({
+    clientId: expect.any(String),
     lines: [{ productId: 'product-1', quantityThousandths: 3000 }],
     offers: [{ optionId: 'option-farm', window: createOffer('farm').window }],
   });
@@ -64,6 +68,7 @@ it('declines with a quantity of zero for every line', async () => {
   await screen.findByText('You declined this request.');
 
   expect(answerRequest.mock.lastCall?.[0].body).toEqual({
+    clientId: expect.any(String),
     lines: [{ productId: 'product-1', quantityThousandths: 0 }],
     offers: [],
   });
@@ -82,7 +87,7 @@ it('shows why marking an order as done failed', async () => {
   await pressButton('Mark as done');
   await pressButton('Yes, it is done');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/no longer possible/);
+  expect(await screen.findByRole('alert', { name: /no longer possible/ })).toBeOnTheScreen();
 });
 
 it('cancels a paid order with the typed reason', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider, Notice } from '@/components/design-system';
 import { AmountLine } from '@/components/orders/quote-breakdown';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { FarmOrder } from '@/lib/farm-orders';
+import { formatReasonForFarmer, type FarmOrder } from '@/lib/farm-orders';
 
 import { AnswerButtons } from './answer-buttons';
 import { CancelSaleButton, CompletionButtons } from './fulfilment-buttons';
@@ -49,10 +49,7 @@ function FarmerStatusNotice({ order }: ControlsProps) {
   }
   if (statusReason) {
     const sentences = [
-      t(`farmOrders.farmer.reasons.${statusReason}`, {
-        name,
-        defaultValue: t(`orders.statusReasons.${statusReason}`),
-      }),
+      formatReasonForFarmer(statusReason, name),
       statusNote && t('orders.partnerNote', { note: statusNote }),
       status === 'refunded' &&
         t('farmOrders.farmer.refunded', { total: formatPrice(quote.totalCents) }),

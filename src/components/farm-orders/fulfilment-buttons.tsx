@@ -2,16 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/design-system';
+import { Button, ConfirmSheet } from '@/components/design-system';
 import { ReasonSheet } from '@/components/pro/reason-sheet';
-import {
-  useCancelFarmOrder,
-  useCompleteFarmOrder,
-} from '@/hooks/farm-orders/use-farm-order-mutations';
+import { useCancelFarmOrder } from '@/hooks/farm-orders/use-farm-order-mutations';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Order } from '@/services/api/generated';
-
-import { ConfirmationSheet } from './confirmation-sheet';
+import { queueOrderChange } from '@/stores/outbox-store';
 
 /** A relay order has no code to validate, because the farmer does not meet its customer. */
 export function CompletionButtons({ order }: { order: Order }) {
@@ -42,11 +38,11 @@ export function CompletionButtons({ order }: { order: Order }) {
 
 function CompletionSheet({ order, onClose }: { order: Order; onClose: () => void }) {
   const { t } = useTranslation();
-  const completeOrder = useCompleteFarmOrder(order.id);
   const { customerName: name, handover } = order;
 
   return (
-    <ConfirmationSheet
+    <ConfirmSheet
+      isOpen
       title={t('farmOrders.completion.title')}
       message={
         handover?.relayName
@@ -54,8 +50,8 @@ function CompletionSheet({ order, onClose }: { order: Order; onClose: () => void
           : t('farmOrders.completion.message', { name })
       }
       confirmLabel={t('farmOrders.completion.confirm')}
-      mutation={completeOrder}
-      onConfirm={() => completeOrder.mutate()}
+      cancelLabel={t('common.back')}
+      onConfirm={() => queueOrderChange(order, { kind: 'farmCompletion' })}
       onClose={onClose}
     />
   );

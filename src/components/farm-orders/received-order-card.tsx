@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Chevron, ListRow, Text } from '@/components/design-system';
 import { OrderCardFooter } from '@/components/orders/order-card-footer';
-import { PartnerStatusBadge } from '@/components/pro/partner-order-row';
 import { useFormatters } from '@/hooks/use-formatters';
 import { formatHandoverTitle, type FarmOrder } from '@/lib/farm-orders';
 import { resolveServerUrl } from '@/services/api/server-url';
 
+import { FarmerStatusBadge } from './unsent-change';
 import { useDeadlineValues } from './use-deadline-values';
 
 /** A farm order in one of its farmer's lists. It opens the order's conversation. */
@@ -30,7 +30,7 @@ export function ReceivedOrderCard({ order }: { order: FarmOrder }) {
         accessory={<Chevron />}
       />
       <OrderCardFooter>
-        <PartnerStatusBadge order={order} />
+        <FarmerStatusBadge order={order} />
         <Text variant="bodyStrong">{formatPrice(order.quote.subtotalCents)}</Text>
       </OrderCardFooter>
     </Card>

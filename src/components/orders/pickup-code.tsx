@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { createThemedStyles, Icon, Text, useThemeColors } from '@/components/design-system';
 import { radius, spacing } from '@/constants/theme';
+import { useMaximumBrightness } from '@/hooks/use-maximum-brightness';
 import { formatPickupCode, formatSpokenCode } from '@/lib/codes';
 import { useSavedOrder } from '@/stores/pickup-code-store';
 
@@ -18,6 +19,7 @@ export function PickupCodePanel({ orderId }: PickupCodeProps) {
   const styles = useStyles();
   const colors = useThemeColors();
   const code = useSavedOrder(orderId)?.pickupCode;
+  useMaximumBrightness(code !== undefined);
   if (!code) return null;
 
   return (

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
-import { IconButton, showToast } from '@/components/design-system';
+import { IconButton } from '@/components/design-system';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Basket, PartnerProfile } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
-import { getAppServices } from '@/services/app-services';
+
+import { shareIcon, shareText } from './share-text';
 
 export function ShareBasketButton({ basket }: { basket: Basket }) {
   const { t } = useTranslation();
@@ -26,18 +26,6 @@ export function SharePartnerButton({ partner: { id, name } }: { partner: Partner
 
 function ShareButton({ message, path }: { message: string; path: string }) {
   const { t } = useTranslation();
-
-  function shareLink() {
-    getAppServices()
-      .shareSheet.shareText(`${message}\n${resolveServerUrl(path)}`)
-      .catch(() => showToast(t('sharing.failed'), { tone: 'danger' }));
-  }
-
-  return (
-    <IconButton
-      icon={Platform.OS === 'android' ? 'share-social-outline' : 'share-outline'}
-      label={t('sharing.share')}
-      onPress={shareLink}
-    />
-  );
+  const shareLink = () => shareText(`${message}\n${resolveServerUrl(path)}`);
+  return <IconButton icon={shareIcon} label={t('sharing.share')} onPress={shareLink} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useClosuresMenuRow } from '@/components/closures/use-closures-menu-row';
 import { SectionHeading } from '@/components/design-system';
+import { ShopImpactCard } from '@/components/impact/impact-cards';
 import { ProDashboard } from '@/components/pro/pro-dashboard';
 import { ScanButton } from '@/components/pro/scan-button';
 import { RecurringBasketCard } from '@/components/recurring/recurring-basket-card';
@@ -66,6 +67,7 @@ export function ShopDashboard() {
           {recurringBaskets.map((recurringBasket) => (
             <RecurringBasketCard key={recurringBasket.id} recurringBasket={recurringBasket} />
           ))}
+          <ShopImpactCard />
         </>
       )}
     </ProDashboard>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { findInCachedPages } from '@/services/api/cached-pages';
 import {
@@ -26,10 +26,16 @@ export function useConversations() {
   });
 }
 
-export function useConversation(conversationId: string) {
-  return useQuery({
+export function createConversationQuery(conversationId: string) {
+  return queryOptions({
     queryKey: conversationKeys.detail(conversationId),
     queryFn: async () => (await getConversation({ path: { conversationId } })).data,
+  });
+}
+
+export function useConversation(conversationId: string) {
+  return useQuery({
+    ...createConversationQuery(conversationId),
     initialData: () => findInCachedPages<Conversation>(conversationKeys.list(), conversationId),
     initialDataUpdatedAt: 0,
   });

@@ -1,23 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { markConversationRead, type Conversation, type Message } from '@/services/api/generated';
 import { useCurrentUser } from '@/stores/session-store';
 
 /** Marks the correspondent's messages as read while the conversation is on screen. */
 export function useReadReceipts(conversation: Conversation, messages: Message[]): void {
   const userId = useCurrentUser()?.id;
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isScreenVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
   const { mutate: markRead } = useMutation({
     mutationFn: (sequence: number) =>
       markConversationRead({ path: { conversationId: conversation.id }, body: { sequence } }),
   });
 
-  const canMarkRead = isScreenFocused && isAppActive && isOnline;
+  const canMarkRead = isScreenVisible && isOnline;
   const { readSequence } = conversation;
   // Each reconnection refetches `messages`, which retries a request that failed.
   useEffect(() => {

@@ -2,12 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { applyOrderUpdate, invalidateOrders } from '@/hooks/orders/order-cache';
 import {
-  answerFarmRequest,
   cancelFarmOrder,
   chooseHandover,
-  completeFarmOrder,
   requestFarmOrder,
-  type FarmAnswerInput,
   type FarmRequestInput,
   type HandoverChoiceInput,
   type Order,
@@ -35,16 +32,6 @@ export function useChooseHandover(orderId: string) {
   return useOrderMutation((body: HandoverChoiceInput) =>
     chooseHandover({ path: { orderId }, body }),
   );
-}
-
-export function useAnswerFarmRequest(orderId: string) {
-  return useOrderMutation((body: FarmAnswerInput) =>
-    answerFarmRequest({ path: { orderId }, body }),
-  );
-}
-
-export function useCompleteFarmOrder(orderId: string) {
-  return useOrderMutation(() => completeFarmOrder({ path: { orderId } }));
 }
 
 export function useCancelFarmOrder(orderId: string) {

@@ -1,5 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { handoverProposalsQuery } from '@/hooks/farm-orders/use-farm-order-queries';
 import { invalidatePartnerProfiles } from '@/hooks/partners/use-partner-profile';
 import { getFarmCatalog, listRelayPoints, type FarmCatalog } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
@@ -32,5 +33,6 @@ export function applyCatalogChange(
     (catalog) => catalog && { ...catalog, ...getChange(catalog) },
   );
   void queryClient.invalidateQueries({ queryKey: farmKeys.all });
+  void queryClient.invalidateQueries({ queryKey: handoverProposalsQuery.queryKey });
   invalidatePartnerProfiles();
 }

@@ -5,6 +5,8 @@ import { updatePickupCode } from '@/stores/pickup-code-store';
 
 export const orderKeys = createQueryKeys('orders');
 export const activeOrdersKey = orderKeys.list({ scope: 'active' });
+/** The prefix of a farmer's four lists. */
+export const farmOrdersKey = orderKeys.list({ view: 'farmOrders' });
 
 /** Applies an order that the server just returned to its detail, the lists and the saved codes. */
 export async function applyOrderUpdate(order: Order): Promise<void> {

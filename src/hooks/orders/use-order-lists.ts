@@ -3,13 +3,11 @@ import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
 import { listOrders, type Area, type Order } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
-import { createPagedQueryOptions } from '@/services/api/query-options';
+import { createPagedQueryOptions, MAX_PAGE_SIZE } from '@/services/api/query-options';
 import { replacePickupCodes, usePickupCodeStore } from '@/stores/pickup-code-store';
 import { useIsSignedIn } from '@/stores/session-store';
 
 import { activeOrdersKey, orderKeys } from './order-cache';
-
-const MAX_PAGE_SIZE = 100;
 
 async function fetchActiveOrders(signal: AbortSignal, cursor?: string): Promise<Order[]> {
   const { data: page } = await listOrders({

@@ -30,6 +30,7 @@ export const farmOrders: typeof fr.farmOrders = {
     atRelayPoint: 'Your order is waiting at the relay point. Show your code there.',
     showCode: 'Show the QR code',
     showOrder: 'See the order',
+    orderAgain: 'Order again',
   },
   delivery: {
     address: 'Address',

@@ -5,4 +5,7 @@ export const sharing: typeof fr.sharing = {
   failed: 'Sharing could not start. Try again.',
   basket: '{{title}} for {{price}} instead of {{originalValue}}, at {{shopName}}',
   partner: '{{name}} is on Katouri',
+  sendCode: 'Send the code to someone',
+  pickupMessage:
+    'Could you collect my Katouri order?\n{{title}}, from {{partnerName}}\nPickup code: {{code}}\nWhen: {{day}}, {{times}}\nWhere: {{address}}\nIt is already paid for.',
 };

@@ -29,6 +29,7 @@ export const farmOrders = {
     atRelayPoint: 'Votre commande vous attend au point relais. Présentez-y votre code.',
     showCode: 'Voir le QR code',
     showOrder: 'Voir la commande',
+    orderAgain: 'Commander à nouveau',
   },
   delivery: {
     address: 'Adresse',

@@ -7,6 +7,7 @@ import { SecuritySection } from '@/components/account/security-section';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { PartnerAccountRow } from '@/components/business/partner-account-row';
 import { RowGroup, ScrollScreen, SectionHeading, TabScreen } from '@/components/design-system';
+import { CustomerImpactCard } from '@/components/impact/impact-cards';
 import { NotificationRows } from '@/components/notifications/notification-rows';
 import { PrivacySection } from '@/components/privacy/privacy-section';
 import { useCurrentUser } from '@/stores/session-store';
@@ -19,6 +20,7 @@ export function AccountScreen() {
     <TabScreen title={t('account.title')}>
       <ScrollScreen>
         {user ? <ProfileCard user={user} /> : <SignedOutCard />}
+        {user && <CustomerImpactCard />}
         {user && <PartnerAccountRow partner={user.partner} />}
         {user && <NotificationRows />}
         <SectionHeading title={t('account.preferences')} />

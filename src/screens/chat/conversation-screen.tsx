@@ -9,12 +9,14 @@ import { ConversationSkeleton } from '@/components/chat/conversation-skeleton';
 import { ConversationTitle } from '@/components/chat/conversation-title';
 import { MessageComposer } from '@/components/chat/message-composer';
 import { MessageList } from '@/components/chat/message-list';
+import { OfflineOrderView } from '@/components/chat/offline-order-view';
 import { QueryView } from '@/components/common/query-view';
 import { IconButton } from '@/components/design-system';
 import { BlockedConversationFooter } from '@/components/moderation/blocked-conversation-footer';
 import { ConversationOptionsSheet } from '@/components/moderation/conversation-options-sheet';
 import { useConversation } from '@/hooks/chat/use-conversations';
 import { useMessages, useUnsentMessages } from '@/hooks/chat/use-messages';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Message } from '@/services/api/generated';
 
 const NO_MESSAGES: Message[] = [];
@@ -27,6 +29,7 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const conversationQuery = useConversation(conversationId);
   const messagesQuery = useMessages(conversationId);
   const unsentEntries = useUnsentMessages(conversationId);
@@ -57,6 +60,7 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
     error: conversationQuery.error ?? messagesQuery.error,
     refetch: () => Promise.all([conversationQuery.refetch(), messagesQuery.refetch()]),
   };
+  const canShowCard = conversation && messages.some((message) => message.orderId === orderId);
 
   return (
     <KeyboardAvoidingView
@@ -66,16 +70,20 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <QueryView query={query} skeleton={<ConversationSkeleton />}>
-        {(loadedConversation) => (
-          <MessageList
-            conversation={loadedConversation}
-            messages={messages}
-            unsentEntries={unsentEntries}
-            orderId={orderId}
-          />
-        )}
-      </QueryView>
+      {orderId && !canShowCard && !isOnline ? (
+        <OfflineOrderView orderId={orderId} unsentEntries={unsentEntries} />
+      ) : (
+        <QueryView query={query} skeleton={<ConversationSkeleton />}>
+          {(loadedConversation) => (
+            <MessageList
+              conversation={loadedConversation}
+              messages={messages}
+              unsentEntries={unsentEntries}
+              orderId={orderId}
+            />
+          )}
+        </QueryView>
+      )}
       {conversation?.blockedAt ? (
         <BlockedConversationFooter conversation={conversation} />
       ) : (

@@ -13,6 +13,7 @@ import { PickupCodePanel } from '@/components/orders/pickup-code';
 import { PickupDetailsCard } from '@/components/orders/pickup-details-card';
 import { ReceiptButton } from '@/components/orders/receipt-button';
 import { useReminderFooter } from '@/components/orders/reminder-footer';
+import { SendCodeButton } from '@/components/orders/send-code-button';
 import { OrderReview } from '@/components/reviews/order-review';
 import { HoldReminder } from '@/components/surplus/hold-reminder';
 import { spacing } from '@/constants/theme';
@@ -43,6 +44,7 @@ export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string
           <OrderStatusNotice order={order} />
           <OrderDisputeCard order={order} />
           <OrderReview order={order} />
+          <SendCodeButton orderId={order.id} />
           <PickupDetailsCard order={order} />
           {hasFarmDetails(order) && <FarmOrderContents order={order} />}
           <OrderQuoteCard order={order} />

@@ -7,10 +7,14 @@ import {
   createOffer,
 } from '@/dev/test-utilities/fixtures/farm-orders';
 import { createFarmOwner } from '@/dev/test-utilities/fixtures/farms';
-import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
+import { mockApi } from '@/dev/test-utilities/mock-api';
+import { runOutboxSenderInTests } from '@/dev/test-utilities/outbox';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
+import { useOutboxStore } from '@/stores/outbox-store';
 
 import { FarmAnswerScreen } from './farm-answer-screen';
+
+runOutboxSenderInTests();
 
 async function renderAnswerForm(line = createFarmLine()) {
   const request = createFarmRequest({ allowedActions: ['answer'] });
@@ -114,17 +118,50 @@ it('refuses a date before a pre-ordered product is available', async () => {
   expect(await screen.findByText(/not harvested yet/)).toBeOnTheScreen();
 });
 
-it("shows the server's refusal on the offered option", async () => {
-  await renderAnswerForm();
-  await toggleOffer(/^Farm pickup/);
-  mockApiError('POST /pro/farm-orders/order-1/answer', 400, {
-    code: 'invalid_input',
-    fields: { 'offers.0.window.start': { reason: 'too_far_ahead', limit: 60 } },
+describe('after the server has refused an answer', () => {
+  beforeEach(() => {
+    const answer = {
+      lines: [{ productId: 'product-1', quantityThousandths: 2350 }],
+      offers: [createOffer('relay')],
+    };
+    const rejection = {
+      code: 'invalid_input',
+      message: '',
+      fields: { 'offers.0.window.start': { reason: 'too_far_ahead', limit: 60 } },
+    } as const;
+    useOutboxStore.setState({
+      entries: [
+        {
+          id: 'entry-1',
+          kind: 'farmAnswer',
+          orderId: 'order-1',
+          customerName: 'Maëlys',
+          answer,
+          rejection,
+        },
+      ],
+    });
   });
 
-  await pressButton('Accept the request');
+  it('shows the refusal on the offered option', async () => {
+    await renderAnswerForm();
 
-  expect(await screen.findByText('Choose a date within 60 days.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Relais du Marché')).toHaveTextContent(
+      /Choose a date within 60 days/,
+    );
+  });
+
+  it('sends the typed quantity again with the corrected offers', async () => {
+    await renderAnswerForm();
+
+    await toggleOffer(/^Farm pickup/);
+    await toggleOffer(/^Relais du Marché/);
+
+    expect(await submitAnswer('Send the partial answer')).toMatchObject({
+      lines: [{ quantityThousandths: 2350 }],
+      offers: [{ optionId: 'option-farm' }],
+    });
+  });
 });
 
 it('asks before a typed quantity is discarded', async () => {

@@ -12,6 +12,7 @@ import {
   SegmentedControl,
 } from '@/components/design-system';
 import { ReceivedOrderCard } from '@/components/farm-orders/received-order-card';
+import { RejectedChanges } from '@/components/farm-orders/rejected-changes';
 import { spacing } from '@/constants/theme';
 import { useFarmOrders } from '@/hooks/farm-orders/use-farm-order-queries';
 import { useRemainingPages } from '@/hooks/use-remaining-pages';
@@ -39,6 +40,7 @@ export function FarmOrdersScreen() {
 
   const header = (
     <View style={styles.header}>
+      <RejectedChanges />
       <StageSection stage="toAnswer" orders={toAnswerQuery.data} />
       <StageSection stage="awaitingPayment" orders={awaitingPaymentQuery.data} />
       <SegmentedControl

@@ -38,8 +38,21 @@ export function setFormErrors<Values extends FieldValues>(
   error: unknown,
   formFieldNames: Record<string, Path<Values>> = {},
 ): void {
-  const fieldErrors = Object.entries((error instanceof ApiError && error.body?.fields) || {});
-  const setRootError = () => form.setError('root', { message: getErrorMessage(error) });
+  const rejection =
+    error instanceof ApiError
+      ? { code: error.code, fields: error.body?.fields }
+      : { code: 'internal_error' as const };
+  setRejectionErrors(form, rejection, formFieldNames);
+}
+
+/** `setFormErrors` for a stored error, such as the rejection of an outbox entry. */
+export function setRejectionErrors<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  { code, fields = {} }: { code: ApiErrorCode; fields?: ErrorBody['fields'] },
+  formFieldNames: Record<string, Path<Values>>,
+): void {
+  const fieldErrors = Object.entries(fields);
+  const setRootError = () => form.setError('root', { message: getCodeMessage(code) });
   if (fieldErrors.length === 0) setRootError();
 
   for (const [apiName, fieldError] of fieldErrors) {

@@ -14,6 +14,8 @@ export function createQueryKeys(subject: string) {
   };
 }
 
+export const MAX_PAGE_SIZE = 100;
+
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

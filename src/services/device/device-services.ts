@@ -5,6 +5,7 @@ import { location } from './location';
 import { nativeAppearance } from './native-appearance';
 import { photoPicker } from './photo-picker';
 import { qrScanner } from './qr-scanner';
+import { screenBrightness } from './screen-brightness';
 import { secureStorage } from './secure-storage';
 import { shareSheet } from './share-sheet';
 import { systemNotifications } from './system-notifications';
@@ -18,6 +19,7 @@ export const deviceServices = {
   nativeAppearance,
   photoPicker,
   qrScanner,
+  screenBrightness,
   secureStorage,
   shareSheet,
   systemNotifications,

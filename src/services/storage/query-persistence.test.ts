@@ -107,6 +107,18 @@ it('saves the first five pages of a list', async () => {
   });
 });
 
+it('keeps a pinned query behind 150 more recent ones', async () => {
+  const meta = { isPinned: true };
+  await queryClient.prefetchQuery({ queryKey: ['orders'], queryFn: () => 'order-1', meta });
+  for (let index = 1; index <= 150; index++) {
+    queryClient.setQueryData(['basket', index], index, { updatedAt: Date.now() + index });
+  }
+
+  await simulateRestart();
+
+  expect(queryClient.getQueryData(['orders'])).toBe('order-1');
+});
+
 it('leaves no data on the disk after the cache is cleared', async () => {
   queryClient.setQueryData(['orders'], ['order-1']);
 

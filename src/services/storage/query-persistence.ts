@@ -9,7 +9,11 @@ import { serverClock } from '@/services/api/server-clock';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { isMemoryOnly?: boolean };
+    queryMeta: {
+      isMemoryOnly?: boolean;
+      /** Saved before any query that is not pinned, however recent. */
+      isPinned?: boolean;
+    };
   }
 }
 
@@ -21,6 +25,11 @@ const MAX_PAGE_COUNT = 5;
 const MAX_CACHE_BYTES = 1_500_000;
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
+
+function comparePriorities(first: SavedQuery, second: SavedQuery): number {
+  const pinDifference = Number(!!second.meta?.isPinned) - Number(!!first.meta?.isPinned);
+  return pinDifference || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
 
 function truncatePages(query: SavedQuery): SavedQuery {
   if (query.queryType !== 'infinite') return query;
@@ -40,9 +49,7 @@ function serializeQuery(query: SavedQuery): string {
 
 /** Returns a JSON array of the most recent `queries` that fit in `MAX_CACHE_BYTES`. */
 function serializeQueries(queries: SavedQuery[]): string {
-  const recentQueries = [...queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_QUERY_COUNT);
+  const recentQueries = [...queries].sort(comparePriorities).slice(0, MAX_QUERY_COUNT);
   const serializedQueries = [];
   let remainingBytes = MAX_CACHE_BYTES;
 

@@ -1,0 +1,22 @@
+import type { Order } from '@/services/api/generated';
+
+import { formatPickupCode } from './codes';
+import { formatAbsoluteDay, formatTimeRange } from './dates';
+import { formatAddress } from './farm-orders';
+import { getLanguage, i18n } from './i18n';
+import { formatOrderTitle } from './orders';
+
+/** Returns what another person needs to collect `order`, or undefined if it has no code. */
+export function formatPickupMessage(order: Order): string | undefined {
+  const { handover, location, partnerName, pickupCode, window } = order;
+  if (!pickupCode || !location || !window) return undefined;
+
+  return i18n.t('sharing.pickupMessage', {
+    title: formatOrderTitle(order),
+    partnerName,
+    code: formatPickupCode(pickupCode),
+    day: formatAbsoluteDay(window.start, getLanguage()),
+    times: formatTimeRange(window),
+    address: [handover?.relayName, formatAddress(location)].filter(Boolean).join(', '),
+  });
+}
