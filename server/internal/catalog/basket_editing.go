@@ -3,6 +3,7 @@ package catalog
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -56,7 +57,7 @@ func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, baske
 		if err != nil {
 			return err
 		}
-		if err := checkBasketChange(basket, input); err != nil {
+		if err := checkBasketChange(basket, input, s.Clock.Now()); err != nil {
 			return err
 		}
 		if basket.Status == BasketSoldOut {
@@ -74,7 +75,7 @@ func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, baske
 }
 
 // checkBasketChange refuses a change that would break what customers have seen or reserved.
-func checkBasketChange(basket ShopBasket, input BasketInput) error {
+func checkBasketChange(basket ShopBasket, input BasketInput, now time.Time) error {
 	if basket.Status != BasketDraft && !input.IsPublished {
 		return apperror.New(apperror.InvalidTransition, "a basket with status %s cannot become a draft", basket.Status)
 	}
@@ -84,6 +85,9 @@ func checkBasketChange(basket ShopBasket, input BasketInput) error {
 		return apperror.New(codeBasketLocked, "prices and slot are locked by %d active orders", basket.ActiveOrderCount)
 	}
 	violations := apperror.Violations{}
+	if basket.Status.isLive() && !input.SlotEnd.After(now) {
+		violations.Add("slotEnd", apperror.InPast)
+	}
 	if reservedQuantity := basket.Quantity - basket.Remaining; input.Quantity < reservedQuantity {
 		violations.AddLimit("quantity", apperror.TooSmall, reservedQuantity)
 	}

@@ -45,6 +45,15 @@ func TestUpdateBasketRejectsNewStartInPast(t *testing.T) {
 	shop.UpdateBasket(shop.CreateBasket(), withSlotHours(11, 19)).RequireFieldError("slotStart", "in_past")
 }
 
+func TestUpdateBasketRejectsEndInPast(t *testing.T) {
+	server := testserver.New(t)
+	shop := server.CreatePartner()
+	basket := shop.CreateBasket(withSlotHours(18, 21))
+	server.Clock.Set(testserver.BuildTime(20, 0))
+
+	shop.UpdateBasket(basket, withSlotHours(18, 19)).RequireFieldError("slotEnd", "in_past")
+}
+
 func TestPublishedBasketCannotBecomeDraft(t *testing.T) {
 	shop := testserver.New(t).CreatePartner()
 
