@@ -1363,6 +1363,21 @@ paths:
       responses:
         '204': { description: The draft is deleted. }
         default: { $ref: '#/components/responses/Error' }
+  /pro/baskets/{basketId}/quantity:
+    put:
+      operationId: setBasketQuantity
+      summary: Changes the quantity of a live basket, and no other field.
+      x-partner-types: [shop]
+      parameters:
+        - $ref: '#/components/parameters/BasketId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BasketQuantityInput' } } }
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
   /pro/baskets/{basketId}/withdraw:
     post:
       operationId: withdrawBasket
@@ -3017,6 +3032,11 @@ components:
         slotStart: { type: string, format: date-time }
         slotEnd: { type: string, format: date-time, description: At most 24 hours after the start. }
         status: { type: string, enum: [draft, published] }
+    BasketQuantityInput:
+      type: object
+      required: [quantity]
+      properties:
+        quantity: { type: integer, minimum: 1, maximum: 1000000 }
     ShopBasketAction:
       type: string
       enum: [edit, publish, delete, changeQuantity, withdraw, cancelOrders, republish]

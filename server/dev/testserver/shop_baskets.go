@@ -36,6 +36,11 @@ func (c *Client) UpdateBasket(basket api.ShopBasket, overrides ...func(*api.Bask
 	}, overrides))
 }
 
+// SetBasketQuantity requests "Change the quantity".
+func (c *Client) SetBasketQuantity(basketID uuid.UUID, quantity int) *Response {
+	return c.Put("/pro/baskets/"+basketID.String()+"/quantity", api.BasketQuantityInput{Quantity: quantity})
+}
+
 // WithdrawBasket requests "Stop selling".
 func (c *Client) WithdrawBasket(basketID uuid.UUID) *Response {
 	return c.Post("/pro/baskets/"+basketID.String()+"/withdraw", nil)

@@ -42,6 +42,14 @@ func (h *Handlers) UpdateBasket(ctx context.Context, request UpdateBasketRequest
 	return UpdateBasket200JSONResponse(h.toShopBasket(basket)), nil
 }
 
+func (h *Handlers) SetBasketQuantity(ctx context.Context, request SetBasketQuantityRequestObject) (SetBasketQuantityResponseObject, error) {
+	basket, err := h.Catalog.SetBasketQuantity(ctx, getPartner(ctx), request.BasketID, request.Body.Quantity)
+	if err != nil {
+		return nil, err
+	}
+	return SetBasketQuantity200JSONResponse(h.toShopBasket(basket)), nil
+}
+
 func (h *Handlers) DeleteDraftBasket(ctx context.Context, request DeleteDraftBasketRequestObject) (DeleteDraftBasketResponseObject, error) {
 	return DeleteDraftBasket204Response{}, h.Catalog.DeleteDraft(ctx, getPartner(ctx).ID, request.BasketID)
 }

@@ -47,13 +47,25 @@ func (s *Service) InsertBasket(ctx context.Context, tx *database.Tx, shop partne
 
 // UpdateBasket replaces a basket's fields, and publishes a draft if the input says so.
 func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, input BasketInput) (ShopBasket, error) {
+	return s.changeBasket(ctx, shop, basketID, ActionEdit, func(fields *BasketInput) { *fields = input })
+}
+
+// SetBasketQuantity changes no other field of a live basket.
+func (s *Service) SetBasketQuantity(ctx context.Context, shop partners.Partner, basketID uuid.UUID, quantity int) (ShopBasket, error) {
+	return s.changeBasket(ctx, shop, basketID, ActionChangeQuantity, func(fields *BasketInput) { fields.Quantity = quantity })
+}
+
+// changeBasket applies change to the fields as they are under the basket's lock, then saves them.
+func (s *Service) changeBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, action BasketAction, change func(*BasketInput)) (ShopBasket, error) {
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-		basket, err := s.lockShopBasket(ctx, tx, shop.ID, basketID, ActionEdit)
+		basket, err := s.lockShopBasket(ctx, tx, shop.ID, basketID, action)
 		if err != nil {
 			return err
 		}
+		input := basket.toInput()
+		change(&input)
 		isPublication := basket.Status == BasketDraft && input.IsPublished
-		input, err := s.ParseBasketInput(ctx, tx, shop, input, isPublication || !input.SlotStart.Equal(basket.SlotStart))
+		input, err = s.ParseBasketInput(ctx, tx, shop, input, isPublication || !input.SlotStart.Equal(basket.SlotStart))
 		if err != nil {
 			return err
 		}

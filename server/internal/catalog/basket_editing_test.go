@@ -150,6 +150,26 @@ func TestConcurrentQuantityChangeLosesNoReservation(t *testing.T) {
 	assert.Equal(t, 14, shop.GetBasket(basket.ID).Remaining)
 }
 
+func TestSetBasketQuantityKeepsEditFromAnotherPhone(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	basket := shop.CreateBasket()
+	shop.UpdateBasket(basket, withTitle("Panier du soir")).RequireSuccess()
+
+	basket = testserver.Decode[api.ShopBasket](shop.SetBasketQuantity(basket.ID, 5))
+
+	assert.Equal(t, "Panier du soir", basket.Title)
+	assert.Equal(t, 5, basket.Remaining)
+}
+
+func TestSetBasketQuantityRejectsLessThanReserved(t *testing.T) {
+	server := testserver.New(t)
+	shop := server.CreatePartner()
+	basket := shop.CreateBasket()
+	server.CreateCustomer().ReserveBasket(basket.ID, 2).RequireSuccess()
+
+	shop.SetBasketQuantity(basket.ID, 1).RequireFieldError("quantity", "too_small")
+}
+
 func TestDeleteRemovesDraft(t *testing.T) {
 	shop := testserver.New(t).CreatePartner()
 	path := "/pro/baskets/" + shop.CreateBasket(asDraft).ID.String()

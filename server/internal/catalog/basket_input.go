@@ -35,6 +35,22 @@ type BasketInput struct {
 	IsPublished        bool
 }
 
+func (b ShopBasket) toInput() BasketInput {
+	return BasketInput{
+		Title:              b.Title,
+		Description:        b.Description,
+		Category:           b.Category,
+		Allergens:          b.Allergens,
+		PhotoID:            b.PhotoID,
+		OriginalValueCents: b.OriginalValueCents,
+		PriceCents:         b.PriceCents,
+		Quantity:           b.Quantity,
+		SlotStart:          b.SlotStart,
+		SlotEnd:            b.SlotEnd,
+		IsPublished:        b.Status != BasketDraft,
+	}
+}
+
 // ParseBasketInput checks the rules that the contract's schema cannot express, and trims the texts.
 // A start in the past is accepted only if isStartNew is false.
 func (s *Service) ParseBasketInput(ctx context.Context, tx *database.Tx, shop partners.Partner, input BasketInput, isStartNew bool) (BasketInput, error) {

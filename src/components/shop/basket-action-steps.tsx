@@ -7,11 +7,10 @@ import { ReasonForm } from '@/components/pro/reason-sheet';
 import {
   useCancelBasketOrders,
   useDeleteDraft,
-  useSaveBasket,
+  useSetBasketQuantity,
   useWithdrawBasket,
 } from '@/hooks/shop/use-basket-mutations';
-import { getBasketSlot } from '@/lib/basket-slot';
-import { getReservedQuantity, toBasketInput } from '@/lib/shop-baskets';
+import { getReservedQuantity } from '@/lib/shop-baskets';
 import type { ShopBasket } from '@/services/api/generated';
 
 type StepProps = {
@@ -23,18 +22,17 @@ type StepProps = {
 
 function ChangeQuantityStep({ basket, onSuccess, onBack }: StepProps) {
   const { t } = useTranslation();
-  const saveBasket = useSaveBasket(basket.id);
+  const saveQuantity = useSetBasketQuantity(basket.id);
   const [selectedQuantity, setSelectedQuantity] = useState(basket.quantity);
   const reservedQuantity = getReservedQuantity(basket);
   // Customers can reserve while the sheet is open.
   const quantity = Math.max(selectedQuantity, reservedQuantity);
-  const input = toBasketInput({ ...basket, quantity }, getBasketSlot(basket));
   return (
     <ConfirmationStep
       message={t('shop.changeQuantity.message', { count: quantity - reservedQuantity })}
       confirmLabel={t('basketForm.save')}
-      mutation={saveBasket}
-      onConfirm={() => saveBasket.mutate(input, { onSuccess })}
+      mutation={saveQuantity}
+      onConfirm={() => saveQuantity.mutate(quantity, { onSuccess })}
       onBack={onBack}
     >
       <QuantityStepper

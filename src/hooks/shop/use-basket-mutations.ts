@@ -6,6 +6,7 @@ import {
   cancelBasketOrders,
   createBasket,
   deleteDraftBasket,
+  setBasketQuantity,
   updateBasket,
   withdrawBasket,
   type BasketInput,
@@ -30,6 +31,13 @@ export function useSaveBasket(basketId?: string) {
         : createBasket({ body });
       return (await request).data;
     },
+    onSettled: invalidateShopQueries,
+  });
+}
+
+export function useSetBasketQuantity(basketId: string) {
+  return useMutation({
+    mutationFn: (quantity: number) => setBasketQuantity({ path: { basketId }, body: { quantity } }),
     onSettled: invalidateShopQueries,
   });
 }

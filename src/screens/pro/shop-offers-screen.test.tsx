@@ -79,8 +79,8 @@ it('removes a deleted draft from the list', async () => {
   expect(await screen.findByText('No baskets on sale')).toBeOnTheScreen();
 });
 
-it('saves a changed quantity', async () => {
-  const updateBasket = mockApi('PUT /pro/baskets/basket-1', createShopBasket());
+it('saves a changed quantity and no other field', async () => {
+  const setQuantity = mockApi('PUT /pro/baskets/basket-1/quantity', createShopBasket());
   await openActionSheet();
 
   pressButton('Change the quantity');
@@ -88,7 +88,7 @@ it('saves a changed quantity', async () => {
   pressButton('Save');
 
   await screen.findByText('Quantity saved');
-  expect(updateBasket.mock.lastCall?.[0].body).toMatchObject({ quantity: 3 });
+  expect(setQuantity.mock.lastCall?.[0].body).toEqual({ quantity: 3 });
 });
 
 it('keeps the quantity at or above the reserved baskets', async () => {
