@@ -1378,6 +1378,21 @@ paths:
           description: The basket.
           content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
         default: { $ref: '#/components/responses/Error' }
+  /pro/baskets/{basketId}/publish:
+    post:
+      operationId: publishDraftBasket
+      summary: Publishes a draft as it is stored, in the given slot.
+      x-partner-types: [shop]
+      parameters:
+        - $ref: '#/components/parameters/BasketId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/BasketSlotInput' } } }
+      responses:
+        '200':
+          description: The basket.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShopBasket' } } }
+        default: { $ref: '#/components/responses/Error' }
   /pro/baskets/{basketId}/withdraw:
     post:
       operationId: withdrawBasket
@@ -3037,6 +3052,12 @@ components:
       required: [quantity]
       properties:
         quantity: { type: integer, minimum: 1, maximum: 1000000 }
+    BasketSlotInput:
+      type: object
+      required: [slotStart, slotEnd]
+      properties:
+        slotStart: { type: string, format: date-time }
+        slotEnd: { type: string, format: date-time }
     ShopBasketAction:
       type: string
       enum: [edit, publish, delete, changeQuantity, withdraw, cancelOrders, republish]

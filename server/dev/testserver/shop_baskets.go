@@ -41,6 +41,11 @@ func (c *Client) SetBasketQuantity(basketID uuid.UUID, quantity int) *Response {
 	return c.Put("/pro/baskets/"+basketID.String()+"/quantity", api.BasketQuantityInput{Quantity: quantity})
 }
 
+// PublishDraft requests "Publish" from the list of offers.
+func (c *Client) PublishDraft(basketID uuid.UUID, start, end time.Time) *Response {
+	return c.Post("/pro/baskets/"+basketID.String()+"/publish", api.BasketSlotInput{SlotStart: start, SlotEnd: end})
+}
+
 // WithdrawBasket requests "Stop selling".
 func (c *Client) WithdrawBasket(basketID uuid.UUID) *Response {
 	return c.Post("/pro/baskets/"+basketID.String()+"/withdraw", nil)

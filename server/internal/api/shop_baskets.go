@@ -50,6 +50,15 @@ func (h *Handlers) SetBasketQuantity(ctx context.Context, request SetBasketQuant
 	return SetBasketQuantity200JSONResponse(h.toShopBasket(basket)), nil
 }
 
+func (h *Handlers) PublishDraftBasket(ctx context.Context, request PublishDraftBasketRequestObject) (PublishDraftBasketResponseObject, error) {
+	slot := catalog.TimeWindow{Start: request.Body.SlotStart, End: request.Body.SlotEnd}
+	basket, err := h.Catalog.PublishDraftBasket(ctx, getPartner(ctx), request.BasketID, slot)
+	if err != nil {
+		return nil, err
+	}
+	return PublishDraftBasket200JSONResponse(h.toShopBasket(basket)), nil
+}
+
 func (h *Handlers) DeleteDraftBasket(ctx context.Context, request DeleteDraftBasketRequestObject) (DeleteDraftBasketResponseObject, error) {
 	return DeleteDraftBasket204Response{}, h.Catalog.DeleteDraft(ctx, getPartner(ctx).ID, request.BasketID)
 }

@@ -55,6 +55,13 @@ func (s *Service) SetBasketQuantity(ctx context.Context, shop partners.Partner, 
 	return s.changeBasket(ctx, shop, basketID, ActionChangeQuantity, func(fields *BasketInput) { fields.Quantity = quantity })
 }
 
+// PublishDraftBasket publishes a draft as it is stored, in the given slot.
+func (s *Service) PublishDraftBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, slot TimeWindow) (ShopBasket, error) {
+	return s.changeBasket(ctx, shop, basketID, ActionPublish, func(fields *BasketInput) {
+		fields.SlotStart, fields.SlotEnd, fields.IsPublished = slot.Start, slot.End, true
+	})
+}
+
 // changeBasket applies change to the fields as they are under the basket's lock, then saves them.
 func (s *Service) changeBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, action BasketAction, change func(*BasketInput)) (ShopBasket, error) {
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {

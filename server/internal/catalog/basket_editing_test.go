@@ -170,6 +170,25 @@ func TestSetBasketQuantityRejectsLessThanReserved(t *testing.T) {
 	shop.SetBasketQuantity(basket.ID, 1).RequireFieldError("quantity", "too_small")
 }
 
+func TestPublishDraftChangesOnlySlotAndStatus(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	draft := shop.CreateBasket(asDraft, withTitle("Panier du soir"))
+
+	shop.PublishDraft(draft.ID, testserver.BuildTime(20, 0), testserver.BuildTime(21, 0)).RequireSuccess()
+
+	basket := shop.GetBasket(draft.ID)
+	assert.Equal(t, api.BasketStatusPublished, basket.Status)
+	assert.Equal(t, testserver.BuildTime(20, 0), basket.SlotStart)
+	assert.Equal(t, "Panier du soir", basket.Title)
+}
+
+func TestPublishDraftRejectsPublishedBasket(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	basket := shop.CreateBasket()
+
+	shop.PublishDraft(basket.ID, basket.SlotStart, basket.SlotEnd).RequireError(http.StatusConflict, "invalid_transition")
+}
+
 func TestDeleteRemovesDraft(t *testing.T) {
 	shop := testserver.New(t).CreatePartner()
 	path := "/pro/baskets/" + shop.CreateBasket(asDraft).ID.String()

@@ -73,6 +73,7 @@ func TestShopCannotAccessBasketOfOtherShop(t *testing.T) {
 	otherShop.Get("/pro/baskets/"+basket.ID.String()).RequireError(http.StatusNotFound, "not_found")
 	otherShop.UpdateBasket(basket).RequireError(http.StatusNotFound, "not_found")
 	otherShop.SetBasketQuantity(basket.ID, 5).RequireError(http.StatusNotFound, "not_found")
+	otherShop.PublishDraft(draft.ID, draft.SlotStart, draft.SlotEnd).RequireError(http.StatusNotFound, "not_found")
 	otherShop.WithdrawBasket(basket.ID).RequireError(http.StatusNotFound, "not_found")
 	otherShop.CancelBasketOrders(basket.ID, "Panne de four").RequireError(http.StatusNotFound, "not_found")
 	otherShop.Delete("/pro/baskets/"+draft.ID.String()).RequireError(http.StatusNotFound, "not_found")

@@ -1,7 +1,8 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/design-system';
-import { useSaveBasket } from '@/hooks/shop/use-basket-mutations';
+import { usePublishDraft, useSaveBasket } from '@/hooks/shop/use-basket-mutations';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { i18n } from '@/lib/i18n';
@@ -20,19 +21,28 @@ function getPublicationErrorMessage(error: Error): string {
 export function useBasketPublication(basket: ShopBasket, onPublished: () => void) {
   const { t } = useTranslation();
   const { formatTimeWindow } = useFormatters();
-  const { mutate, isPending, error } = useSaveBasket(
-    basket.status === 'draft' ? basket.id : undefined,
-  );
+  const publishDraft = usePublishDraft(basket.id);
+  const publishCopy = useSaveBasket();
+  const isDraft = basket.status === 'draft';
+  const { isPending, error } = isDraft ? publishDraft : publishCopy;
   const slot = getPublicationSlot(basket, useNow());
+
+  function onSuccess() {
+    onPublished();
+    showToast(t('shop.published'));
+  }
+
+  // Only the response was lost. A retry would now publish a copy.
+  const isPublishedDespiteError = publishDraft.isError && !isDraft;
+  const confirmPublication = useEffectEvent(onSuccess);
+  useEffect(() => {
+    if (isPublishedDespiteError) confirmPublication();
+  }, [isPublishedDespiteError]);
 
   function publishBasket() {
     if (isPending) return;
-    mutate(toBasketInput(basket, slot), {
-      onSuccess: () => {
-        onPublished();
-        showToast(t('shop.published'));
-      },
-    });
+    if (isDraft) publishDraft.mutate(slot, { onSuccess });
+    else publishCopy.mutate(toBasketInput(basket, slot), { onSuccess });
   }
 
   return {

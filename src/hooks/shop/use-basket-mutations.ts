@@ -6,10 +6,12 @@ import {
   cancelBasketOrders,
   createBasket,
   deleteDraftBasket,
+  publishDraftBasket,
   setBasketQuantity,
   updateBasket,
   withdrawBasket,
   type BasketInput,
+  type TimeWindow,
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 
@@ -38,6 +40,14 @@ export function useSaveBasket(basketId?: string) {
 export function useSetBasketQuantity(basketId: string) {
   return useMutation({
     mutationFn: (quantity: number) => setBasketQuantity({ path: { basketId }, body: { quantity } }),
+    onSettled: invalidateShopQueries,
+  });
+}
+
+export function usePublishDraft(basketId: string) {
+  return useMutation({
+    mutationFn: ({ start, end }: TimeWindow) =>
+      publishDraftBasket({ path: { basketId }, body: { slotStart: start, slotEnd: end } }),
     onSettled: invalidateShopQueries,
   });
 }

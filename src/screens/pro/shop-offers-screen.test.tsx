@@ -3,7 +3,7 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 import { setServerTime } from '@/dev/test-utilities/app-state';
 import { createPage } from '@/dev/test-utilities/fixtures/common';
 import { createShopBasket, createShopUser } from '@/dev/test-utilities/fixtures/shop';
-import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
+import { mockApi, mockApiError, mockNetworkError } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
 
 import { ShopOffersScreen } from './shop-offers-screen';
@@ -55,17 +55,24 @@ it.each([
   ['its own slot before that starts', '2027-01-12T20:59:00Z', '2027-01-12T21:00:00Z'],
   ['the next slot once its own has started', '2027-01-12T21:01:00Z', '2027-01-13T21:00:00Z'],
 ])('publishes a draft with %s', async (_name, serverTime, expectedStart) => {
-  const updateBasket = mockApi('PUT /pro/baskets/basket-1', createShopBasket());
+  const publishDraft = mockApi('POST /pro/baskets/basket-1/publish', createShopBasket());
   setServerTime(serverTime);
   await openActionSheet(draft);
 
   pressButton(/^Publish/);
 
   await screen.findByText('Basket published');
-  expect(updateBasket.mock.lastCall?.[0].body).toMatchObject({
-    status: 'published',
-    slotStart: expectedStart,
-  });
+  expect(publishDraft.mock.lastCall?.[0].body).toMatchObject({ slotStart: expectedStart });
+});
+
+it('confirms the publication of a draft whose response was lost', async () => {
+  mockNetworkError('POST /pro/baskets/basket-1/publish');
+  await openActionSheet(draft);
+  mockApi('GET /pro/baskets', createPage([createShopBasket()]));
+
+  pressButton(/^Publish/);
+
+  expect(await screen.findByText('Basket published')).toBeOnTheScreen();
 });
 
 it('removes a deleted draft from the list', async () => {
