@@ -3047,6 +3047,10 @@ components:
         slotStart: { type: string, format: date-time }
         slotEnd: { type: string, format: date-time, description: At most 24 hours after the start. }
         status: { type: string, enum: [draft, published] }
+        clientId:
+          type: string
+          format: uuid
+          description: The same for every retry of a creation, which then updates the first basket.
     BasketQuantityInput:
       type: object
       required: [quantity]

@@ -18,6 +18,7 @@ CREATE TABLE baskets (
     slot_start           timestamptz NOT NULL,
     slot_end             timestamptz NOT NULL,
     created_at           timestamptz NOT NULL,
+    client_id            uuid,
     CONSTRAINT baskets_minimum_discount CHECK (price_cents * 100 <= original_value_cents * 70),
     CONSTRAINT baskets_remaining_in_range CHECK (remaining BETWEEN 0 AND quantity),
     CONSTRAINT baskets_slot_order CHECK (slot_end > slot_start)
@@ -25,6 +26,7 @@ CREATE TABLE baskets (
 CREATE INDEX baskets_live ON baskets (slot_start, id) WHERE status IN ('published', 'soldOut');
 CREATE INDEX baskets_live_by_municipality ON baskets (municipality_code, slot_start, id)
     WHERE status IN ('published', 'soldOut');
+CREATE UNIQUE INDEX baskets_one_per_client_id ON baskets (partner_id, client_id) WHERE client_id IS NOT NULL;
 CREATE INDEX baskets_by_partner ON baskets (partner_id, slot_start, id);
 CREATE INDEX baskets_active_by_partner ON baskets (partner_id, slot_start, id)
     WHERE status IN ('draft', 'published', 'soldOut');

@@ -92,6 +92,7 @@ func fromBasketInput(input BasketInput) catalog.BasketInput {
 		SlotStart:          input.SlotStart,
 		SlotEnd:            input.SlotEnd,
 		IsPublished:        input.Status == BasketInputStatusPublished,
+		ClientID:           input.ClientID,
 	}
 }
 

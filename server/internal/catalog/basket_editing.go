@@ -12,39 +12,6 @@ import (
 	"katouri/server/internal/partners"
 )
 
-// CreateBasket saves a new draft, and publishes it if the input says so.
-func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input BasketInput) (ShopBasket, error) {
-	basketID := database.NewID()
-	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-		return s.InsertBasket(ctx, tx, shop, basketID, input)
-	})
-	if err != nil {
-		return ShopBasket{}, fmt.Errorf("create basket: %w", err)
-	}
-	return s.GetShopBasket(ctx, shop.ID, basketID)
-}
-
-// InsertBasket is CreateBasket in the caller's transaction.
-func (s *Service) InsertBasket(ctx context.Context, tx *database.Tx, shop partners.Partner, basketID uuid.UUID, input BasketInput) error {
-	input, err := s.ParseBasketInput(ctx, tx, shop, input, true)
-	if err != nil {
-		return err
-	}
-	// The lock orders this insert with a concurrent UpdatePartnerProfile.
-	_, err = tx.Exec(ctx, `
-		INSERT INTO baskets (id, partner_id, municipality_code, status, title, description, category, allergens,
-			photo_id, original_value_cents, price_cents, quantity, remaining, slot_start, slot_end, created_at)
-		VALUES ($1, $2, (SELECT municipality_code FROM partners WHERE id = $2 FOR SHARE),
-			'draft', $3, $4, $5, $6, $7, $8, $9, $10, $10, $11, $12, $13)`,
-		basketID, shop.ID, input.Title, input.Description, input.Category, input.Allergens,
-		input.PhotoID, input.OriginalValueCents, input.PriceCents, input.Quantity, input.SlotStart, input.SlotEnd,
-		s.Clock.Now())
-	if err != nil || !input.IsPublished {
-		return err
-	}
-	return s.publishDraft(ctx, tx, basketID)
-}
-
 // UpdateBasket replaces a basket's fields, and publishes a draft if the input says so.
 func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, input BasketInput) (ShopBasket, error) {
 	return s.changeBasket(ctx, shop, basketID, ActionEdit, func(fields *BasketInput) { *fields = input })

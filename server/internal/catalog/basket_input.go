@@ -33,6 +33,8 @@ type BasketInput struct {
 	SlotStart          time.Time
 	SlotEnd            time.Time
 	IsPublished        bool
+	// ClientID is optional, and identifies a creation across retries.
+	ClientID *uuid.UUID
 }
 
 func (b ShopBasket) toInput() BasketInput {

@@ -3,6 +3,7 @@ package database
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
@@ -16,6 +17,12 @@ type Tx struct {
 // AfterCommit defers callback until the transaction has committed. A rollback drops it.
 func (tx *Tx) AfterCommit(callback func()) {
 	tx.afterCommit = append(tx.afterCommit, callback)
+}
+
+// AcquireAdvisoryLock serializes the transactions that pass the same id, without locking any row.
+func (tx *Tx) AcquireAdvisoryLock(ctx context.Context, id uuid.UUID) error {
+	_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, id)
+	return err
 }
 
 // RunTransaction commits if operation returns nil, and rolls back otherwise.

@@ -12,8 +12,7 @@ import (
 
 // lockCustomer serializes the transactions that create orders for one customer.
 func lockCustomer(ctx context.Context, tx *database.Tx, customerID uuid.UUID) error {
-	_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, customerID)
-	return err
+	return tx.AcquireAdvisoryLock(ctx, customerID)
 }
 
 // lockOrder locks an order and returns its current state. It reads in a second statement, because

@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { invalidateOrders } from '@/hooks/orders/order-cache';
 import { invalidateBaskets } from '@/hooks/surplus/use-basket';
@@ -24,13 +26,15 @@ function invalidateShopQueries(): void {
   invalidateOrders();
 }
 
-/** Updates the basket `basketId`, or creates one without it. */
+/** Updates the basket `basketId`. Without it, it creates at most one basket per mount. */
 export function useSaveBasket(basketId?: string) {
+  const [clientId] = useState(randomUUID);
+
   return useMutation({
     mutationFn: async (body: BasketInput) => {
       const request = basketId
         ? updateBasket({ path: { basketId }, body })
-        : createBasket({ body });
+        : createBasket({ body: { ...body, clientId } });
       return (await request).data;
     },
     onSettled: invalidateShopQueries,

@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { setOnline, setServerTime } from '@/dev/test-utilities/app-state';
 import { createShopBasket } from '@/dev/test-utilities/fixtures/shop';
-import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
+import { mockApi, mockApiError, mockNetworkError } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
 
 import { CopyBasketScreen, EditBasketScreen, NewBasketScreen } from './basket-form-screens';
@@ -64,6 +64,18 @@ it('saves a draft', async () => {
   await renderFilledForm();
 
   expect(await submitNewBasket('Save as a draft')).toMatchObject({ status: 'draft' });
+});
+
+it('repeats the client ID of a publication that got no response', async () => {
+  const lostRequest = mockNetworkError('POST /pro/baskets');
+  await renderFilledForm();
+  await pressControl('button', 'Publish the basket');
+  await screen.findByRole('alert');
+
+  const retryBody = await submitNewBasket();
+
+  expect(retryBody).toHaveProperty('clientId');
+  expect(retryBody).toEqual(lostRequest.mock.lastCall?.[0].body);
 });
 
 it('sends an empty list for "No allergens"', async () => {
