@@ -37,6 +37,7 @@ func (a *Application) ListJobs() []Job {
 		{"expire-baskets", "@every 1m", a.Catalog.ExpireBaskets},
 		{"create-payouts", "@every 10m", a.Payouts.CreateDuePayouts},
 		{"summarize-sales", "@hourly", a.Orders.SummarizeSales},
+		{"delete-unused-photos", "0 3 * * *", a.Photos.DeleteUnusedPhotos},
 		{"delete-expired-sessions", "@hourly", a.Accounts.DeleteExpiredSessions},
 		{"delete-expired-notifications", "@hourly", a.Notifications.DeleteExpiredNotifications},
 		{"delete-expired-codes", "@hourly", a.Accounts.DeleteExpiredCodes},
