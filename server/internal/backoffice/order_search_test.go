@@ -66,3 +66,12 @@ func TestPagesOfBothPartiesListOnlyTheirOrders(t *testing.T) {
 		assert.Equal(t, []string{"Aubergine"}, administrator.OpenPage(path).ListTexts("tbody a"), path)
 	}
 }
+
+func TestDeletedAccountIsNotListed(t *testing.T) {
+	server := testserver.New(t)
+	server.CreateCustomer().Post("/me/deletion", api.IdentityProofInput{Proof: testserver.PasswordProof}).RequireSuccess()
+
+	page := server.CreateAdministrator().OpenPage("/admin/users").RequireSuccess()
+
+	assert.Empty(t, page.ListTexts("tbody a"))
+}

@@ -9,8 +9,8 @@ import (
 )
 
 func TestParseCentsReadsAmountsAsTyped(t *testing.T) {
-	for text, expectedCents := range map[string]int{
-		"0": 0, "2,4": 240, "2.40": 240, "19,99": 1999, " 6 € ": 600, "6€": 600, "1\u00a0234,50\u00a0€": 123450,
+	for expectedCents, text := range map[int]string{
+		0: "0", 240: "2,4", 250: "2.50", 1999: "19,99", 600: " 6 € ", 700: "7€", 123450: "1\u00a0234,50\u00a0€",
 	} {
 		cents, ok := money.ParseCents(text)
 
