@@ -8,7 +8,7 @@ import { setOnline } from '@/dev/test-utilities/app-state';
 import { getLastSocket } from '@/dev/test-utilities/fake-web-socket';
 import { createConversation, createMessage } from '@/dev/test-utilities/fixtures/chat';
 import { createUser } from '@/dev/test-utilities/fixtures/common';
-import { mockApi } from '@/dev/test-utilities/mock-api';
+import { mockApi, mockNetworkError } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
 import { useRealtime } from '@/hooks/realtime/use-realtime';
 import * as dates from '@/lib/dates';
@@ -97,6 +97,18 @@ describe('history', () => {
 
     expect(await screen.findByText('Message 2')).toBeOnTheScreen();
     expect(handler.mock.calls[0]?.[0].query.afterSequence).toBe('1');
+  });
+
+  it('offers a retry when the missed messages fail to load', async () => {
+    await openConversation();
+    mockNetworkError(MESSAGES_ROUTE, 'ETIMEDOUT');
+    await getLastSocket().acceptConnection();
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    mockApi(MESSAGES_ROUTE, { items: [createMessage(2)] });
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Message 2')).toBeOnTheScreen();
   });
 
   it('loads earlier messages', async () => {

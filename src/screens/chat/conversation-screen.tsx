@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,10 +10,12 @@ import { ConversationTitle } from '@/components/chat/conversation-title';
 import { MessageComposer } from '@/components/chat/message-composer';
 import { MessageList } from '@/components/chat/message-list';
 import { OfflineOrderView } from '@/components/chat/offline-order-view';
+import { LoadFailure } from '@/components/common/load-failure';
 import { QueryView } from '@/components/common/query-view';
 import { IconButton } from '@/components/design-system';
 import { BlockedConversationFooter } from '@/components/moderation/blocked-conversation-footer';
 import { ConversationOptionsSheet } from '@/components/moderation/conversation-options-sheet';
+import { spacing } from '@/constants/theme';
 import { useConversation } from '@/hooks/chat/use-conversations';
 import { useMessages, useUnsentMessages } from '@/hooks/chat/use-messages';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -84,6 +86,11 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
           )}
         </QueryView>
       )}
+      {isOnline && query.data && messagesQuery.error && (
+        <View style={styles.failure}>
+          <LoadFailure error={messagesQuery.error} onRetry={query.refetch} />
+        </View>
+      )}
       {conversation?.blockedAt ? (
         <BlockedConversationFooter conversation={conversation} />
       ) : (
@@ -100,4 +107,7 @@ export function ConversationScreen({ route }: ConversationScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  failure: { paddingHorizontal: spacing.lg },
+});
