@@ -24,7 +24,7 @@ export function CustomerOrderControls({ order }: ControlsProps) {
       {order.status === 'requested' && <RequestSummary order={order} />}
       {order.farm.offers.length > 0 && <FarmCheckout order={order} />}
       {!!order.paidAt && <PaidOrderSummary order={order} />}
-      <OrderAgainButton order={order} variant="outline" />
+      {!order.isActive && <OrderAgainButton order={order} variant="outline" />}
       <CancelOrderButton order={order} />
     </>
   );

@@ -5,7 +5,6 @@ import { Button, Card } from '@/components/design-system';
 import type { FarmOrder } from '@/lib/farm-orders';
 
 import { FarmOrderLines } from './farm-order-lines';
-import { OrderAgainButton } from './order-again-button';
 
 /** The farm part of Order detail: the products, and the way back to the conversation. */
 export function FarmOrderContents({ order }: { order: FarmOrder }) {
@@ -15,7 +14,6 @@ export function FarmOrderContents({ order }: { order: FarmOrder }) {
 
   return (
     <>
-      <OrderAgainButton order={order} />
       <Button
         variant="outline"
         icon="chatbubble-ellipses-outline"

@@ -9,12 +9,11 @@ type OrderAgainButtonProps = { order: FarmOrder; variant?: 'primary' | 'outline'
 
 /**
  * Copies a past order into the request draft. The farmer page then prices the draft and names
- * what is no longer available. It renders nothing for an active order.
+ * what is no longer available.
  */
 export function OrderAgainButton({ order, variant }: OrderAgainButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (order.isActive) return null;
 
   function repeatOrder() {
     const lines = order.farm.lines.map(({ productId, name, unit, requestedThousandths }) => ({

@@ -11,7 +11,7 @@ import {
 } from '@/services/api/generated';
 import { clearRequestDraft } from '@/stores/request-draft-store';
 
-function useOrderMutation<Input = void>(sendRequest: (input: Input) => Promise<{ data: Order }>) {
+function useOrderMutation<Input>(sendRequest: (input: Input) => Promise<{ data: Order }>) {
   return useMutation({
     mutationFn: async (input: Input) => (await sendRequest(input)).data,
     onSuccess: applyOrderUpdate,

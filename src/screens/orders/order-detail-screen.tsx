@@ -5,6 +5,7 @@ import { QueryView } from '@/components/common/query-view';
 import { Card, ListRow, ScrollScreen, Skeleton, SkeletonGroup } from '@/components/design-system';
 import { OrderDisputeCard, ReportProblemButton } from '@/components/disputes/order-dispute-links';
 import { FarmOrderContents } from '@/components/farm-orders/farm-order-contents';
+import { OrderAgainButton } from '@/components/farm-orders/order-again-button';
 import { CancelOrderButton } from '@/components/orders/cancel-order-button';
 import { OrderQuoteCard } from '@/components/orders/order-quote-card';
 import { OrderStatusBadge } from '@/components/orders/order-status-badge';
@@ -24,7 +25,13 @@ import { resolveServerUrl } from '@/services/api/server-url';
 
 export function OrderDetailScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const query = useOrder(route.params.orderId);
-  const footer = useReminderFooter(route.params.orderId);
+  const reminderFooter = useReminderFooter(route.params.orderId);
+  const footer =
+    hasFarmDetails(query.data) && !query.data.isActive ? (
+      <OrderAgainButton order={query.data} />
+    ) : (
+      reminderFooter
+    );
   return (
     <QueryView query={query} skeleton={<OrderDetailSkeleton />}>
       {(order) => (
