@@ -1,5 +1,6 @@
 import {
   DEFAULT_SCHEDULE,
+  formatScheduleDays,
   scheduleSchema,
   toScheduleValues,
   type ScheduleValues,
@@ -39,4 +40,13 @@ it('converts a schedule that spans three days to form values', () => {
     publicationTime: '23:00',
     publishesPreviousDay: true,
   });
+});
+
+it.each([
+  [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
+  [[2, 3, 4], 'Tuesday to Thursday'],
+  [[1, 3, 5], 'Mon, Wed, Fri'],
+  [[6, 7], 'Saturday, Sunday'],
+])('formats the weekdays %j as "%s"', (weekdays, expectedLabel) => {
+  expect(formatScheduleDays({ ...DEFAULT_SCHEDULE, weekdays }, 'en')).toBe(expectedLabel);
 });

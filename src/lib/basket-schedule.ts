@@ -11,7 +11,12 @@ import type {
 
 import { basketContentSchema } from './basket-schema';
 import { i18n } from './i18n';
-import { formatMinuteOfDay, formatWeekdays, parseMinuteOfDay } from './weekly-windows';
+import {
+  formatMinuteOfDay,
+  formatWeekday,
+  formatWeekdays,
+  parseMinuteOfDay,
+} from './weekly-windows';
 
 const MIN_LEAD_MINUTES = 5;
 
@@ -78,11 +83,17 @@ export function toScheduleValues(schedule: BasketSchedule): ScheduleValues {
   };
 }
 
-/** Returns "Tous les jours" or "Mercredi, samedi". */
+/** Returns "Tous les jours", "Du lundi au samedi" or "Mercredi, samedi". `weekdays` is sorted. */
 export function formatScheduleDays({ weekdays }: BasketSchedule, language: Language): string {
-  return weekdays.length === daysInWeek
-    ? i18n.t('recurring.everyDay')
-    : formatWeekdays(weekdays, language);
+  if (weekdays.length === daysInWeek) return i18n.t('recurring.everyDay');
+  const firstDay = Math.min(...weekdays);
+  const lastDay = Math.max(...weekdays);
+  const isRange = weekdays.length > 2 && weekdays.length === lastDay - firstDay + 1;
+  if (!isRange) return formatWeekdays(weekdays, language);
+  return i18n.t('recurring.dayRange', {
+    firstDay: formatWeekday(firstDay, 'EEEE', language),
+    lastDay: formatWeekday(lastDay, 'EEEE', language),
+  });
 }
 
 /** The schedule publishes the next basket, so republishing this one would duplicate it. */

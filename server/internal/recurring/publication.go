@@ -73,6 +73,10 @@ func (s *Service) PublishDueBaskets(ctx context.Context) error {
 // publishDueOccurrence decides again under the lock, and records the day in the transaction that
 // creates its basket. Concurrent runs therefore publish it once.
 func (s *Service) publishDueOccurrence(ctx context.Context, tx *database.Tx, shopID, recurringBasketID uuid.UUID) error {
+	// The lock orders the publication with a concurrent closure, suspension or account deletion.
+	if _, err := tx.Exec(ctx, `SELECT FROM partners WHERE id = $1 FOR SHARE`, shopID); err != nil {
+		return err
+	}
 	basket, err := s.lockBasket(ctx, tx, shopID, recurringBasketID)
 	if err != nil {
 		return err

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPaidOrder } from '@/dev/test-utilities/fixtures/orders';
+import { createRecurringBasket } from '@/dev/test-utilities/fixtures/schedules';
 import {
   createShopBasket,
   createShopDashboard,
@@ -84,4 +85,12 @@ it('opens Pickups even when the dashboard fails to load', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Scan' }));
 
   expect(onNavigate).toHaveBeenCalledWith('Pickups');
+});
+
+it('opens the current day of a recurring basket', async () => {
+  await renderDashboard(createShopDashboard({ recurringBaskets: [createRecurringBasket()] }));
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Today 4 baskets/ }));
+
+  expect(screen.getByRole('button', { name: 'Skip this day' })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import type { BasketAvailability } from '@/lib/basket-availability';
 import type { Basket } from '@/services/api/generated';
 import { useCurrentUser } from '@/stores/session-store';
 
-import { RestockAlertButton } from './restock-alert-button';
+import { RestockAlert } from './restock-alert';
 
 type UnavailableBasketFooterProps = {
   basket: Basket;
@@ -24,14 +24,17 @@ export function UnavailableBasketFooter({
   const navigation = useNavigation();
   const isOwnOffer = useCurrentUser()?.partner?.id === basket.partner.id;
   const hasRestockAlert = availability === 'soldOut' && !isOwnOffer;
+  const notice = (
+    <Notice
+      tone="warning"
+      title={isJustSoldOut ? t('errors.codes.sold_out') : undefined}
+      message={t(`basket.${availability}.message`)}
+    />
+  );
+
   return (
     <>
-      <Notice
-        tone="warning"
-        title={isJustSoldOut ? t('errors.codes.sold_out') : undefined}
-        message={t(`basket.${availability}.message`)}
-      />
-      {hasRestockAlert && <RestockAlertButton basketId={basket.id} />}
+      {hasRestockAlert ? <RestockAlert basketId={basket.id} soldOutNotice={notice} /> : notice}
       <Button
         variant={hasRestockAlert ? 'text' : 'outline'}
         label={t('basket.seeOtherOffers')}

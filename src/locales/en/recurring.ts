@@ -10,6 +10,7 @@ export const recurring: typeof fr.recurring = {
     'Choose a basket, days and a slot: it goes on sale by itself. You can always skip a day.',
   missing: 'This recurring basket no longer exists',
   everyDay: 'Every day',
+  dayRange: '{{firstDay}} to {{lastDay}}',
   nextDays: 'Next days',
   editLabel: 'Edit {{title}}',
   switchLabel: 'Publish {{title}} automatically',

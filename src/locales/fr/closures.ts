@@ -32,7 +32,7 @@ export const closures = {
   },
   removal: {
     label: 'Supprimer : {{range}}',
-    title: 'Rouvrir ces jours-là ?',
+    title: 'Rouvrir à ces dates ?',
     message: 'La fermeture est supprimée et vos horaires habituels s’appliquent de nouveau.',
     confirm: 'Oui, rouvrir',
     success: 'Fermeture supprimée',

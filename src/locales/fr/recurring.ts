@@ -8,6 +8,7 @@ export const recurring = {
     'Choisissez un panier, des jours et un créneau : il est mis en vente tout seul. Vous pouvez toujours sauter un jour.',
   missing: 'Ce panier récurrent n’existe plus',
   everyDay: 'Tous les jours',
+  dayRange: 'Du {{firstDay}} au {{lastDay}}',
   nextDays: 'Jours suivants',
   editLabel: 'Modifier {{title}}',
   switchLabel: 'Publier {{title}} automatiquement',

@@ -1,13 +1,20 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, playHaptic, showToast } from '@/components/design-system';
+import { Button, Notice, playHaptic, showToast } from '@/components/design-system';
 import { useRequireAccount } from '@/hooks/account/use-require-account';
 import { useRestockAlert } from '@/hooks/surplus/use-restock-alert';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { requestPermission, usePermission } from '@/hooks/use-permission';
 import { getErrorMessage } from '@/services/api/error-messages';
 
-export function RestockAlertButton({ basketId }: { basketId: string }) {
+type RestockAlertProps = {
+  basketId: string;
+  /** Shown until the user subscribes. */
+  soldOutNotice: ReactNode;
+};
+
+export function RestockAlert({ basketId, soldOutNotice }: RestockAlertProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const requireAccount = useRequireAccount();
@@ -22,32 +29,35 @@ export function RestockAlertButton({ basketId }: { basketId: string }) {
     void requestPermission('systemNotifications');
   }
 
+  const disabledReason = isOnline ? undefined : t('common.requiresConnection');
   if (!isSubscribed) {
     return (
-      <Button
-        icon="notifications-outline"
-        label={t('restock.subscribe')}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
-        onPress={() => requireAccount(addAlert)}
-      />
+      <>
+        {soldOutNotice}
+        <Button
+          icon="notifications-outline"
+          label={t('restock.subscribe')}
+          disabledReason={disabledReason}
+          onPress={() => requireAccount(addAlert)}
+        />
+      </>
     );
   }
   return (
-    <Card fill="primaryTint">
-      <ListRow
+    <>
+      <Notice
+        tone="success"
         icon="notifications"
         title={t('restock.subscribed')}
-        subtitle={t(canNotify ? 'restock.hint' : 'restock.hintWithoutPermission')}
-        trailing={
-          <Button
-            variant="outline"
-            size="small"
-            label={t('common.cancel')}
-            aria-label={t('restock.unsubscribe')}
-            onPress={() => setSubscribed(false)}
-          />
-        }
+        message={t(canNotify ? 'restock.hint' : 'restock.hintWithoutPermission')}
       />
-    </Card>
+      <Button
+        variant="outline"
+        icon="notifications-off-outline"
+        label={t('restock.unsubscribe')}
+        disabledReason={disabledReason}
+        onPress={() => setSubscribed(false)}
+      />
+    </>
   );
 }
