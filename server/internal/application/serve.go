@@ -5,7 +5,9 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net"
 	"net/http"
+	"strconv"
 	"sync"
 	"time"
 
@@ -22,7 +24,8 @@ func (a *Application) Serve(ctx context.Context) error {
 	defer a.Accounts.WaitForResetMail()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.runScheduler(ctx) })
-	group.Go(func() error { return serveHTTP(ctx, fmt.Sprintf(":%d", a.Config.Port), a.Router) })
+	listenAddress := net.JoinHostPort(a.Config.ListenHost, strconv.Itoa(a.Config.Port))
+	group.Go(func() error { return serveHTTP(ctx, listenAddress, a.Router) })
 	if address := a.Config.MetricsAddress; address != "" {
 		group.Go(func() error { return serveHTTP(ctx, address, a.Metrics.NewHandler()) })
 	}
