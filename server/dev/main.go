@@ -21,6 +21,7 @@ import (
 var (
 	shouldSeed  = flag.Bool("seed", true, "add the sample data")
 	shouldReset = flag.Bool("reset", false, "drop the database of DATABASE_URL first")
+	clockOffset = flag.Duration("clock-offset", 0, "how far ahead of the system's clock the server's starts")
 )
 
 func main() {
@@ -55,6 +56,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	app.Clock.Advance(*clockOffset)
 	app.PaymentGateway.TimeoutDelay = time.Minute
 	registerControlRoutes(app)
 	if *shouldSeed {

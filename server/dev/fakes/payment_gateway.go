@@ -14,11 +14,14 @@ import (
 	"katouri/server/internal/payments"
 )
 
+// TimeoutAfterChargeToken is a payment token that is charged, then times out. No card produces it.
+const TimeoutAfterChargeToken = "dev_timeout_after_charge"
+
 // FakePaymentGateway approves any card, declines one ending in 0002 and times out on 0003.
 // It keeps its ledger in tables of its own, so that it outlives the server like a real provider.
 type FakePaymentGateway struct {
 	pool *pgxpool.Pool
-	// TimeoutDelay is how long a card ending in 0003 blocks, unless the context ends first.
+	// TimeoutDelay is how long a call that times out blocks, unless the context ends first.
 	TimeoutDelay time.Duration
 	// AfterCharge, if set, runs once a charge is in the ledger. Its error replaces the response.
 	AfterCharge func() error
@@ -50,20 +53,27 @@ func NewFakePaymentGateway(ctx context.Context, pool *pgxpool.Pool) (*FakePaymen
 // CreateCharge implements payments.PaymentGateway.
 func (g *FakePaymentGateway) CreateCharge(ctx context.Context, request payments.ChargeRequest) (payments.Charge, error) {
 	if strings.HasSuffix(request.PaymentToken, "0003") {
-		ctx, cancel := context.WithTimeout(ctx, g.TimeoutDelay)
-		defer cancel()
-		<-ctx.Done()
-		return payments.Charge{}, ctx.Err()
+		return payments.Charge{}, g.waitForTimeout(ctx)
 	}
 	status := payments.ChargeSucceeded
 	if strings.HasSuffix(request.PaymentToken, "0002") {
 		status = payments.ChargeFailed
 	}
 	charge, err := g.decideCharge(ctx, request.AttemptID, request.AmountCents, status)
+	if request.PaymentToken == TimeoutAfterChargeToken {
+		return payments.Charge{}, g.waitForTimeout(ctx)
+	}
 	if err == nil && g.AfterCharge != nil {
 		err = g.AfterCharge()
 	}
 	return charge, err
+}
+
+func (g *FakePaymentGateway) waitForTimeout(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, g.TimeoutDelay)
+	defer cancel()
+	<-ctx.Done()
+	return ctx.Err()
 }
 
 // GetCharge implements payments.PaymentGateway.
