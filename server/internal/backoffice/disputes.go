@@ -19,7 +19,7 @@ const (
 )
 
 var disputeSection = section{
-	Path: disputesPath, Label: "Litiges", Icon: "scale-outline",
+	Path: disputesPath, Label: "Litiges", Icon: "alert-circle-outline",
 	Routes: []route{
 		newPageRoute("", listDisputes),
 		newPageRoute("/:id", showDispute),

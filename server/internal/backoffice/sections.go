@@ -19,7 +19,7 @@ var sections = []section{
 func listQueues(r *request) []queue {
 	return []queue{
 		{"Candidatures à examiner", "document-text-outline", applicationsPath, r.Partners.CountPendingApplications},
-		{"Litiges à trancher", "scale-outline", disputesPath, r.Disputes.CountOpenDisputes},
+		{"Litiges à trancher", "alert-circle-outline", disputesPath, r.Disputes.CountOpenDisputes},
 		{"Signalements à examiner", "flag-outline", reportsPath, r.Moderation.CountOpenReports},
 		{"Points relais à approuver", "location-outline", relayPointsPath, r.Catalog.CountPendingRelayPoints},
 		{"Versements à envoyer", "wallet-outline", payoutsPath, r.Payouts.CountUnsentPayouts},

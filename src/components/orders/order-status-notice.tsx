@@ -34,7 +34,7 @@ export function OrderStatusNotice({ order }: { order: Order }) {
     return <Notice tone="success" message={t('farmOrders.customer.atRelayPoint')} />;
   }
   if (status === 'noShow') return <Notice tone="danger" message={t('orders.outcomes.noShow')} />;
-  if (!completedAt || order.isActive) return null;
+  if (!completedAt || order.isActive || order.disputeStatus) return null;
   return (
     <Notice
       tone="success"

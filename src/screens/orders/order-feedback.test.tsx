@@ -41,6 +41,12 @@ it('opens the dispute of the order', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Dispute', params);
 });
 
+it('hides the completion notice of a disputed order', async () => {
+  await renderOrder({ completedAt: '2027-01-11T21:15:00Z', disputeStatus: 'open' });
+
+  expect(screen.queryByText('Order handed over. Enjoy!')).not.toBeOnTheScreen();
+});
+
 it('shows a partial refund below the total', async () => {
   await renderOrder({ refundedCents: 200 });
 
