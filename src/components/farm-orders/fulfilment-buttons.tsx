@@ -6,6 +6,7 @@ import { Button, ConfirmSheet } from '@/components/design-system';
 import { ReasonSheet } from '@/components/pro/reason-sheet';
 import { useCancelFarmOrder } from '@/hooks/farm-orders/use-farm-order-mutations';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { Order } from '@/services/api/generated';
 import { queueOrderChange } from '@/stores/outbox-store';
 
@@ -13,6 +14,7 @@ import { queueOrderChange } from '@/stores/outbox-store';
 export function CompletionButtons({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isRelayOrder = order.handover?.mode === 'relay';
 
@@ -22,11 +24,12 @@ export function CompletionButtons({ order }: { order: Order }) {
         <Button
           icon="scan-outline"
           label={t('farmOrders.farmer.validateCode')}
+          disabledReason={isOnline ? undefined : t('common.requiresConnection')}
           onPress={() => navigation.navigate('Pickups')}
         />
       )}
       <Button
-        variant={isRelayOrder ? 'primary' : 'outline'}
+        variant={isRelayOrder || !isOnline ? 'primary' : 'outline'}
         icon="checkmark-done"
         label={t('farmOrders.farmer.complete')}
         onPress={() => setIsSheetOpen(true)}

@@ -120,6 +120,25 @@ describe('offline', () => {
     expect(screen.getByRole('button', { name: 'Mark as done' })).toBeOnTheScreen();
   });
 
+  it('names the customer of an order whose conversation is not saved', async () => {
+    await synchronizeOrders({ toHandOver: [paidOrder] });
+    setOnline(false);
+
+    await renderScreen(ConversationScreen, { params });
+
+    expect(screen.getByRole('heading', { name: 'Maëlys' })).toBeOnTheScreen();
+  });
+
+  it('disables code validation', async () => {
+    const handover = { optionId: 'option-farm', mode: 'farm' } as const;
+    await synchronizeOrders({ toHandOver: [{ ...paidOrder, handover }] });
+    setOnline(false);
+
+    await renderScreen(ConversationScreen, { params });
+
+    expect(screen.getByRole('button', { name: 'Validate the code' })).toBeDisabled();
+  });
+
   it('queues one entry for a double tap', () => {
     queueOrderChange(paidOrder, { kind: 'farmCompletion' });
     queueOrderChange(paidOrder, { kind: 'farmCompletion' });
