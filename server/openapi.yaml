@@ -2439,7 +2439,7 @@ components:
         photoId: { type: string, format: uuid }
     Review:
       type: object
-      required: [id, starCount, body, createdAt, customerName, partnerId, partnerName, orderTitle]
+      required: [id, starCount, body, createdAt, customerId, customerName, partnerId, partnerName, orderTitle]
       properties:
         id: { type: string, format: uuid }
         starCount: { type: integer }
@@ -2447,6 +2447,7 @@ components:
         photo: { $ref: '#/components/schemas/Photo' }
         reply: { $ref: '#/components/schemas/Reply' }
         createdAt: { type: string, format: date-time }
+        customerId: { type: string, format: uuid }
         customerName: { type: string }
         partnerId: { type: string, format: uuid }
         partnerName: { type: string }

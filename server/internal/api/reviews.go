@@ -69,6 +69,7 @@ func toReview(review reviews.Review) Review {
 		Body:         review.Body,
 		Reply:        toReply(review.Reply, review.RepliedAt),
 		CreatedAt:    review.CreatedAt,
+		CustomerID:   review.CustomerID,
 		CustomerName: review.CustomerName,
 		PartnerID:    review.PartnerID,
 		PartnerName:  review.PartnerName,

@@ -53,7 +53,7 @@ function OwnReview({ orderId }: { orderId: string }) {
   return (
     <>
       <SectionHeading title={t('reviews.own')} />
-      <ReviewCard review={review} isReportable={false} />
+      <ReviewCard review={review} />
     </>
   );
 }

@@ -8,20 +8,21 @@ import { PhotoAttachment } from '@/components/photos/photo-attachment';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Review } from '@/services/api/generated';
+import { useCurrentUser } from '@/stores/session-store';
 
 import { Stars } from './stars';
 
 type ReviewCardProps = {
   review: Review;
-  isReportable?: boolean;
   /** A text button beside the one that reports the review. */
   action?: ReactNode;
 };
 
-export function ReviewCard({ review, isReportable = true, action }: ReviewCardProps) {
+export function ReviewCard({ review, action }: ReviewCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { id, customerName, starCount, body, photo, reply } = review;
+  const isOwnReview = useCurrentUser()?.id === review.customerId;
   return (
     <Card>
       <View>
@@ -45,7 +46,7 @@ export function ReviewCard({ review, isReportable = true, action }: ReviewCardPr
           <Text variant="small">{reply.body}</Text>
         </Card>
       )}
-      {isReportable && (
+      {!isOwnReview && (
         <View style={styles.actions}>
           {action}
           <ReportButton isCompact target={{ type: 'review', id }} />

@@ -68,6 +68,14 @@ it('shows the review of the order', async () => {
   expect(await screen.findByText('Panier généreux.')).toBeOnTheScreen();
 });
 
+it('does not offer its author to report the review', async () => {
+  mockApi('GET /orders/order-1/review', createReview({ customerId: createUser().id }));
+  await renderOrder({ isReviewed: true });
+  await screen.findByText('Panier généreux.');
+
+  expect(screen.queryByRole('button', { name: 'Report this review' })).not.toBeOnTheScreen();
+});
+
 it('says that the review was removed', async () => {
   mockApiError('GET /orders/order-1/review', 404, { code: 'not_found' });
   await renderOrder({ isReviewed: true });
