@@ -7,6 +7,9 @@ import { App } from '@/application/app';
 
 import { setUpAppState, type AppStateOptions } from './app-state';
 
+// The tab navigator updates from a timer. Fake timers advance only inside `act`.
+jest.useFakeTimers();
+
 /** Renders the whole app, as launched by the link `url` if there is one. */
 export async function renderApp({ url, ...appState }: AppStateOptions & { url?: string } = {}) {
   setUpAppState(appState);

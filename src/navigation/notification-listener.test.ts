@@ -12,9 +12,6 @@ import type { Notification } from '@/services/api/generated';
 
 import { navigationRef } from './navigation-ref';
 
-// The tab navigator updates from a timer. Fake timers advance only inside `act`.
-jest.useFakeTimers();
-
 let systemNotifications: FakeSystemNotifications;
 
 const ORDER_ROUTE = { name: 'OrderDetail', params: { orderId: 'order-1' } };
