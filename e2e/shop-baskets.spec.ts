@@ -82,3 +82,30 @@ test('cancelling a basket’s orders refunds the customer with the reason', asyn
   const { data: order } = await getOrder({ auth: customer.token, path: { orderId } });
   expect(order).toMatchObject({ status: 'refunded', statusNote: 'Panne de four' });
 });
+
+test('a draft is published from the list of offers', async ({ openApp }) => {
+  const shop = await createPartner('shop');
+  await publishBasket(shop, { status: 'draft' });
+  const page = await openApp('/pro/baskets', shop);
+
+  await page.getByRole('button', { name: /Panier boulangerie/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Publish/ })
+    .click();
+
+  await expect(page.getByText('0 of 2 reserved')).toBeVisible();
+});
+
+test('the quantity is changed from the list of offers', async ({ openApp }) => {
+  const shop = await createPartner('shop');
+  await publishBasket(shop);
+  const page = await openApp('/pro/baskets', shop);
+
+  await page.getByRole('button', { name: /Panier boulangerie/ }).click();
+  await page.getByRole('button', { name: 'Change the quantity' }).click();
+  await page.getByRole('button', { name: /^Increase/ }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('0 of 3 reserved')).toBeVisible();
+});
