@@ -30,6 +30,7 @@ var initialSteps = []step{
 	createReviews,
 	createNoShows,
 	createOverdueFarmOrder,
+	createPayouts,
 	createDeactivatedRelayPoint,
 	createReports,
 	createShopConversation,
