@@ -47,8 +47,9 @@ var startupSteps = []step{
 
 // PopulateDatabase adds the sample data that the database lacks.
 func PopulateDatabase(ctx context.Context, app *devapp.App) error {
+	// The marker is the administrator, because a developer can delete any sample user.
 	var isSeeded bool
-	if err := app.Pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users WHERE email = $1)`, customers[0].email).Scan(&isSeeded); err != nil {
+	if err := app.Pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM administrators WHERE email = $1)`, administratorEmail).Scan(&isSeeded); err != nil {
 		return err
 	}
 	if !isSeeded {

@@ -55,16 +55,6 @@ func (s *Service) SaveBankAccount(ctx context.Context, db database.Querier, part
 	return nil
 }
 
-// GetMaskedBankAccount returns a partner's bank account without decrypting it.
-func GetMaskedBankAccount(ctx context.Context, db database.Querier, partnerID uuid.UUID) (MaskedBankAccount, error) {
-	account, err := database.QueryOne[MaskedBankAccount](ctx, db,
-		`SELECT holder_name, masked_iban, updated_at FROM bank_accounts WHERE partner_id = $1`, partnerID)
-	if err != nil {
-		return MaskedBankAccount{}, fmt.Errorf("get bank account of partner %s: %w", partnerID, err)
-	}
-	return account, nil
-}
-
 // DecryptBankAccounts returns the accounts by partner ID. Only the bank file may call it.
 func (s *Service) DecryptBankAccounts(
 	ctx context.Context, db database.Querier, partnerIDs []uuid.UUID,

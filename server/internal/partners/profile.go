@@ -23,7 +23,7 @@ const profileColumns = partnerColumns + `, review_count, star_total, description
 
 // GetProfile returns the profile of an approved partner. Any other partner is not found.
 func GetProfile(ctx context.Context, db database.Querier, partnerID uuid.UUID) (Profile, error) {
-	profile, err := database.QueryOne[Profile](ctx, db, 
+	profile, err := database.QueryOne[Profile](ctx, db,
 		`SELECT `+profileColumns+` FROM partners WHERE id = $1 AND status = 'approved'`, partnerID)
 	if err != nil {
 		return Profile{}, fmt.Errorf("get profile of partner %s: %w", partnerID, err)

@@ -14,13 +14,15 @@ import {
 import { spacing } from '@/constants/theme';
 import { formatPickupCode, formatSpokenCode } from '@/lib/codes';
 import { formatCountdown } from '@/lib/durations';
+import { NO_BREAK_SPACE } from '@/lib/numbers';
 import type { WhatsAppCode } from '@/services/api/generated';
 
 type WhatsAppCodeViewProps = { pendingCode: WhatsAppCode; remainingMs: number };
 
 export function WhatsAppCodeView({ pendingCode, remainingMs }: WhatsAppCodeViewProps) {
   const { t } = useTranslation();
-  const { code, chatUrl, recipientNumber } = pendingCode;
+  const { code, chatUrl } = pendingCode;
+  const recipientNumber = pendingCode.recipientNumber.replaceAll(' ', NO_BREAK_SPACE);
 
   const openWhatsApp = () =>
     Linking.openURL(chatUrl).catch(() =>

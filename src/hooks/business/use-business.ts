@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { invalidateProfile, profileKeys } from '@/hooks/account/use-profile';
-import { hasErrorCode } from '@/services/api/api-error';
 import * as api from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { clearApplicationDraft } from '@/stores/application-draft-store';

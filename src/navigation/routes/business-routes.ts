@@ -1,13 +1,12 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
 
 import { i18n } from '@/lib/i18n';
+import { requireAccount } from '@/navigation/require-account';
 import { BankAccountScreen } from '@/screens/business/bank-account-screen';
 import { BusinessProfileScreen } from '@/screens/business/business-profile-screen';
 import { PartnerApplicationScreen } from '@/screens/business/partner-application-screen';
 import { PartnerStatusScreen } from '@/screens/business/partner-status-screen';
 import { WhatsAppLinkScreen } from '@/screens/business/whatsapp-link-screen';
-
-import { requireAccount } from '../require-account';
 
 export const businessRoutes = {
   PartnerStatus: createNativeStackScreen({

@@ -1,9 +1,8 @@
 import { createNativeStackScreen } from '@react-navigation/native-stack';
 
 import { i18n } from '@/lib/i18n';
+import { requireAccount } from '@/navigation/require-account';
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
-
-import { requireAccount } from '../require-account';
 
 export const privacyRoutes = {
   DeleteAccount: createNativeStackScreen({
