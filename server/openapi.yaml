@@ -2954,6 +2954,10 @@ components:
         priceCents: { type: integer, minimum: 1, maximum: 100000 }
         quantity: { type: integer, minimum: 1, maximum: 1000000 }
         schedule: { $ref: '#/components/schemas/BasketSchedule' }
+        clientId:
+          type: string
+          format: uuid
+          description: The same for every retry of a creation, which then updates the first one.
     CreatedRecurringBasket:
       type: object
       required: [id]

@@ -15,11 +15,12 @@ CREATE TABLE recurring_baskets (
     duration_minutes     integer NOT NULL,
     lead_minutes         integer NOT NULL,
     is_paused            boolean NOT NULL DEFAULT false,
+    client_id            uuid,
     created_at           timestamptz NOT NULL,
     CONSTRAINT recurring_baskets_minimum_discount CHECK (price_cents * 100 <= original_value_cents * 70)
 );
 
-CREATE INDEX recurring_baskets_by_partner ON recurring_baskets (partner_id);
+CREATE UNIQUE INDEX recurring_baskets_one_per_client_id ON recurring_baskets (partner_id, client_id);
 
 -- A day has a row once the shop has changed it or its basket is published.
 CREATE TABLE recurring_basket_days (

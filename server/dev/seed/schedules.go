@@ -18,7 +18,7 @@ func createRecurringBasket(ctx context.Context, app *devapp.App) error {
 	if err != nil {
 		return err
 	}
-	_, err = app.Recurring.CreateBasket(ctx, *shop, recurring.Template{
+	_, err = app.Recurring.CreateBasket(ctx, *shop, nil, recurring.Template{
 		Title:              "Douceurs de la veille",
 		Description:        "Viennoiseries et pâtisseries de la veille, pour le petit-déjeuner.",
 		Category:           "bakery",

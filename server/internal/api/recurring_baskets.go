@@ -14,7 +14,7 @@ func (h *Handlers) ListRecurringBaskets(ctx context.Context, _ ListRecurringBask
 }
 
 func (h *Handlers) CreateRecurringBasket(ctx context.Context, request CreateRecurringBasketRequestObject) (CreateRecurringBasketResponseObject, error) {
-	recurringBasketID, err := h.Recurring.CreateBasket(ctx, getPartner(ctx), fromRecurringBasketInput(*request.Body))
+	recurringBasketID, err := h.Recurring.CreateBasket(ctx, getPartner(ctx), request.Body.ClientID, fromRecurringBasketInput(*request.Body))
 	return CreateRecurringBasket201JSONResponse{ID: recurringBasketID}, err
 }
 

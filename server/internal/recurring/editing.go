@@ -14,12 +14,7 @@ import (
 	"katouri/server/internal/partners"
 )
 
-const maxBasketsPerShop = 10
-
-var (
-	codeAlreadyPublished = apperror.NewConflictCode("already_published")
-	codeTooManyBaskets   = apperror.NewConflictCode("too_many_recurring_baskets")
-)
+var codeAlreadyPublished = apperror.NewConflictCode("already_published")
 
 // OccurrenceChange sets one day apart from its template.
 type OccurrenceChange struct {
@@ -35,34 +30,6 @@ func (s *Service) parseTemplate(ctx context.Context, tx *database.Tx, shop partn
 	template.Title, template.Description = input.Title, input.Description
 	template.Weekdays = slices.Sorted(slices.Values(template.Weekdays))
 	return template, err
-}
-
-// CreateBasket saves a recurring basket and returns its ID.
-func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input Template) (uuid.UUID, error) {
-	recurringBasketID := database.NewID()
-	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-		template, err := s.parseTemplate(ctx, tx, shop, input)
-		if err != nil {
-			return err
-		}
-		result, err := tx.Exec(ctx, `
-			INSERT INTO recurring_baskets (id, partner_id, title, description, category, allergens, photo_id,
-				original_value_cents, price_cents, quantity, weekdays, start_minute, duration_minutes, lead_minutes, created_at)
-			SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15
-			WHERE (SELECT count(*) FROM recurring_baskets WHERE partner_id = $2) < $16`,
-			recurringBasketID, shop.ID, template.Title, template.Description, template.Category, template.Allergens,
-			template.PhotoID, template.OriginalValueCents, template.PriceCents, template.Quantity,
-			template.Weekdays, template.StartMinute, template.DurationMinutes, template.LeadMinutes,
-			s.Clock.Now(), maxBasketsPerShop)
-		if err == nil && result.RowsAffected() == 0 {
-			return apperror.New(codeTooManyBaskets, "shop already has the limit of %d recurring baskets", maxBasketsPerShop)
-		}
-		return err
-	})
-	if err != nil {
-		return uuid.Nil, fmt.Errorf("create recurring basket of shop %s: %w", shop.ID, err)
-	}
-	return recurringBasketID, nil
 }
 
 // UpdateBasket replaces the template. Baskets that are already published do not change.

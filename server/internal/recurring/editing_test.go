@@ -4,7 +4,9 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"katouri/server/dev/testserver"
 	"katouri/server/internal/api"
@@ -30,6 +32,20 @@ func TestCreateRecurringBasketRejectsInvalidInput(t *testing.T) {
 			response.RequireFieldError(field, testCase.expectedReason)
 		})
 	}
+}
+
+func TestRetriedCreationUpdatesFirstRecurringBasket(t *testing.T) {
+	withClientID := func(input *api.RecurringBasketInput) {
+		input.ClientID = new(uuid.MustParse("0b0e7a52-5c1d-4c57-9a53-3f6f0f6d2c11"))
+	}
+	s := createScenario(t, withClientID)
+	s.shop.CreateRecurringBasket(withClientID, func(input *api.RecurringBasketInput) { input.Quantity = 6 })
+
+	s.runJobAt(15, 0)
+
+	baskets := s.listBaskets()
+	require.Len(t, baskets, 1)
+	assert.Equal(t, 6, baskets[0].Quantity)
 }
 
 func TestShopHasAtMostTenRecurringBaskets(t *testing.T) {

@@ -90,7 +90,7 @@ it('opens Pickups even when the dashboard fails to load', async () => {
 it('opens the current day of a recurring basket', async () => {
   await renderDashboard(createShopDashboard({ recurringBaskets: [createRecurringBasket()] }));
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Today 4 baskets/ }));
+  fireEvent.press(await screen.findByRole('button', { name: '4 baskets, on sale at 16:00' }));
 
   expect(screen.getByRole('button', { name: 'Skip this day' })).toBeOnTheScreen();
 });

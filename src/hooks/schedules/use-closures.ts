@@ -4,7 +4,7 @@ import { farmKeys } from '@/hooks/farm/use-farm-list';
 import { orderKeys } from '@/hooks/orders/order-cache';
 import { invalidatePartnerProfiles } from '@/hooks/partners/use-partner-profile';
 import { addClosure, listClosures, removeClosure, type ClosedDays } from '@/services/api/generated';
-import { queryClient } from '@/services/api/query-client';
+import { queryClient, restartQueries } from '@/services/api/query-client';
 
 export function useClosures() {
   return useQuery({
@@ -18,7 +18,7 @@ export function useClosures() {
 function refetchClosures(): Promise<void> {
   invalidatePartnerProfiles();
   void queryClient.invalidateQueries({ queryKey: farmKeys.all });
-  return queryClient.invalidateQueries({ queryKey: orderKeys.list() });
+  return restartQueries(orderKeys.list());
 }
 
 export function useAddClosure() {

@@ -1,4 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { orderKeys } from '@/hooks/orders/order-cache';
 import { invalidatePartnerProfiles } from '@/hooks/partners/use-partner-profile';
@@ -12,7 +14,7 @@ import {
   type OccurrenceInput,
   type RecurringBasketInput,
 } from '@/services/api/generated';
-import { queryClient } from '@/services/api/query-client';
+import { restartQueries } from '@/services/api/query-client';
 
 export function useRecurringBaskets() {
   return useQuery({
@@ -36,15 +38,16 @@ export function useRecurringBasket(recurringBasketId: string) {
 /** A mutation stays pending until the list and the dashboard show its result. */
 function refetchSchedules(): Promise<void> {
   invalidatePartnerProfiles();
-  return queryClient.invalidateQueries({ queryKey: orderKeys.list() });
+  return restartQueries(orderKeys.list());
 }
 
-/** Updates the recurring basket `recurringBasketId`, or creates one without it. */
+/** Updates `recurringBasketId`. Without it, it creates at most one recurring basket per mount. */
 export function useSaveRecurringBasket(recurringBasketId?: string) {
+  const [clientId] = useState(randomUUID);
   return useMutation({
     mutationFn: async (body: RecurringBasketInput) => {
       if (recurringBasketId) await updateRecurringBasket({ path: { recurringBasketId }, body });
-      else await createRecurringBasket({ body });
+      else await createRecurringBasket({ body: { ...body, clientId } });
     },
     onSettled: refetchSchedules,
   });

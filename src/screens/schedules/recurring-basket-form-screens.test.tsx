@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createRecurringBasket } from '@/dev/test-utilities/fixtures/schedules';
 import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
@@ -11,12 +11,20 @@ import {
 
 const UPDATE_ROUTE = 'PUT /pro/recurring-baskets/recurring-1';
 
-const pressControl = async (role: string, name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
+const pressControl = (role: string, name: string | RegExp) =>
+  fireEventAsync.press(screen.getByRole(role, { name }));
 
 function renderEditor(items = [createRecurringBasket()]) {
   mockApi('GET /pro/recurring-baskets', { items });
   return renderScreen(EditRecurringBasketScreen, { params: { recurringBasketId: 'recurring-1' } });
+}
+
+async function renderFilledForm() {
+  const navigation = await renderEditor();
+  await screen.findByLabelText('Title');
+  // Completes the validation that the fields start on mount.
+  await act(async () => {});
+  return navigation;
 }
 
 async function selectPublicationHour(hour: string) {
@@ -34,7 +42,7 @@ it('names the missing fields of a new recurring basket', async () => {
 });
 
 it('requires a weekday', async () => {
-  await renderEditor();
+  await renderFilledForm();
   await pressControl('checkbox', 'Tuesday');
   await pressControl('checkbox', 'Wednesday');
 
@@ -45,7 +53,7 @@ it('requires a weekday', async () => {
 
 it('saves the chosen weekdays', async () => {
   const update = mockApi(UPDATE_ROUTE);
-  await renderEditor();
+  await renderFilledForm();
   await pressControl('checkbox', 'Friday');
 
   await pressControl('button', 'Save');
@@ -55,7 +63,7 @@ it('saves the chosen weekdays', async () => {
 });
 
 it('rejects a publication after the start of the slot', async () => {
-  await renderEditor();
+  await renderFilledForm();
 
   await selectPublicationHour('20');
 
@@ -66,7 +74,7 @@ it('rejects a publication after the start of the slot', async () => {
 
 it('saves a publication on the previous evening', async () => {
   const update = mockApi(UPDATE_ROUTE);
-  await renderEditor();
+  await renderFilledForm();
   await selectPublicationHour('20');
   await pressControl('switch', 'Publish the day before');
 
@@ -78,7 +86,7 @@ it('saves a publication on the previous evening', async () => {
 
 it('stays on the form after a failed save', async () => {
   mockApiError(UPDATE_ROUTE, 500, { code: 'internal_error' });
-  const { onGoBack } = await renderEditor();
+  const { onGoBack } = await renderFilledForm();
 
   await pressControl('button', 'Save');
 
@@ -88,7 +96,7 @@ it('stays on the form after a failed save', async () => {
 
 it('closes after a confirmed deletion', async () => {
   mockApi('DELETE /pro/recurring-baskets/recurring-1');
-  const { onGoBack } = await renderEditor();
+  const { onGoBack } = await renderFilledForm();
   await pressControl('button', 'Delete the recurring basket');
   mockApi('GET /pro/recurring-baskets', { items: [] });
 
