@@ -20,6 +20,7 @@ type farmOrderSample struct {
 	acceptedQuantities []int
 	mode               catalog.HandoverMode
 	isDueToday         bool
+	isDueNextDay       bool
 	customerText       string
 	farmerText         string
 }
@@ -67,6 +68,15 @@ var firstFarmOrders = []farmOrderSample{{
 	requestedQuantities: []int{0, 4000, 3000, 1000}, mode: catalog.HandoverDelivery,
 	customerText: "Bonsoir, c’est pour un baptême. Klaxonnez en arrivant, la sonnette ne marche pas.",
 	farmerText:   "C’est noté, merci Aline.",
+}, {
+	customer: customers[4], age: 5 * clock.Day, status: orders.StatusHandedOver, isDueNextDay: true,
+	requestedQuantities: []int{2000, 3000, 1000},
+}, {
+	customer: customers[5], age: 3 * clock.Day, status: orders.StatusHandedOver, isDueNextDay: true,
+	requestedQuantities: []int{1000, 0, 2000},
+}, {
+	customer: customers[4], age: 2 * clock.Day, status: orders.StatusHandedOver, isDueNextDay: true,
+	requestedQuantities: []int{3000, 2000, 0, 1000},
 }, {
 	customer: customers[3], age: 5 * time.Hour, status: orders.StatusRequested,
 	requestedQuantities: []int{5000, 0, 4000},

@@ -128,9 +128,13 @@ func answerFarmRequest(ctx context.Context, app *devapp.App, farm partners.Partn
 		answer.Lines[index].QuantityThousandths = quantity
 	}
 	today := clock.GetDayStart(clock.System{}.Now())
+	nextDay := clock.GetDayStart(app.Clock.Now()).Add(clock.Day)
 	for _, offer := range offers {
 		if sample.isDueToday {
 			offer.Window = catalog.TimeWindow{Start: today.Add(14 * time.Hour), End: today.Add(18 * time.Hour)}
+		}
+		if sample.isDueNextDay {
+			offer.Window = catalog.TimeWindow{Start: nextDay.Add(8 * time.Hour), End: nextDay.Add(12 * time.Hour)}
 		}
 		answer.Offers = append(answer.Offers, orders.OptionWindow{OptionID: offer.OptionID, Window: offer.Window})
 	}

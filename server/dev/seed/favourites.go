@@ -30,7 +30,7 @@ func createFavourites(ctx context.Context, app *devapp.App) error {
 // skipPastNotifications keeps weeks of sample orders, disputes and reviews from being notified as news.
 func skipPastNotifications(ctx context.Context, app *devapp.App) error {
 	_, err := app.Pool.Exec(ctx, `
-		WITH seen AS (UPDATE notifications SET is_seen = true WHERE kind IN ('dispute', 'review') AND created_at < $1)
+		WITH seen AS (UPDATE notifications SET is_seen = true WHERE kind IN ('dispute', 'payout', 'review') AND created_at < $1)
 		UPDATE order_history SET is_notified = true WHERE NOT is_notified AND created_at < $1`,
 		app.Clock.Now().Add(-clock.Day))
 	return err

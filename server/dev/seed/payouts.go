@@ -64,12 +64,7 @@ func sendWeeklyPayouts(ctx context.Context, app *devapp.App, wednesday time.Time
 		return err
 	}
 	app.Clock.Advance(time.Hour)
-	err = app.Payouts.ChangeBankFileStatus(ctx, bankFileID, payouts.StatusChange{AdministratorID: administratorID, Status: payouts.StatusSent})
-	if err != nil {
-		return err
-	}
-	_, err = app.Pool.Exec(ctx, `UPDATE notifications SET is_seen = true WHERE kind = 'payout'`)
-	return err
+	return app.Payouts.ChangeBankFileStatus(ctx, bankFileID, payouts.StatusChange{AdministratorID: administratorID, Status: payouts.StatusSent})
 }
 
 func failLatestPayout(ctx context.Context, app *devapp.App, ownerID uuid.UUID) error {

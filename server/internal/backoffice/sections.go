@@ -22,7 +22,7 @@ func listQueues(r *request) []queue {
 		{"Litiges à trancher", "alert-circle-outline", disputesPath, r.Disputes.CountOpenDisputes},
 		{"Signalements à examiner", "flag-outline", reportsPath, r.Moderation.CountOpenReports},
 		{"Points relais à approuver", "location-outline", relayPointsPath, r.Catalog.CountPendingRelayPoints},
-		{"Versements à envoyer", "wallet-outline", payoutsPath, r.Payouts.CountUnsentPayouts},
+		{"Versements à traiter", "wallet-outline", payoutsPath, r.Payouts.CountUnsentPayouts},
 		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.CountUnresolvedOrders},
 		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.CountOverdueFarmOrders},
 		{"Paniers non retirés depuis 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.CountRecentNoShows},

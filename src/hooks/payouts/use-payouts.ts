@@ -10,7 +10,7 @@ import {
   listPayoutItems,
   listPayouts,
 } from '@/services/api/generated';
-import { queryClient } from '@/services/api/query-client';
+import { restartQueries } from '@/services/api/query-client';
 import { createPagedQueryOptions, createQueryKeys } from '@/services/api/query-options';
 import { getAppServices } from '@/services/app-services';
 
@@ -19,10 +19,7 @@ const payoutKeys = createQueryKeys('payouts');
 const summaryKey = orderKeys.list({ view: 'payout-summary' });
 
 export async function invalidatePayouts(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: payoutKeys.all }),
-    queryClient.invalidateQueries({ queryKey: summaryKey }),
-  ]);
+  await Promise.all([restartQueries(payoutKeys.all), restartQueries(summaryKey)]);
 }
 
 export function usePayoutSummary() {
