@@ -11,6 +11,22 @@ import {
 
 const BUILD_TIMEOUT_MS = 15 * 60_000;
 
+export const apiServer = {
+  command: 'go -C server run ./dev -seed=false -reset',
+  env: { PORT: String(serverPort), DATABASE_URL: getDatabaseUrl() },
+  url: `${serverOrigin}/api/v1/health`,
+  timeout: BUILD_TIMEOUT_MS,
+};
+
+export const appServer = {
+  // A static export loads several times faster than Metro's development bundle.
+  command: 'npx expo export --platform web --no-minify && node serve-export.mjs',
+  cwd: 'dev',
+  env: { PORT: String(appPort) },
+  url: appOrigin,
+  timeout: BUILD_TIMEOUT_MS,
+};
+
 export default defineConfig({
   testDir: 'e2e',
   // The tests share the server's clock, so they run one at a time.
@@ -30,20 +46,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: getChromiumPath() },
   },
-  webServer: [
-    {
-      command: 'go -C server run ./dev -seed=false -reset',
-      env: { PORT: String(serverPort), DATABASE_URL: getDatabaseUrl() },
-      url: `${serverOrigin}/api/v1/health`,
-      timeout: BUILD_TIMEOUT_MS,
-    },
-    {
-      // A static export loads several times faster than Metro's development bundle.
-      command: 'npx expo export --platform web --no-minify && node serve-export.mjs',
-      cwd: 'dev',
-      env: { PORT: String(appPort) },
-      url: appOrigin,
-      timeout: BUILD_TIMEOUT_MS,
-    },
-  ],
+  webServer: [apiServer, appServer],
 });

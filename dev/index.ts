@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/application/register-app';
 import type { DeviceServices } from '@/services/device/device-services';
 
+import { exposeAppControls, MountSwitch } from './app-controls';
 import { lazyMap } from './lazy-map';
 import { getDevServerOrigin } from './server-origin';
 import { createFakeServices } from './stand-ins/fake-services';
@@ -14,9 +15,14 @@ function loadDeviceServices(): DeviceServices {
   return require('@/services/device/device-services').deviceServices;
 }
 
-registerApp({
-  ...createFakeServices(),
-  ...(Platform.OS !== 'web' && loadDeviceServices()),
-  ...(lazyMap && { map: lazyMap }),
-  serverOrigin: getDevServerOrigin(),
-});
+if (Platform.OS === 'web') exposeAppControls();
+
+registerApp(
+  {
+    ...createFakeServices(),
+    ...(Platform.OS !== 'web' && loadDeviceServices()),
+    ...(lazyMap && { map: lazyMap }),
+    serverOrigin: getDevServerOrigin(),
+  },
+  MountSwitch,
+);

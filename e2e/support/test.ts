@@ -28,7 +28,7 @@ function getNextStartTime(now: Date): Date {
   );
 }
 
-function createStorageState(session?: Session) {
+export function createStorageState(session?: Session) {
   const state = { token: session?.token, user: session?.user };
   const localStorage = [
     { name: 'dev.serverOrigin', value: serverOrigin },

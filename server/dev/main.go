@@ -52,11 +52,10 @@ func runServer() error {
 		return err
 	}
 
-	app, err := devapp.New(ctx, settings, pool, fakes.NewRunningClock())
+	app, err := devapp.New(ctx, settings, pool, fakes.NewRunningClock(*clockOffset))
 	if err != nil {
 		return err
 	}
-	app.Clock.Advance(*clockOffset)
 	app.PaymentGateway.TimeoutDelay = time.Minute
 	registerControlRoutes(app)
 	if *shouldSeed {

@@ -14,9 +14,9 @@ type FakeClock struct {
 	offsetNanoseconds atomic.Int64
 }
 
-// NewRunningClock returns a clock that follows the system's at an adjustable offset.
-func NewRunningClock() *FakeClock {
-	return &FakeClock{getBaseTime: clock.System{}.Now}
+// NewRunningClock returns a clock that follows the system's at baseOffset until it is moved.
+func NewRunningClock(baseOffset time.Duration) *FakeClock {
+	return &FakeClock{getBaseTime: func() time.Time { return clock.System{}.Now().Add(baseOffset) }}
 }
 
 // NewFrozenClock returns a clock that stays at instant until it is moved.
@@ -27,6 +27,11 @@ func NewFrozenClock(instant time.Time) *FakeClock {
 // Now returns the clock's time.
 func (c *FakeClock) Now() time.Time {
 	return c.getBaseTime().Add(time.Duration(c.offsetNanoseconds.Load()))
+}
+
+// GetBaseTime returns the time that the clock would show if it had not been moved.
+func (c *FakeClock) GetBaseTime() time.Time {
+	return c.getBaseTime()
 }
 
 // Set moves the clock to instant.

@@ -83,7 +83,7 @@ func openDispute(ctx context.Context, app *devapp.App, sample disputeSample) (di
 		SELECT id, customer_id, completed_at FROM orders
 		WHERE customer_id = (SELECT id FROM users WHERE email = $1) AND completed_at < $3
 			AND partner_id = (SELECT partners.id FROM partners JOIN users ON users.id = user_id WHERE email = $2)
-		ORDER BY completed_at DESC LIMIT 1`, sample.customer.email, sample.partnerEmail, clock.System{}.Now().Add(-sample.minAge)).
+		ORDER BY completed_at DESC LIMIT 1`, sample.customer.email, sample.partnerEmail, app.Clock.GetBaseTime().Add(-sample.minAge)).
 		Scan(&input.OrderID, &input.CustomerID, &completedAt)
 	if err != nil {
 		return disputes.Dispute{}, err

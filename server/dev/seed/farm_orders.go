@@ -53,7 +53,7 @@ func createFarmOrder(ctx context.Context, app *devapp.App, farmEmail string, sam
 	if err != nil {
 		return err
 	}
-	app.Clock.Set(clock.System{}.Now().Add(-sample.age))
+	app.Clock.Set(app.Clock.GetBaseTime().Add(-sample.age))
 	order, err := requestFarmOrder(ctx, app, *farm, sample)
 	for err == nil && order.Status != sample.status {
 		app.Clock.Advance(farmOrderStepInterval)
@@ -127,7 +127,7 @@ func answerFarmRequest(ctx context.Context, app *devapp.App, farm partners.Partn
 	for index, quantity := range sample.acceptedQuantities {
 		answer.Lines[index].QuantityThousandths = quantity
 	}
-	today := clock.GetDayStart(clock.System{}.Now())
+	today := clock.GetDayStart(app.Clock.GetBaseTime())
 	nextDay := clock.GetDayStart(app.Clock.Now()).Add(clock.Day)
 	for _, offer := range offers {
 		if sample.isDueToday {

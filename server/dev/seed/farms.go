@@ -57,7 +57,7 @@ func createProduct(ctx context.Context, app *devapp.App, farm partners.Partner, 
 	}
 	if sample.preOrderInDays > 0 {
 		// The seed's own clock is set back to the opening of the marketplace.
-		input.AvailableFrom = new(clock.GetDayStart(clock.System{}.Now()).AddDate(0, 0, sample.preOrderInDays))
+		input.AvailableFrom = new(clock.GetDayStart(app.Clock.GetBaseTime()).AddDate(0, 0, sample.preOrderInDays))
 	}
 	if input.PhotoID, err = app.StoreArtwork(ctx, farm.UserID, "product-"+sample.artwork); err != nil {
 		return err

@@ -25,7 +25,7 @@ var twiceRefundedDispute = disputeSample{
 // the week before, the test shop's fails. All others are sent.
 func createPayouts(ctx context.Context, app *devapp.App) error {
 	firstWednesday := clock.GetWeekStart(app.Clock.Now().Add(clock.Day)).Add(clock.Week + wednesdayOffset)
-	lastWednesday := clock.GetWeekStart(clock.System{}.Now().Add(-wednesdayOffset)).Add(wednesdayOffset)
+	lastWednesday := clock.GetWeekStart(app.Clock.GetBaseTime().Add(-wednesdayOffset)).Add(wednesdayOffset)
 	dispute, err := openDispute(ctx, app, twiceRefundedDispute)
 	if err != nil {
 		return err

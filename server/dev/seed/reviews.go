@@ -24,7 +24,7 @@ func createReviews(ctx context.Context, app *devapp.App) error {
 	reviewableOrders, err := database.QueryAll[reviewableOrder](ctx, app.Pool, `
 		SELECT id, customer_id, window_end, coalesce((SELECT category FROM baskets WHERE id = basket_id), 'farm') AS category
 		FROM orders WHERE completed_at IS NOT NULL AND window_end < $1 AND id NOT IN (SELECT order_id FROM disputes)
-		ORDER BY partner_name, completed_at`, clock.System{}.Now().Add(-3*clock.Day))
+		ORDER BY partner_name, completed_at`, app.Clock.GetBaseTime().Add(-3*clock.Day))
 	if err != nil {
 		return err
 	}
