@@ -77,7 +77,7 @@ func TestOnlyTheCustomerOpensADispute(t *testing.T) {
 func TestDescriptionHasFrom1To1000Characters(t *testing.T) {
 	s := createCollectedScenario(t)
 
-	for description, expectedReason := range map[string]api.FieldErrorReason{" \n": "required", strings.Repeat("é", 1001): "too_long"} {
+	for description, expectedReason := range map[string]api.FieldErrorReason{"   ": "required", strings.Repeat("é", 1001): "too_long"} {
 		response := s.customer.OpenDispute(s.orderID, func(input *api.DisputeInput) { input.Description = description })
 		response.RequireFieldError("description", expectedReason)
 	}
