@@ -4,6 +4,7 @@ package database
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,11 +18,18 @@ import (
 	"katouri/server/migrations"
 )
 
+// defaultPoolSize exceeds pgx's one connection per core, because a connection is idle while its
+// commit waits for the disk, and concurrent commits share one flush.
+const defaultPoolSize = 16
+
 // Connect opens a connection pool and checks that the database answers.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns=") {
+		poolConfig.MaxConns = defaultPoolSize
 	}
 	poolConfig.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
@@ -42,6 +50,7 @@ func registerTypes(_ context.Context, connection *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	return nil
 }
 
