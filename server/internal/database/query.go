@@ -30,7 +30,7 @@ func QueryOne[Row any](ctx context.Context, db Querier, sql string, args ...any)
 // QueryAll scans every row into the fields of Row by column name.
 func QueryAll[Row any](ctx context.Context, db Querier, sql string, args ...any) ([]Row, error) {
 	rows, _ := db.Query(ctx, sql, args...)
-	return pgx.CollectRows(rows, pgx.RowToStructByName[Row])
+	return pgx.CollectRows(rows, newStructScanner[Row]())
 }
 
 // QueryValues scans the single column of every row.
