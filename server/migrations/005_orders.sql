@@ -47,7 +47,8 @@ CREATE INDEX orders_by_customer ON orders (customer_id, created_at, id);
 CREATE INDEX orders_by_partner_window ON orders (partner_id, window_end) WHERE paid_at IS NOT NULL;
 CREATE INDEX orders_by_partner_change ON orders (partner_id, status_changed_at, id)
     WHERE status NOT IN ('held', 'paid');
-CREATE INDEX orders_active_by_basket ON orders (basket_id) WHERE status IN ('held', 'paid');
+-- It covers every status, because deleting a draft checks the foreign key.
+CREATE INDEX orders_by_basket ON orders (basket_id, status);
 CREATE INDEX orders_unpaid_by_deadline ON orders (expires_at) WHERE expires_at IS NOT NULL;
 CREATE INDEX orders_paid_by_window_end ON orders (window_end) WHERE status = 'paid';
 

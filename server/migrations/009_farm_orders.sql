@@ -7,6 +7,8 @@ ALTER TABLE orders
     ADD COLUMN delivery_phone_number text,
     ADD COLUMN delivery_landmark     text;
 CREATE UNIQUE INDEX orders_one_per_client_id ON orders (customer_id, client_id) WHERE client_id IS NOT NULL;
+CREATE INDEX orders_active_by_customer ON orders (customer_id, created_at, id)
+    WHERE expires_at IS NOT NULL OR status = 'paid' OR (status = 'handedOver' AND handover_mode = 'relay');
 CREATE INDEX orders_unpaid_by_farm ON orders (partner_id, expires_at, id)
     WHERE status IN ('requested', 'accepted', 'partial');
 CREATE INDEX orders_paid_by_farm ON orders (partner_id, window_start, id) WHERE area = 'farm' AND status = 'paid';

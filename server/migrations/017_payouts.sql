@@ -34,7 +34,7 @@ CREATE TABLE payouts (
     CONSTRAINT payouts_outcome_requires_bank_file CHECK (status = 'pending' OR bank_file_id IS NOT NULL)
 );
 CREATE INDEX payouts_by_status ON payouts (status, period_start, id);
-CREATE INDEX payouts_by_bank_file ON payouts (bank_file_id, period_start, id);
+CREATE INDEX payouts_by_bank_file ON payouts (bank_file_id, period_start, id) INCLUDE (status);
 
 CREATE TABLE payout_items (
     id           uuid PRIMARY KEY,

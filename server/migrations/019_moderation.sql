@@ -2,6 +2,7 @@
 -- A user is suspended while this is set.
 ALTER TABLE users ADD COLUMN suspension_reason text;
 
+CREATE INDEX users_suspended ON users (created_at, id) WHERE suspension_reason IS NOT NULL;
 ALTER TABLE partners ADD COLUMN suspension_reason text;
 
 ALTER TABLE baskets ADD COLUMN is_removed boolean NOT NULL DEFAULT false;
@@ -35,5 +36,5 @@ CREATE TABLE reports (
 );
 CREATE UNIQUE INDEX reports_one_open_per_reporter ON reports (target_id, reporter_id) WHERE status = 'open';
 CREATE INDEX reports_by_status ON reports (status, created_at, id);
-CREATE INDEX reports_by_reporter ON reports (reporter_id);
 CREATE INDEX reports_by_author ON reports (author_id);
+CREATE INDEX reports_by_reporter ON reports (reporter_id);

@@ -6,6 +6,9 @@ CREATE TABLE farm_order_operations (
     PRIMARY KEY (order_id, client_id)
 );
 
--- A shop's impact is summed from this index, without reading its orders.
-CREATE INDEX orders_collected_by_shop ON orders (partner_id, id) INCLUDE (quantity, subtotal_cents)
-    WHERE status = 'collected';
+-- Running sums of the collected orders of a customer or a shop, whose ID is subject_id.
+CREATE TABLE impact_totals (
+    subject_id   uuid PRIMARY KEY,
+    basket_count integer NOT NULL,
+    amount_cents bigint NOT NULL
+);

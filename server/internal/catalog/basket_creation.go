@@ -32,9 +32,7 @@ func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input
 
 // findBasketByClientID waits for the shop's other creations, since a retry can overtake its original.
 func findBasketByClientID(ctx context.Context, tx *database.Tx, shopID uuid.UUID, clientID *uuid.UUID) (basketID *uuid.UUID, err error) {
-	if err := tx.AcquireAdvisoryLock(ctx, shopID); err != nil {
-		return nil, err
-	}
+	tx.AcquireAdvisoryLock(shopID)
 	err = tx.QueryRow(ctx, `SELECT (SELECT id FROM baskets WHERE partner_id = $1 AND client_id = $2)`,
 		shopID, clientID).Scan(&basketID)
 	return basketID, err

@@ -10,27 +10,23 @@ import (
 
 // Tx is an open transaction. The function named after an operation owns it and passes it down.
 type Tx struct {
-	pgx.Tx
+	connection  *pgx.Conn
+	queued      pgx.Batch
+	queueErr    error
 	afterCommit []func()
-}
-
-// AfterCommit defers callback until the transaction has committed. A rollback drops it.
-func (tx *Tx) AfterCommit(callback func()) {
-	tx.afterCommit = append(tx.afterCommit, callback)
-}
-
-// AcquireAdvisoryLock serializes the transactions that pass the same id, without locking any row.
-func (tx *Tx) AcquireAdvisoryLock(ctx context.Context, id uuid.UUID) error {
-	_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, id)
-	return err
 }
 
 // RunTransaction commits if operation returns nil, and rolls back otherwise.
 func RunTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *Tx) error) error {
 	var tx Tx
-	err := pgx.BeginFunc(ctx, pool, func(pgxTx pgx.Tx) error {
-		tx.Tx = pgxTx
-		return operation(&tx)
+	err := pool.AcquireFunc(ctx, func(connection *pgxpool.Conn) error {
+		tx.connection = connection.Conn()
+		defer tx.rollBackIfOpen(ctx)
+		tx.QueueStatement(`BEGIN`)
+		if err := operation(&tx); err != nil {
+			return err
+		}
+		return tx.commit(ctx)
 	})
 	if err != nil {
 		return err
@@ -39,4 +35,39 @@ func RunTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *
 		callback()
 	}
 	return nil
+}
+
+func (tx *Tx) commit(ctx context.Context) error {
+	if tx.queueErr != nil {
+		return tx.queueErr
+	}
+	result, err := tx.Exec(ctx, `COMMIT`)
+	if err == nil && result.String() != "COMMIT" {
+		return pgx.ErrTxCommitRollback
+	}
+	return err
+}
+
+func (tx *Tx) rollBackIfOpen(ctx context.Context) {
+	const idleStatus = 'I'
+	if tx.connection.PgConn().TxStatus() != idleStatus {
+		_, _ = tx.connection.Exec(ctx, `ROLLBACK`) // The pool closes a connection that stays in a transaction.
+	}
+}
+
+// AfterCommit defers callback until the transaction has committed. A rollback drops it.
+func (tx *Tx) AfterCommit(callback func()) {
+	tx.afterCommit = append(tx.afterCommit, callback)
+}
+
+// QueueStatement saves the round trip of a statement whose result is not needed. It runs just
+// before the next statement or the commit, which also returns its error.
+func (tx *Tx) QueueStatement(sql string, args ...any) {
+	tx.queued.Queue(sql, args...)
+}
+
+// AcquireAdvisoryLock serializes the following statements of the transactions that pass the same
+// id, without locking any row.
+func (tx *Tx) AcquireAdvisoryLock(id uuid.UUID) {
+	tx.QueueStatement(`SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, id)
 }

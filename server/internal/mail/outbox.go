@@ -20,15 +20,21 @@ type outboxEntry struct {
 	SendCount int
 }
 
-// Enqueue stores message in the caller's transaction, so that it is sent only after the commit.
+// Enqueue stores messages in the caller's transaction, so that they are sent only after the commit.
 // It does nothing on a server without mail settings.
-func (s *Service) Enqueue(ctx context.Context, db database.Querier, message Message) error {
-	// A phone account and a deleted account have no address.
-	if !s.IsAvailable() || message.To == "" {
+func (s *Service) Enqueue(ctx context.Context, db database.Querier, messages ...Message) error {
+	messagesByID := map[uuid.UUID]Message{}
+	for _, message := range messages {
+		// A phone account and a deleted account have no address.
+		if message.To != "" {
+			messagesByID[database.NewID()] = message
+		}
+	}
+	if !s.IsAvailable() || len(messagesByID) == 0 {
 		return nil
 	}
-	_, err := db.Exec(ctx, `INSERT INTO mail_outbox (id, message, next_send_at) VALUES ($1, $2, $3)`,
-		database.NewID(), message, s.Clock.Now())
+	_, err := db.Exec(ctx, `INSERT INTO mail_outbox (id, message, next_send_at) SELECT key::uuid, value, $2 FROM jsonb_each($1)`,
+		messagesByID, s.Clock.Now())
 	if err != nil {
 		return fmt.Errorf("enqueue mail: %w", err)
 	}

@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"katouri/server/internal/database"
 	"katouri/server/internal/localization"
@@ -62,23 +61,22 @@ func (s *Service) NotifyUsers(ctx context.Context, tx *database.Tx, drafts ...Dr
 	if len(drafts) == 0 {
 		return nil
 	}
-	var batch pgx.Batch
 	for _, draft := range drafts {
 		if draft.Kind == KindMessage {
 			// The list holds only the latest message of a conversation.
-			batch.Queue(`DELETE FROM notifications WHERE kind = 'message' AND conversation_id = $1 AND user_id = ANY($2)`,
+			tx.QueueStatement(`DELETE FROM notifications WHERE kind = 'message' AND conversation_id = $1 AND user_id = ANY($2)`,
 				draft.ConversationID, draft.RecipientIDs)
 		}
-		s.queueInsert(&batch, draft)
+		s.queueInsert(tx, draft)
 	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := tx.SendQueuedStatements(ctx); err != nil {
 		return fmt.Errorf("store %d notification drafts: %w", len(drafts), err)
 	}
 	s.RequestDispatch(tx)
 	return nil
 }
 
-func (s *Service) queueInsert(batch *pgx.Batch, draft Draft) {
+func (s *Service) queueInsert(tx *database.Tx, draft Draft) {
 	texts := map[string]Text{}
 	for _, language := range []string{localization.French, localization.English} {
 		texts[language] = draft.RenderText(localization.New(language))
@@ -87,7 +85,7 @@ func (s *Service) queueInsert(batch *pgx.Batch, draft Draft) {
 	for index := range notificationIDs {
 		notificationIDs[index] = database.NewID()
 	}
-	batch.Queue(`
+	tx.QueueStatement(`
 		WITH stored AS (
 			INSERT INTO notifications (id, user_id, kind, texts, path, conversation_id, created_at, quoted_user_id, is_seen)
 			SELECT id, user_id, $3, $4, $5, $6, $7, $8,

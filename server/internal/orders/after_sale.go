@@ -29,10 +29,11 @@ type AfterSale struct {
 	IsReviewed    bool
 }
 
+// For EXISTS the planner may hash every review, since it does not know the size of the page.
 const afterSaleColumns = `
 	(SELECT coalesce(sum(amount_cents), 0) FROM refunds WHERE order_id = orders.id) AS refunded_cents,
 	(SELECT status FROM disputes WHERE order_id = orders.id) AS dispute_status,
-	EXISTS (SELECT FROM reviews WHERE order_id = orders.id) AS is_reviewed`
+	(SELECT count(*) > 0 FROM reviews WHERE order_id = orders.id) AS is_reviewed`
 
 // CheckDisputable returns nil if the customer can report a problem with the order.
 func (o Order) CheckDisputable(now time.Time) error {
@@ -83,7 +84,9 @@ func (s *Service) RefundDisputedOrder(ctx context.Context, tx *database.Tx, orde
 	if err := markOrderUnsettled(ctx, tx, order.ID); err != nil {
 		return err
 	}
+	previous := *order
 	order.RefundedCents += amountCents
+	updateImpactTotals(tx, previous, *order)
 	if order.GetRefundableCents() > 0 {
 		return nil
 	}

@@ -29,13 +29,12 @@ func (s *Service) enqueueAlertMail(ctx context.Context, tx *database.Tx, alerts 
 	if err != nil {
 		return fmt.Errorf("list alert addresses: %w", err)
 	}
+	var messages []mail.Message
 	for _, alert := range alerts {
 		index := slices.IndexFunc(addresses, func(address alertAddress) bool { return address.PartnerID == alert.order.PartnerID })
-		if err := s.Mail.Enqueue(ctx, tx, alert.buildMail(addresses[index])); err != nil {
-			return err
-		}
+		messages = append(messages, alert.buildMail(addresses[index]))
 	}
-	return nil
+	return s.Mail.Enqueue(ctx, tx, messages...)
 }
 
 func (a alert) buildMail(address alertAddress) mail.Message {

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/catalog"
@@ -116,26 +115,23 @@ func (s *Service) acceptRequest(ctx context.Context, tx *database.Tx, farm partn
 	summary := summarizeLines(order.Farm.Lines)
 	order.Title, order.PhotoID, order.Quote = summary.title, summary.photoID, money.CalculateQuote(summary.subtotalCents, 0)
 	order.Farm.Offers = offers
-	if err := saveAnswer(ctx, tx, *order); err != nil {
-		return err
-	}
+	saveAnswer(tx, *order)
 	if len(offers) == 1 && offers[0].Mode == catalog.HandoverFarm {
 		return saveHandover(ctx, tx, *order, offers[0], Delivery{})
 	}
 	return nil
 }
 
-func saveAnswer(ctx context.Context, tx *database.Tx, order Order) error {
-	var batch pgx.Batch
-	batch.Queue(`
+func saveAnswer(tx *database.Tx, order Order) {
+	tx.QueueStatement(`
 		UPDATE orders SET title = $2, photo_id = $3, subtotal_cents = $4, service_fee_cents = $5, total_cents = $6
 		WHERE id = $1`, order.ID, order.Title, order.PhotoID, order.SubtotalCents, order.ServiceFeeCents, order.TotalCents)
 	for _, line := range order.Farm.Lines {
-		batch.Queue(`UPDATE farm_order_lines SET accepted_thousandths = $3 WHERE order_id = $1 AND product_id = $2`,
+		tx.QueueStatement(`UPDATE farm_order_lines SET accepted_thousandths = $3 WHERE order_id = $1 AND product_id = $2`,
 			order.ID, line.ProductID, line.AcceptedThousandths)
 	}
 	for index, offer := range order.Farm.Offers {
-		batch.Queue(`
+		tx.QueueStatement(`
 			INSERT INTO handover_offers (order_id, offer_index, option_id, mode, fee_cents, relay_name, relay_hours,
 				address, municipality_code, latitude, longitude, window_start, window_end)
 			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
@@ -143,5 +139,4 @@ func saveAnswer(ctx context.Context, tx *database.Tx, order Order) error {
 			offer.Location.Address, offer.Location.MunicipalityCode, offer.Location.Latitude, offer.Location.Longitude,
 			offer.Window.Start, offer.Window.End)
 	}
-	return tx.SendBatch(ctx, &batch).Close()
 }

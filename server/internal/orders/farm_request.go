@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/catalog"
@@ -65,9 +64,7 @@ func (s *Service) RequestFarmOrder(ctx context.Context, request FarmRequest) (Or
 }
 
 func lockCustomerRequests(ctx context.Context, tx *database.Tx, request FarmRequest) (customerRequests, error) {
-	if err := lockCustomer(ctx, tx, request.CustomerID); err != nil {
-		return customerRequests{}, err
-	}
+	tx.AcquireAdvisoryLock(request.CustomerID)
 	return database.QueryOne[customerRequests](ctx, tx, `
 		SELECT (SELECT id FROM orders WHERE customer_id = $1 AND client_id = $2) AS same_client_order_id,
 			count(*) AS unanswered_count
@@ -96,9 +93,7 @@ func (s *Service) createFarmOrder(ctx context.Context, tx *database.Tx, orderID 
 		return err
 	}
 	details := FarmDetails{OrderID: orderID, ConversationID: conversationID, Lines: lines}
-	if err := s.insertFarmOrder(ctx, tx, request, farm, details); err != nil {
-		return err
-	}
+	s.insertFarmOrder(tx, request, farm, details)
 	s.PublishOrderUpdate(tx, Order{ID: orderID, Area: AreaFarm, Status: StatusRequested, CustomerID: request.CustomerID, PartnerUserID: farm.UserID})
 	return s.Chat.AppendOrderCard(ctx, tx, conversationID, request.CustomerID, orderID)
 }
@@ -152,11 +147,10 @@ func formatQuantityField(lineIndex int) string {
 }
 
 // insertFarmOrder gives the order the farm's location until the customer chooses a handover.
-func (s *Service) insertFarmOrder(ctx context.Context, tx *database.Tx, request FarmRequest, farm partners.Profile, details FarmDetails) error {
+func (s *Service) insertFarmOrder(tx *database.Tx, request FarmRequest, farm partners.Profile, details FarmDetails) {
 	now, summary := s.Clock.Now(), summarizeLines(details.Lines)
 	quote := money.CalculateQuote(summary.subtotalCents, 0)
-	var batch pgx.Batch
-	batch.Queue(`
+	tx.QueueStatement(`
 		WITH history AS (
 			INSERT INTO order_history (order_id, status, actor, created_at) VALUES ($1, 'requested', 'customer', $2))
 		INSERT INTO orders (id, area, status, status_changed_at, created_at, expires_at,
@@ -172,12 +166,11 @@ func (s *Service) insertFarmOrder(ctx context.Context, tx *database.Tx, request 
 		farm.ID, farm.Name, farm.Address, farm.MunicipalityCode, farm.Latitude, farm.Longitude,
 		quote.SubtotalCents, quote.HandoverFeeCents, quote.ServiceFeeCents, quote.TotalCents)
 	for index, line := range details.Lines {
-		batch.Queue(`
+		tx.QueueStatement(`
 			INSERT INTO farm_order_lines (order_id, line_index, product_id, name, unit, unit_price_cents, photo_id,
 				available_from, requested_thousandths)
 			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
 			details.OrderID, index, line.ProductID, line.Name, line.Unit, line.UnitPriceCents, line.PhotoID,
 			line.AvailableFrom, line.RequestedThousandths)
 	}
-	return tx.SendBatch(ctx, &batch).Close()
 }

@@ -26,29 +26,42 @@ type ShopImpact struct {
 
 // GetCustomerImpact returns the sums since the customer's first order.
 func (s *Service) GetCustomerImpact(ctx context.Context, customerID uuid.UUID) (CustomerImpact, error) {
-	impact, err := database.QueryOne[CustomerImpact](ctx, s.Pool, `
-		SELECT coalesce(sum(quantity), 0) AS basket_count,
-			greatest(sum(quantity * original_value_cents - total_cents), 0) AS saved_cents
-		FROM orders WHERE customer_id = $1 AND status = 'collected'`, customerID)
-	if err != nil {
-		return CustomerImpact{}, fmt.Errorf("sum impact of customer %s: %w", customerID, err)
-	}
-	return impact, nil
+	basketCount, savedCents, err := s.readImpactTotals(ctx, customerID)
+	return CustomerImpact{basketCount, max(savedCents, 0)}, err
 }
 
 // GetShopImpact returns the sums since the shop's first sale.
 func (s *Service) GetShopImpact(ctx context.Context, shopID uuid.UUID) (ShopImpact, error) {
-	// Refunds are rare, so a separate join is cheaper than a lookup for each order.
-	impact, err := database.QueryOne[ShopImpact](ctx, s.Pool, `
-		WITH deductions AS (
-			SELECT least(subtotal_cents, sum(amount_cents)) AS deducted_cents
-			FROM orders JOIN refunds ON refunds.order_id = orders.id
-			WHERE partner_id = $1 AND status = 'collected' GROUP BY orders.id)
-		SELECT coalesce(sum(quantity), 0) AS basket_count,
-			coalesce(sum(subtotal_cents), 0) - (SELECT coalesce(sum(deducted_cents), 0) FROM deductions) AS recovered_cents
-		FROM orders WHERE partner_id = $1 AND status = 'collected'`, shopID)
+	basketCount, recoveredCents, err := s.readImpactTotals(ctx, shopID)
+	return ShopImpact{basketCount, recoveredCents}, err
+}
+
+func (s *Service) readImpactTotals(ctx context.Context, subjectID uuid.UUID) (basketCount, amountCents int, err error) {
+	err = s.Pool.QueryRow(ctx, `
+		SELECT coalesce(sum(basket_count), 0), coalesce(sum(amount_cents), 0) FROM impact_totals WHERE subject_id = $1`,
+		subjectID).Scan(&basketCount, &amountCents)
 	if err != nil {
-		return ShopImpact{}, fmt.Errorf("sum impact of shop %s: %w", shopID, err)
+		return 0, 0, fmt.Errorf("read impact totals of %s: %w", subjectID, err)
 	}
-	return impact, nil
+	return basketCount, amountCents, nil
+}
+
+// updateImpactTotals follows a change of an order's status or refunded amount.
+func updateImpactTotals(tx *database.Tx, previous, current Order) {
+	addToImpactTotals(tx, previous, -1)
+	addToImpactTotals(tx, current, 1)
+}
+
+func addToImpactTotals(tx *database.Tx, order Order, sign int) {
+	if order.Status != StatusCollected {
+		return
+	}
+	savedCents := order.Quantity*order.OriginalValueCents - order.TotalCents
+	recoveredCents := max(order.SubtotalCents-order.RefundedCents, 0)
+	tx.QueueStatement(`
+		INSERT INTO impact_totals (subject_id, basket_count, amount_cents) VALUES ($2, $1, $3), ($4, $1, $5)
+		ON CONFLICT (subject_id) DO UPDATE SET
+			basket_count = impact_totals.basket_count + excluded.basket_count,
+			amount_cents = impact_totals.amount_cents + excluded.amount_cents`,
+		sign*order.Quantity, order.CustomerID, sign*savedCents, order.PartnerID, sign*recoveredCents)
 }

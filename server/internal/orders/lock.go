@@ -2,7 +2,6 @@ package orders
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -10,17 +9,10 @@ import (
 	"katouri/server/internal/database"
 )
 
-// lockCustomer serializes the transactions that create orders for one customer.
-func lockCustomer(ctx context.Context, tx *database.Tx, customerID uuid.UUID) error {
-	return tx.AcquireAdvisoryLock(ctx, customerID)
-}
-
 // lockOrder locks an order and returns its current state. It reads in a second statement, because
 // the snapshot of the locking one misses a payment attempt committed while it waited.
 func lockOrder(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (Order, error) {
-	if _, err := tx.Exec(ctx, `SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE`, orderID); err != nil {
-		return Order{}, fmt.Errorf("lock order %s: %w", orderID, err)
-	}
+	tx.QueueStatement(`SELECT FROM orders WHERE id = $1 FOR NO KEY UPDATE`, orderID)
 	return readOrder(ctx, tx, orderID)
 }
 

@@ -34,8 +34,8 @@ func TestExpirySeesAttemptCommittedWhileItWaitsForLock(t *testing.T) {
 		require.NoError(t, err)
 		expiryJob.Go(func() { s.server.RunJob("expire-unpaid-orders") })
 		waitUntilLockIsAwaited(t, s.server)
-		_, err = s.server.Payments.CreateAttempt(t.Context(), tx, hold.ID, 650)
-		return err
+		s.server.Payments.CreateAttempt(tx, hold.ID, 650)
+		return nil
 	})
 	expiryJob.Wait()
 

@@ -61,10 +61,11 @@ type Order struct {
 
 // SurplusItem is what a surplus order reserves. BasketID is nil in the other area.
 type SurplusItem struct {
-	BasketID       *uuid.UUID
-	Quantity       int
-	UnitPriceCents int
-	Allergens      []string
+	BasketID           *uuid.UUID
+	Quantity           int
+	UnitPriceCents     int
+	OriginalValueCents int
+	Allergens          []string
 }
 
 const selectOrders = `
@@ -77,9 +78,9 @@ const selectOrders = `
 		orders.address, orders.municipality_code, orders.latitude, orders.longitude,
 		orders.window_start, orders.window_end,
 		orders.subtotal_cents, orders.handover_fee_cents, orders.service_fee_cents, orders.total_cents,
-		orders.basket_id, orders.quantity, orders.unit_price_cents, orders.allergens, orders.handover_option_id,
-		orders.status_changed_at, orders.expires_at, orders.paid_at, orders.completed_at, orders.created_at,
-		` + afterSaleColumns + `
+		orders.basket_id, orders.quantity, orders.unit_price_cents, orders.original_value_cents, orders.allergens,
+		orders.handover_option_id, orders.status_changed_at, orders.expires_at, orders.paid_at, orders.completed_at,
+		orders.created_at, ` + afterSaleColumns + `
 	FROM orders `
 
 // IsActive reports whether the order awaits an answer, a payment or its pickup.
@@ -138,12 +139,16 @@ type ListFilter struct {
 
 // ListCustomerOrders returns a customer's orders, newest first. It leaves out abandoned holds.
 func (s *Service) ListCustomerOrders(ctx context.Context, customerID uuid.UUID, filter ListFilter, page database.PageRequest) (database.Page[Order], error) {
+	condition := buildActiveCondition("$3")
+	if !filter.IsActive {
+		condition = `NOT ` + condition
+	}
 	orders, err := queryOrders(ctx, s.Pool, `
-		WHERE customer_id = $1 AND ($2::text IS NULL OR area = $2) AND `+buildActiveCondition("$7")+` = $3
+		WHERE customer_id = $1 AND ($2::text IS NULL OR area = $2) AND `+condition+`
 			AND NOT (area = 'surplus' AND status = 'cancelled')
 			AND (created_at, id) < ($4, $5)
 		ORDER BY created_at DESC, id DESC LIMIT $6`,
-		customerID, filter.Area, filter.IsActive, page.Before.Time, page.Before.ID, page.RowLimit, s.Clock.Now())
+		customerID, filter.Area, s.Clock.Now(), page.Before.Time, page.Before.ID, page.RowLimit)
 	if err != nil {
 		return database.Page[Order]{}, fmt.Errorf("list orders of customer %s: %w", customerID, err)
 	}

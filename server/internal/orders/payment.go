@@ -88,8 +88,8 @@ func (s *Service) startPayment(ctx context.Context, payment Payment) (order Orde
 		if order.TotalCents != payment.ExpectedTotalCents {
 			return TotalMismatchError{ExpectedTotalCents: payment.ExpectedTotalCents, Quote: order.Quote}
 		}
-		attempt, err = s.Payments.CreateAttempt(ctx, tx, order.ID, order.TotalCents)
-		return err
+		attempt = s.Payments.CreateAttempt(tx, order.ID, order.TotalCents)
+		return nil
 	})
 	return order, attempt, err
 }
@@ -146,9 +146,7 @@ func (s *Service) applyCharge(ctx context.Context, tx *database.Tx, attempt paym
 	}
 	order.IsPaymentPending = false
 	if order.canBecome(StatusPaid) {
-		if err := issueReceipt(ctx, tx, order); err != nil {
-			return Order{}, err
-		}
+		issueReceipt(tx, order)
 		err = s.applyTransition(ctx, tx, &order, transition{status: StatusPaid, actor: ActorCustomer})
 	} else {
 		err = s.refundOrder(ctx, tx, &order, closure{actor: ActorSystem, reason: *order.StatusReason, note: order.StatusNote})

@@ -65,14 +65,10 @@ func (o Order) ListLines() (lines []ReceiptLine) {
 }
 
 // issueReceipt is a single statement, because it runs in every checkout. NotifyOrderEvents does the rest.
-func issueReceipt(ctx context.Context, tx *database.Tx, order Order) error {
-	_, err := tx.Exec(ctx, `
+func issueReceipt(tx *database.Tx, order Order) {
+	tx.QueueStatement(`
 		INSERT INTO receipts (order_id, seller_legal_name, seller_siret, seller_address, seller_municipality_code)
 		SELECT $1, legal_name, siret, address, municipality_code FROM partners WHERE id = $2`, order.ID, order.PartnerID)
-	if err != nil {
-		return fmt.Errorf("issue receipt of order %s: %w", order.ID, err)
-	}
-	return nil
 }
 
 // GetReceipt returns the receipt of a paid order to its customer. For any other user it does not exist.

@@ -18,15 +18,13 @@ func (s *Service) enqueueReceipts(ctx context.Context, tx *database.Tx, orderIDs
 	if err != nil {
 		return err
 	}
+	var messages []mail.Message
 	for _, receipt := range receipts {
-		if receipt.CustomerEmail == nil {
-			continue
-		}
-		if err := s.Mail.Enqueue(ctx, tx, receipt.buildMessage()); err != nil {
-			return err
+		if receipt.CustomerEmail != nil {
+			messages = append(messages, receipt.buildMessage())
 		}
 	}
-	return nil
+	return s.Mail.Enqueue(ctx, tx, messages...)
 }
 
 func (r Receipt) buildMessage() mail.Message {

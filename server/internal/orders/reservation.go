@@ -68,14 +68,12 @@ func (s *Service) saveHold(ctx context.Context, tx *database.Tx, reservation Res
 	if basket.PartnerUserID == reservation.CustomerID {
 		return uuid.Nil, apperror.New(codeOwnOffer, "customer owns partner %s", basket.PartnerID)
 	}
-	return s.insertHold(ctx, tx, reservation, basket)
+	return s.insertHold(tx, reservation, basket), nil
 }
 
 // lockCustomerHolds serializes one customer's reservations, so that parallel ones cannot pass the limit.
 func (s *Service) lockCustomerHolds(ctx context.Context, tx *database.Tx, reservation Reservation) (customerHolds, error) {
-	if err := lockCustomer(ctx, tx, reservation.CustomerID); err != nil {
-		return customerHolds{}, err
-	}
+	tx.AcquireAdvisoryLock(reservation.CustomerID)
 	return database.QueryOne[customerHolds](ctx, tx, `
 		SELECT (array_agg(id) FILTER (WHERE basket_id = $2))[1] AS same_basket_order_id,
 			count(*) FILTER (WHERE basket_id <> $2 AND expires_at > $3) AS other_hold_count
@@ -115,10 +113,11 @@ func (s *Service) changeHoldQuantity(ctx context.Context, tx *database.Tx, hold 
 	return err
 }
 
-func (s *Service) insertHold(ctx context.Context, tx *database.Tx, reservation Reservation, basket catalog.Basket) (uuid.UUID, error) {
+// insertHold travels with the commit, so the basket stays locked for one round trip only.
+func (s *Service) insertHold(tx *database.Tx, reservation Reservation, basket catalog.Basket) uuid.UUID {
 	orderID, now := database.NewID(), s.Clock.Now()
 	quote := money.CalculateQuote(reservation.Quantity*basket.PriceCents, 0)
-	_, err := tx.Exec(ctx, `
+	tx.QueueStatement(`
 		WITH history AS (
 			INSERT INTO order_history (order_id, status, actor, created_at) VALUES ($1, 'held', 'customer', $2))
 		INSERT INTO orders (id, area, status, status_changed_at, created_at, expires_at, window_start, window_end,
@@ -135,7 +134,7 @@ func (s *Service) insertHold(ctx context.Context, tx *database.Tx, reservation R
 		basket.ID, basket.Title, basket.PhotoID, basket.Allergens,
 		reservation.Quantity, basket.PriceCents, basket.OriginalValueCents,
 		quote.SubtotalCents, quote.HandoverFeeCents, quote.ServiceFeeCents, quote.TotalCents)
-	return orderID, err
+	return orderID
 }
 
 // restartHold gives a hold its full duration again after its first failed payment only.

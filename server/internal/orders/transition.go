@@ -2,7 +2,6 @@ package orders
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -103,7 +102,7 @@ func (s *Service) applyTransition(ctx context.Context, tx *database.Tx, order *O
 	if err := order.requireTransition(change.status); err != nil {
 		return err
 	}
-	now := s.Clock.Now()
+	now, previous := s.Clock.Now(), *order
 	order.Status, order.StatusReason, order.StatusNote = change.status, change.reason, change.note
 	order.ExpiresAt = change.expiresAt
 	switch change.status {
@@ -113,7 +112,7 @@ func (s *Service) applyTransition(ctx context.Context, tx *database.Tx, order *O
 	case StatusCollected, StatusHandedOver:
 		order.CompletedAt = &now
 	}
-	_, err := tx.Exec(ctx, `
+	tx.QueueStatement(`
 		WITH history AS (
 			INSERT INTO order_history (order_id, status, reason, actor, created_at) VALUES ($1, $2, $3, $4, $5))
 		UPDATE orders SET status = $2, status_reason = $3, status_changed_at = $5, status_note = $6,
@@ -121,8 +120,6 @@ func (s *Service) applyTransition(ctx context.Context, tx *database.Tx, order *O
 		WHERE id = $1`,
 		order.ID, order.Status, order.StatusReason, change.actor, now, order.StatusNote,
 		order.PickupCode, order.ExpiresAt, order.PaidAt, order.CompletedAt)
-	if err != nil {
-		return fmt.Errorf("save status %s of order %s: %w", order.Status, order.ID, err)
-	}
+	updateImpactTotals(tx, previous, *order)
 	return s.announceTransition(ctx, tx, *order, change.actor)
 }

@@ -23,15 +23,12 @@ type Attempt struct {
 
 // CreateAttempt stores a pending attempt. The caller holds the order's lock, and commits before it
 // calls ChargeAttempt, so that no charge can exist without a row.
-func (s *Service) CreateAttempt(ctx context.Context, tx *database.Tx, orderID uuid.UUID, amountCents int) (Attempt, error) {
+func (s *Service) CreateAttempt(tx *database.Tx, orderID uuid.UUID, amountCents int) Attempt {
 	attempt := Attempt{ID: database.NewID(), OrderID: orderID, AmountCents: amountCents}
-	_, err := tx.Exec(ctx, `
+	tx.QueueStatement(`
 		INSERT INTO payment_attempts (id, order_id, amount_cents, status, created_at)
 		VALUES ($1, $2, $3, 'pending', $4)`, attempt.ID, orderID, amountCents, s.Clock.Now())
-	if err != nil {
-		return Attempt{}, fmt.Errorf("create payment attempt: %w", err)
-	}
-	return attempt, nil
+	return attempt
 }
 
 // ChargeAttempt asks the gateway for the charge.

@@ -34,6 +34,7 @@ var orderRules = []TableRule{
 	},
 	{Table: "farm_order_operations", KeptReason: "random IDs without personal data"},
 	{Table: "handover_offers", KeptReason: accountingRecord},
+	{Table: "impact_totals", KeptReason: "It holds only sums of the orders."},
 	{Table: "order_history", KeptReason: accountingRecord},
 	{
 		Table: "payment_attempts",

@@ -21,9 +21,7 @@ func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, clien
 	recurringBasketID := database.NewID()
 	var existingID *uuid.UUID
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-		if err := tx.AcquireAdvisoryLock(ctx, shop.ID); err != nil {
-			return err
-		}
+		tx.AcquireAdvisoryLock(shop.ID)
 		err := tx.QueryRow(ctx, `SELECT (SELECT id FROM recurring_baskets WHERE partner_id = $1 AND client_id = $2)`,
 			shop.ID, clientID).Scan(&existingID)
 		if err != nil || existingID != nil {
