@@ -37,9 +37,9 @@ func (s scenario) createCollectedOrder(overrides ...func(*api.BasketInput)) api.
 	return order
 }
 
-func (s scenario) createCollectedOrderOn(day int) api.Order {
+func (s scenario) createCollectedOrderOn(day int) {
 	s.server.Clock.Set(buildJanuaryTime(day, 12, 0))
-	return s.createCollectedOrder()
+	s.createCollectedOrder()
 }
 
 // createPartlyRefundedOrder returns a collected order that an administrator can refund further at any time.

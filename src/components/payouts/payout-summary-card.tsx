@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, ListRow, Skeleton, SkeletonGroup, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
 import { usePayoutSummary } from '@/hooks/payouts/use-payouts';
 import { useFormatters } from '@/hooks/use-formatters';
 
