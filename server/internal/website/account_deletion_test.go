@@ -96,3 +96,15 @@ func TestDeletionPageListsBlockers(t *testing.T) {
 
 	assert.Equal(t, []string{"1 commande en cours"}, page.ListTexts("[role=alert] li"))
 }
+
+func TestDeletionPageListsPartnersBlockers(t *testing.T) {
+	server := testserver.New(t)
+	shop, customer := server.CreatePartner(), server.CreateCustomer()
+	customer.OpenDispute(customer.CreateCollectedOrder(shop).ID).RequireSuccess()
+	customer.CreateHold(shop.CreateBasket().ID)
+
+	page := submitPassword(server, *shop.User.Email, devapp.Password)
+
+	assert.Equal(t, []string{"1 commande de client à traiter", "1 problème signalé en cours d’examen", "Des ventes à vous verser"},
+		page.ListTexts("[role=alert] li"))
+}

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSelectedArea, useSelectedLanguage } from '@/hooks/use-preferences';
 import { getCurrentUser, updateCurrentUser, type ProfileInput } from '@/services/api/generated';
-import { queryClient } from '@/services/api/query-client';
+import { restartQueries } from '@/services/api/query-client';
 import { createQueryKeys } from '@/services/api/query-options';
 import { updateSessionUser, useCurrentUser, useIsSignedIn } from '@/stores/session-store';
 
@@ -12,7 +12,7 @@ export const profileKeys = createQueryKeys('profile');
 
 /** Reloads the user, their business and its WhatsApp link. */
 export function invalidateProfile(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: profileKeys.all });
+  return restartQueries(profileKeys.all);
 }
 
 export function useUpdateProfile() {
