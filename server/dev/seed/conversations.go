@@ -2,6 +2,7 @@ package seed
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,7 +11,7 @@ import (
 	"katouri/server/internal/chat"
 )
 
-// createShopConversation leaves the test shop's reply unread for the test customer.
+// createShopConversation adds a question of the test customer and the test shop's reply, both read.
 func createShopConversation(ctx context.Context, app *devapp.App) error {
 	customerID, err := findUserID(ctx, app, customers[0].email)
 	if err != nil {
@@ -41,5 +42,8 @@ func createShopConversation(ctx context.Context, app *devapp.App) error {
 		}
 		app.Clock.Advance(12 * time.Minute)
 	}
-	return app.Chat.MarkConversationRead(ctx, ownerID, conversation.ID, 1)
+	return errors.Join(
+		app.Chat.MarkConversationRead(ctx, ownerID, conversation.ID, 1),
+		app.Chat.MarkConversationRead(ctx, customerID, conversation.ID, 2),
+	)
 }

@@ -109,6 +109,9 @@ func requestFarmOrder(ctx context.Context, app *devapp.App, farm partners.Partne
 	if order, err = app.Orders.RequestFarmOrder(ctx, request); err != nil {
 		return orders.Order{}, err
 	}
+	if err := app.Chat.MarkConversationRead(ctx, order.CustomerID, order.Farm.ConversationID, math.MaxInt32); err != nil {
+		return orders.Order{}, err
+	}
 	return order, sendOptionalText(ctx, app, order, order.CustomerID, sample.customerText)
 }
 

@@ -2,9 +2,9 @@ package seed
 
 import (
 	"context"
+	"time"
 
 	"katouri/server/dev/devapp"
-	"katouri/server/internal/clock"
 )
 
 // favouriteOwnerEmails are the owners of the partners that the first customer follows.
@@ -27,11 +27,12 @@ func createFavourites(ctx context.Context, app *devapp.App) error {
 	return nil
 }
 
-// skipPastNotifications keeps weeks of sample orders, disputes and reviews from being notified as news.
+// skipPastNotifications keeps weeks of sample baskets, orders, disputes and reviews from being notified as news.
 func skipPastNotifications(ctx context.Context, app *devapp.App) error {
 	_, err := app.Pool.Exec(ctx, `
-		WITH seen AS (UPDATE notifications SET is_seen = true WHERE kind IN ('dispute', 'payout', 'review') AND created_at < $1)
+		WITH seen AS (UPDATE notifications SET is_seen = true WHERE kind IN ('dispute', 'payout', 'review') AND created_at < $1),
+			skipped AS (DELETE FROM basket_publications)
 		UPDATE order_history SET is_notified = true WHERE NOT is_notified AND created_at < $1`,
-		app.Clock.Now().Add(-clock.Day))
+		app.Clock.Now().Add(-2*time.Hour))
 	return err
 }
