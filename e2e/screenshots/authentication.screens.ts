@@ -9,14 +9,21 @@ const signIn = { path: '/sign-in', variants: layoutVariants };
 captureScreens([
   { ...signIn, name: 'sign-in', variants: [...layoutVariants, 'offline'] },
   { name: 'sign-up', path: '/sign-up', variants: layoutVariants },
-  { name: 'sign-up-invalid', path: '/sign-up', interact: pressButtons('auth.signUp.submit'), variants: [] },
+  {
+    name: 'sign-up-invalid',
+    path: '/sign-up',
+    interact: pressButtons('auth.signUp.submit'),
+    variants: [],
+  },
   { ...signIn, name: 'forgot-password', interact: pressButtons('auth.reset.link') },
   {
     ...signIn,
     name: 'reset-password',
     interact: async (page, t) => {
       await page.getByRole('button', { name: t('auth.reset.link') }).click();
-      await page.getByRole('textbox', { name: t('auth.email') }).fill(`${randomUUID().slice(0, 8)}@example.test`);
+      await page
+        .getByRole('textbox', { name: t('auth.email') })
+        .fill(`${randomUUID().slice(0, 8)}@example.test`);
       await page.getByRole('button', { name: t('verification.sendCode') }).click();
     },
   },
@@ -25,7 +32,9 @@ captureScreens([
     name: 'phone-code',
     interact: async (page, t) => {
       await page.getByText(t('auth.methods.phone'), { exact: true }).click();
-      await page.getByRole('textbox', { name: t('auth.phone.number') }).fill(`069420${randomInt(1000, 9999)}`);
+      await page
+        .getByRole('textbox', { name: t('auth.phone.number') })
+        .fill(`069420${randomInt(1000, 9999)}`);
       await page.getByRole('button', { name: t('verification.sendCode') }).click();
     },
   },

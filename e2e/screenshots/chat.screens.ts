@@ -15,7 +15,15 @@ const conversation = {
   path: async (auth: string) => getConversationPath(await findOrder(auth, (order) => order.farm)),
 };
 
-const statuses = ['requested', 'accepted', 'paid', 'refunded', 'cancelled', 'declined', 'handedOver'] as const;
+const statuses = [
+  'requested',
+  'accepted',
+  'paid',
+  'refunded',
+  'cancelled',
+  'declined',
+  'handedOver',
+] as const;
 
 function createStatusScenario(status: OrderStatus): Scenario {
   return {
@@ -29,7 +37,9 @@ function createStatusScenario(status: OrderStatus): Scenario {
         expect(await badge.isVisible()).toBe(true);
       }).toPass({ intervals: [200], timeout: 30_000 });
       await waitUntilSettled(page);
-      await badge.evaluate((element) => element.parentElement?.parentElement?.parentElement?.scrollIntoView({ block: 'center' }));
+      await badge.evaluate((element) =>
+        element.parentElement?.parentElement?.parentElement?.scrollIntoView({ block: 'center' }),
+      );
     },
     variants: [],
   };
@@ -42,7 +52,11 @@ captureScreens([
   {
     ...conversation,
     name: 'delivery',
-    interact: (page, t) => page.getByRole('radio', { name: t('farm.handoverModes.delivery') }).last().click(),
+    interact: (page, t) =>
+      page
+        .getByRole('radio', { name: t('farm.handoverModes.delivery') })
+        .last()
+        .click(),
     variants: layoutVariants,
   },
   {
@@ -50,7 +64,10 @@ captureScreens([
     name: 'payment',
     interact: async (page, t) => {
       await page.getByRole('radio', { name: 'Relais' }).last().click();
-      await page.getByRole('button', { name: t('farmOrders.payment.pay'), disabled: false }).last().click();
+      await page
+        .getByRole('button', { name: t('farmOrders.payment.pay'), disabled: false })
+        .last()
+        .click();
     },
     variants: layoutVariants,
   },

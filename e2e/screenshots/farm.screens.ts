@@ -9,7 +9,8 @@ captureScreens([
   {
     ...farmerPage,
     name: 'request',
-    interact: (page, t) => page.getByRole('button', { name: t('farm.page.add', { name: 'Aubergine' }) }).click(),
+    interact: (page, t) =>
+      page.getByRole('button', { name: t('farm.page.add', { name: 'Aubergine' }) }).click(),
     variants: layoutVariants,
   },
 ]);

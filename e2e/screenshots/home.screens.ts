@@ -2,11 +2,27 @@ import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
 import { layoutVariants, listVariants } from './support/variants';
 
-const home = { login: 'customer', path: '/home', preferences: { area: 'surplus' as const }, variants: layoutVariants };
+const home = {
+  login: 'customer',
+  path: '/home',
+  preferences: { area: 'surplus' as const },
+  variants: layoutVariants,
+};
 
 captureScreens([
   { ...home, name: 'baskets', variants: listVariants },
-  { ...home, name: 'farms', preferences: { area: 'farm', municipalityCode: null }, variants: listVariants },
+  {
+    ...home,
+    name: 'farms',
+    preferences: { area: 'farm', municipalityCode: null },
+    variants: listVariants,
+  },
+  {
+    ...home,
+    name: 'long-municipality',
+    preferences: { area: 'surplus', municipalityCode: '97311', sortOrder: 'pickupTime' },
+    variants: [],
+  },
   { ...home, name: 'map', interact: pressButtons('maps.showMap') },
   { ...home, name: 'municipalities', interact: pressButtons('municipalities.label') },
   { ...home, name: 'sort', interact: pressButtons('home.sort.title') },

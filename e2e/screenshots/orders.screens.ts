@@ -36,10 +36,28 @@ const statusScenarios: Scenario[] = [
 
 captureScreens([
   { name: 'paid', login, path: createOrderPath(buyBasket) },
-  { name: 'cancellation', login, path: createOrderPath(holdBasket), interact: pressButtons('orders.cancellation.hold.action'), variants: layoutVariants },
+  {
+    name: 'cancellation',
+    login,
+    path: createOrderPath(holdBasket),
+    interact: pressButtons('orders.cancellation.hold.action'),
+    variants: layoutVariants,
+  },
   ...statusScenarios.map((scenario): Scenario => ({ login, variants: ['full'], ...scenario })),
   { name: 'receipt', login, path: findOrderPath('farm', 'handedOver', '/receipt') },
-  { name: 'surplus-list', login, path: '/orders', preferences: { area: 'surplus' }, variants: listVariants },
-  { name: 'farm-list', login, path: '/orders', preferences: { area: 'farm' }, variants: [...layoutVariants, 'empty'] },
+  {
+    name: 'surplus-list',
+    login,
+    path: '/orders',
+    preferences: { area: 'surplus' },
+    variants: listVariants,
+  },
+  {
+    name: 'farm-list',
+    login,
+    path: '/orders',
+    preferences: { area: 'farm' },
+    variants: [...layoutVariants, 'empty'],
+  },
   { name: 'signed-out', path: '/orders', variants: [] },
 ]);

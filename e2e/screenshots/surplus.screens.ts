@@ -17,7 +17,13 @@ async function startCheckout(token: string): Promise<string> {
 
 captureScreens([
   { name: 'basket', login: 'customer', path: getBasketPath },
-  { name: 'report', login: 'customer', path: getBasketPath, interact: pressButtons('moderation.report.titles.basket'), variants: layoutVariants },
+  {
+    name: 'report',
+    login: 'customer',
+    path: getBasketPath,
+    interact: pressButtons('moderation.report.titles.basket'),
+    variants: layoutVariants,
+  },
   { name: 'shop', login: 'customer', path: () => getPartnerPath('shop'), variants: listVariants },
   { name: 'checkout', login: createCustomer, path: startCheckout },
   {

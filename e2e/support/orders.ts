@@ -6,12 +6,18 @@ export const APPROVED_CARD = '4242 4242 4242 4242';
 export const DECLINED_CARD = '4000 0000 0000 0002';
 export const TIMEOUT_CARD = '4000 0000 0000 0003';
 
-export async function holdBasket(customer: Pick<Session, 'token'>, basketId: string): Promise<Order> {
+export async function holdBasket(
+  customer: Pick<Session, 'token'>,
+  basketId: string,
+): Promise<Order> {
   return (await reserveBasket({ auth: customer.token, body: { basketId, quantity: 1 } })).data;
 }
 
 /** Returns the paid order, with its pickup code. */
-export async function payInFull(customer: Pick<Session, 'token'>, { id, quote }: Order): Promise<Order> {
+export async function payInFull(
+  customer: Pick<Session, 'token'>,
+  { id, quote }: Order,
+): Promise<Order> {
   const { data: result } = await payOrder({
     auth: customer.token,
     body: { orderId: id, paymentToken: 'dev_4242', expectedTotalCents: quote.totalCents },
@@ -19,7 +25,10 @@ export async function payInFull(customer: Pick<Session, 'token'>, { id, quote }:
   return result.order;
 }
 
-export async function buyBasket(customer: Pick<Session, 'token'>, basketId: string): Promise<Order> {
+export async function buyBasket(
+  customer: Pick<Session, 'token'>,
+  basketId: string,
+): Promise<Order> {
   return payInFull(customer, await holdBasket(customer, basketId));
 }
 

@@ -20,7 +20,10 @@ export async function findBasket(isMatch: (basket: Basket) => unknown): Promise<
   return findItem((await listBaskets({ query: { limit: 100 } })).data.items, isMatch);
 }
 
-export async function findOrder(auth: Session['token'], isMatch: (order: Order) => unknown): Promise<Order> {
+export async function findOrder(
+  auth: Session['token'],
+  isMatch: (order: Order) => unknown,
+): Promise<Order> {
   const active = await listOrders({ auth, query: { scope: 'active', limit: 100 } });
   const past = await listOrders({ auth, query: { scope: 'past', limit: 100 } });
   return findItem([...active.data.items, ...past.data.items], isMatch);

@@ -47,7 +47,8 @@ export function DetailScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
+  const { width, height } = useWindowDimensions();
+  const photoHeight = Math.round(Math.min(height * PHOTO_HEIGHT_RATIO, width));
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));

@@ -32,4 +32,4 @@ export { Text } from './text';
 export { TextField } from './text-field';
 export { ColorSchemeContext, createThemedStyles, useThemeColors } from './theme';
 export { showToast, ToastHost } from './toast';
-export { useAnnouncement } from './use-announcement';
+export { useAnnouncement, useChangeAnnouncement } from './use-announcement';

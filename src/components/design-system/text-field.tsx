@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { spacing, typography } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, spacing, typography } from '@/constants/theme';
 
 import { Field, useFieldBoxStyles, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
@@ -96,6 +96,9 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    // Covers the border of the box, which is as high as a touch target.
+    minHeight: MIN_TOUCH_TARGET,
+    marginVertical: -1,
     alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: spacing.md,

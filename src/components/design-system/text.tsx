@@ -4,6 +4,9 @@ import { typography, type ColorName, type TextVariant } from '@/constants/theme'
 
 import { useThemeColors } from './theme';
 
+/** Titles grow less than body text, as the systems' own do, so that a long word still fits a line. */
+const MAX_SCALED_FONT_SIZE = 40;
+
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -14,6 +17,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const colors = useThemeColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

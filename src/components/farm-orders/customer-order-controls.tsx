@@ -50,7 +50,7 @@ function PaidOrderSummary({ order }: ControlsProps) {
   return (
     <>
       <Divider />
-      <AmountLine label={t('orders.quote.total')} cents={order.quote.totalCents} />
+      <AmountLine label={t('farmOrders.totalWithFees')} cents={order.quote.totalCents} />
       {hasCode && (
         <>
           <ChosenHandoverRow order={order} />

@@ -54,7 +54,7 @@ function OrderContent({ order }: { order: FarmOrder }) {
     <>
       <SectionHeading
         title={t(`farmOrders.titles.${order.paidAt ? 'ownOrder' : 'ownRequest'}`)}
-        trailing={<OrderStatusBadge order={order} />}
+        trailing={<OrderStatusBadge order={order} isAnnounced />}
       />
       <FarmOrderLines lines={order.farm.lines} isCompact={order.farm.offers.length > 0} />
       <CustomerOrderControls order={order} />

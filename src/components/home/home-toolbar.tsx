@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, ChipScroller } from '@/components/design-system';
 import { getMunicipality } from '@/constants/municipalities';
 import { useSelectedMunicipalityCode } from '@/hooks/use-preferences';
 
 import { SortChip } from './sort-chip';
+
+/** The sort and map chips with the margins. A long municipality name is cut to keep them in view. */
+const RESERVED_WIDTH = 228;
+const MIN_MUNICIPALITY_WIDTH = 136;
 
 type HomeToolbarProps = {
   isMapShown: boolean;
@@ -21,14 +25,17 @@ export function HomeToolbar({
   const { t } = useTranslation();
   const code = useSelectedMunicipalityCode();
   const municipalityName = code ? getMunicipality(code).name : t('municipalities.all');
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.max(width - RESERVED_WIDTH, MIN_MUNICIPALITY_WIDTH * fontScale);
   return (
     <ChipScroller>
       <Chip
         icon="location-outline"
         trailingIcon="chevron-down"
-        label={municipalityName}
+        label={code ? municipalityName : t('municipalities.allShort')}
         aria-label={`${t('municipalities.label')}, ${municipalityName}`}
         onPress={onOpenMunicipalityPicker}
+        style={{ maxWidth }}
       />
       <SortChip />
       <Chip

@@ -18,7 +18,7 @@ export function SortChip() {
     <>
       <Chip
         icon="swap-vertical"
-        label={label}
+        label={sortOrder === 'pickupTime' ? t('home.sort.pickupTimeShort') : label}
         aria-label={`${t('home.sort.title')}, ${label}`}
         onPress={() => setIsSheetOpen(true)}
       />

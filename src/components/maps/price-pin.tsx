@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles, ScalePressable, Text } from '@/components/design-system';
-import { radius, spacing } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Cluster } from '@/lib/map-camera';
 
 import type { MapOffer } from './map-offer';
 
 /** The space that a pin needs in order not to cover another. */
-export const PRICE_PIN_SIZE = { width: 92, height: 44 };
+export const PRICE_PIN_SIZE = { width: 92, height: MIN_TOUCH_TARGET };
 const MAX_FONT_SCALE = 1.2;
 
 type PricePinProps = { offers: Cluster<MapOffer>; isSelected: boolean; onPress: () => void };

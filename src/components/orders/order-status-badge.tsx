@@ -1,6 +1,7 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, type StatusAppearance } from '@/components/design-system';
+import { Badge, useChangeAnnouncement, type StatusAppearance } from '@/components/design-system';
 import { isAtRelayPoint } from '@/lib/farm-orders';
 import type { Order, OrderStatus } from '@/services/api/generated';
 
@@ -18,18 +19,31 @@ const statusAppearances: Record<OrderStatus, StatusAppearance> = {
   refunded: { icon: 'arrow-undo-outline', tone: 'neutral' },
 };
 
-export function OrderStatusBadge({ order }: { order: Order }) {
-  const { t } = useTranslation();
+function describeStatus(order: Order, t: TFunction): StatusAppearance & { label: string } {
   if (order.isPaymentPending) {
-    return <Badge icon="hourglass-outline" tone="warning" label={t('orders.paymentPending')} />;
+    return { icon: 'hourglass-outline', tone: 'warning', label: t('orders.paymentPending') };
   }
   if (order.statusReason === 'noAnswer') {
-    return <Badge icon="timer-outline" tone="neutral" label={t('farmOrders.badges.noAnswer')} />;
+    return { icon: 'timer-outline', tone: 'neutral', label: t('farmOrders.badges.noAnswer') };
   }
   if (isAtRelayPoint(order)) {
-    return <Badge icon="cube" tone="success" label={t('farmOrders.badges.atRelayPoint')} />;
+    return { icon: 'cube', tone: 'success', label: t('farmOrders.badges.atRelayPoint') };
   }
-  return (
-    <Badge {...statusAppearances[order.status]} label={t(`orders.statuses.${order.status}`)} />
+  return { ...statusAppearances[order.status], label: t(`orders.statuses.${order.status}`) };
+}
+
+type OrderStatusBadgeProps = {
+  order: Order;
+  /** Has the screen reader speak each change of status. */
+  isAnnounced?: boolean;
+};
+
+export function OrderStatusBadge({ order, isAnnounced = false }: OrderStatusBadgeProps) {
+  const { t } = useTranslation();
+  const badge = describeStatus(order, t);
+  useChangeAnnouncement(
+    order.id,
+    isAnnounced ? t('chat.previews.order', { status: badge.label }) : '',
   );
+  return <Badge {...badge} />;
 }

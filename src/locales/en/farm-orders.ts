@@ -14,6 +14,7 @@ export const farmOrders: typeof fr.farmOrders = {
   },
   offline: 'This order will show once you are back online.',
   estimate: 'Estimated total, before fees',
+  totalWithFees: 'Total, including fees',
   beforeFees: '{{amount}} before fees',
   openConversation: 'Open the conversation',
   handover: {

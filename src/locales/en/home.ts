@@ -5,6 +5,7 @@ export const home: typeof fr.home = {
     title: 'Sort by',
     distance: 'Distance',
     pickupTime: 'Pickup time',
+    pickupTimeShort: 'Time',
     price: 'Price',
     noPosition:
       'Without your location, sorting starts from your municipality and distances are hidden.',

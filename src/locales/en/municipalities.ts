@@ -5,5 +5,6 @@ export const municipalities: typeof fr.municipalities = {
   choose: 'Choose a municipality',
   search: 'Search for a municipality',
   all: 'All of French Guiana',
+  allShort: 'Anywhere',
   noMatch: 'No municipality has this name. Check the spelling.',
 };

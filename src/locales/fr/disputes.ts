@@ -1,6 +1,6 @@
 export const disputes = {
   title: 'Problème signalé',
-  toAnswer: 'À répondre',
+  toAnswer: 'À traiter',
   decision: 'Décision de Katouri',
   writeToSeller: 'Écrire au vendeur',
   replyMessage: 'Le client et Katouri liront votre réponse. Vous ne pouvez répondre qu’une fois.',

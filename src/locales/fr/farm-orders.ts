@@ -12,6 +12,7 @@ export const farmOrders = {
   },
   offline: 'Cette commande s’affichera au retour de la connexion.',
   estimate: 'Total estimé, hors frais',
+  totalWithFees: 'Total, frais compris',
   beforeFees: '{{amount}} hors frais',
   openConversation: 'Ouvrir la conversation',
   handover: {
@@ -43,7 +44,7 @@ export const farmOrders = {
   payment: {
     title: 'Paiement',
     pay: 'Commander et payer',
-    terms: 'Une fois payée, seule la ferme peut annuler la commande.',
+    terms: 'Après le paiement, seule la ferme peut annuler la commande.',
   },
   farmer: {
     answerDeadline: 'Répondez avant {{day}} à {{time}}',

@@ -3,6 +3,7 @@ export const home = {
     title: 'Trier par',
     distance: 'Distance',
     pickupTime: 'Heure de retrait',
+    pickupTimeShort: 'Horaire',
     price: 'Prix',
     noPosition:
       'Sans votre position, le tri part de votre commune et les distances ne s’affichent pas.',

@@ -3,5 +3,6 @@ export const municipalities = {
   choose: 'Choisir une commune',
   search: 'Rechercher une commune',
   all: 'Toute la Guyane',
+  allShort: 'Guyane',
   noMatch: 'Aucune commune ne porte ce nom. Vérifiez l’orthographe.',
 };

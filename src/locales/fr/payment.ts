@@ -19,7 +19,7 @@ export const payment = {
     card_declined: 'Votre carte a été refusée et rien n’a été débité. Essayez une autre carte.',
     gateway_timeout: 'Le paiement n’a pas abouti et rien n’a été débité. Vous pouvez réessayer.',
     order_unavailable:
-      'La commande a pris fin pendant le paiement. Le montant vous est remboursé en totalité.',
+      'La commande a expiré ou a été annulée pendant le paiement. Le montant vous est remboursé en totalité.',
     tokenization: 'Cette carte n’a pas pu être vérifiée. Contrôlez votre saisie et réessayez.',
   },
 };

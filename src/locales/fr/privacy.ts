@@ -2,7 +2,7 @@ export const privacy = {
   section: 'Mes données',
   export: {
     title: 'Exporter mes données',
-    summary: 'Un fichier JSON à enregistrer ou à envoyer',
+    summary: 'Un fichier à garder ou à envoyer',
     pending: 'Préparation du fichier…',
     failed: 'Export impossible',
   },

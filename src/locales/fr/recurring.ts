@@ -50,6 +50,6 @@ export const recurring = {
   next: {
     scheduled: 'Prochain panier : {{day}} à {{time}}',
     due: 'Prochain panier : dans un instant',
-    hint: 'Avec ce commerce en favori, sa mise en vente vous sera signalée.',
+    hint: 'Avec ce commerce en favori, vous recevez une alerte dès la mise en vente.',
   },
 };

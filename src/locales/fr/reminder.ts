@@ -5,7 +5,7 @@ export const reminder = {
   calendarOnly: 'Ajouté à votre agenda',
   notSet: 'Aucun rappel créé',
   missing: {
-    calendar: 'Pour ajouter aussi le créneau à un agenda, donnez-y accès à Katouri.',
+    calendar: 'Pour y ajouter aussi le créneau, autorisez l’accès à votre agenda.',
     notification: 'Pour recevoir aussi une alerte, autorisez les notifications.',
     both: 'Autorisez les notifications ou l’accès à votre agenda.',
   },

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { SupportCard } from '@/components/account/support-card';
 import { QueryView } from '@/components/common/query-view';
 import {
   ScrollScreen,
@@ -39,6 +40,7 @@ export function LegalDocumentScreen({
               ))}
             </View>
           ))}
+          <SupportCard />
         </ScrollScreen>
       )}
     </QueryView>
