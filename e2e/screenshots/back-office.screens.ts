@@ -6,7 +6,17 @@ import { captureServerPages, type ServerPage } from './support/server-pages';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const FIRST_ROW_LINK = 'tbody a';
-const SECTIONS = ['applications', 'partners', 'relay-points', 'orders', 'disputes', 'payouts', 'bank-files', 'reports', 'users'];
+const SECTIONS = [
+  'applications',
+  'partners',
+  'relay-points',
+  'orders',
+  'disputes',
+  'payouts',
+  'bank-files',
+  'reports',
+  'users',
+];
 
 const signInPage = { name: 'sign-in', path: '/admin/sign-in' };
 const signedInPages: ServerPage[] = [
@@ -15,7 +25,11 @@ const signedInPages: ServerPage[] = [
     { name: section, path: `/admin/${section}` },
     { name: `${section}-detail`, path: `/admin/${section}`, linkSelectors: [FIRST_ROW_LINK] },
   ]),
-  { name: 'decision-form', path: '/admin/disputes', linkSelectors: [FIRST_ROW_LINK, 'a[href$="/partial-refund"]'] },
+  {
+    name: 'decision-form',
+    path: '/admin/disputes',
+    linkSelectors: [FIRST_ROW_LINK, 'a[href$="/partial-refund"]'],
+  },
   { name: 'no-match', path: '/admin/users?q=choucroute' },
   { name: 'audit', path: '/admin/audit' },
   { name: 'not-found', path: '/admin/orders/unknown' },

@@ -22,15 +22,35 @@ function findOrderCardPath(stage: FarmOrderStage) {
 
 captureScreens([
   { name: 'dashboard', login, path: '/pro' },
-  { name: 'first-dashboard', login: () => createPartner('farm', { name: 'Abattis de Cacao' }), path: '/pro', variants: [] },
+  {
+    name: 'first-dashboard',
+    login: () => createPartner('farm', { name: 'Abattis de Cacao' }),
+    path: '/pro',
+    variants: [],
+  },
   { name: 'orders', login, path: '/pro/orders', variants: listVariants },
   { name: 'request', login, path: findOrderCardPath('toAnswer'), variants: layoutVariants },
-  { name: 'acceptance', login, path: findOrderCardPath('toAnswer'), interact: pressButtons('farmOrders.farmer.accept'), variants: layoutVariants },
-  { name: 'answer-form', login, path: async (auth) => `/pro/orders/${(await findReceivedOrder(auth, 'toAnswer')).id}/answer` },
+  {
+    name: 'acceptance',
+    login,
+    path: findOrderCardPath('toAnswer'),
+    interact: pressButtons('farmOrders.farmer.accept'),
+    variants: layoutVariants,
+  },
+  {
+    name: 'answer-form',
+    login,
+    path: async (auth) => `/pro/orders/${(await findReceivedOrder(auth, 'toAnswer')).id}/answer`,
+  },
   { name: 'paid-order', login, path: findOrderCardPath('toHandOver'), variants: layoutVariants },
   { name: 'harvest-list', login, path: '/pro/harvest', variants: listVariants },
   { name: 'products', login, path: '/pro/products', variants: listVariants },
-  { name: 'product-form', login, path: async (auth) => `/pro/products/${findItem((await getFarmCatalog({ auth })).data.products).id}` },
+  {
+    name: 'product-form',
+    login,
+    path: async (auth) =>
+      `/pro/products/${findItem((await getFarmCatalog({ auth })).data.products).id}`,
+  },
   { name: 'handover-settings', login, path: '/pro/handover', variants: listVariants },
   { name: 'delivery-form', login, path: '/pro/handover/delivery' },
   { name: 'relay-points', login, path: '/pro/relay-points', variants: listVariants },

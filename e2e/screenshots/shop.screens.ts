@@ -17,18 +17,37 @@ async function findBasketOnSale() {
 
 captureScreens([
   { ...shop, name: 'dashboard', path: '/pro', variants: screenVariants },
-  { name: 'first-dashboard', login: () => createPartner('shop', { name: 'Au Bon Pain' }), path: '/pro', variants: [] },
+  {
+    name: 'first-dashboard',
+    login: () => createPartner('shop', { name: 'Au Bon Pain' }),
+    path: '/pro',
+    variants: [],
+  },
   { ...shop, name: 'republish', path: '/pro', interact: pressButtons('shop.actions.republish') },
   { ...shop, name: 'offers', path: '/pro/baskets', variants: listVariants },
   {
     ...shop,
     name: 'offer-actions',
     path: '/pro/baskets',
-    interact: (page, t) => page.getByRole('button', { name: t('shop.statuses.published') }).first().click(),
+    interact: (page, t) =>
+      page
+        .getByRole('button', { name: t('shop.statuses.published') })
+        .first()
+        .click(),
   },
   { ...shop, name: 'basket-form', path: '/pro/baskets/new' },
-  { ...shop, name: 'basket-form-errors', path: '/pro/baskets/new', interact: pressButtons('basketForm.publish') },
-  { ...shop, name: 'basket-edit', path: async () => `/pro/baskets/${(await findBasketOnSale()).id}/edit`, variants: screenVariants },
+  {
+    ...shop,
+    name: 'basket-form-errors',
+    path: '/pro/baskets/new',
+    interact: pressButtons('basketForm.publish'),
+  },
+  {
+    ...shop,
+    name: 'basket-edit',
+    path: async () => `/pro/baskets/${(await findBasketOnSale()).id}/edit`,
+    variants: screenVariants,
+  },
   { ...shop, name: 'recurring-baskets', path: '/pro/recurring-baskets', variants: listVariants },
   { ...shop, name: 'recurring-basket-form', path: '/pro/recurring-baskets/new' },
   { ...shop, name: 'closures', path: '/pro/closures', variants: listVariants },

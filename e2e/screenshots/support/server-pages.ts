@@ -33,14 +33,19 @@ export async function captureServerPages(
 
   const problems = [];
   for (const serverPage of serverPages) {
-    const selectedVariants = variants.filter(({ name }) => isCaptureSelected(`${serverPage.name}.${name}`));
+    const selectedVariants = variants.filter(({ name }) =>
+      isCaptureSelected(`${serverPage.name}.${name}`),
+    );
     if (selectedVariants.length > 0) await openServerPage(page, serverPage);
     for (const variant of selectedVariants) {
       const captureName = `${serverPage.name}.${variant.name}`;
       await page.setViewportSize(variant.viewport);
       await page.emulateMedia({ colorScheme: variant.colorScheme });
       await saveScreenshot(page, captureName, true);
-      const pageProblems = [...(await findAxeViolations(page)), ...(await findHorizontalOverflow(page))];
+      const pageProblems = [
+        ...(await findAxeViolations(page)),
+        ...(await findHorizontalOverflow(page)),
+      ];
       problems.push(...pageProblems.map((problem) => `${captureName}: ${problem}`));
     }
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/common/query-view';
@@ -18,11 +19,12 @@ import { queueOrderChange } from '@/stores/outbox-store';
 
 import { useOfferRowContent } from './handover-rows';
 
-type AcceptanceSheetProps = { order: FarmOrder; onEdit: () => void; onClose: () => void };
+type AcceptanceSheetProps = { order: FarmOrder; onClose: () => void };
 
 /** Accepts the requested quantities with the prefilled windows. It is open while it is mounted. */
-export function AcceptanceSheet({ order, onEdit, onClose }: AcceptanceSheetProps) {
+export function AcceptanceSheet({ order, onClose }: AcceptanceSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const proposalQuery = useHandoverProposal(order.id);
   const proposedOffers = proposalQuery.data ?? [];
 
@@ -35,10 +37,24 @@ export function AcceptanceSheet({ order, onEdit, onClose }: AcceptanceSheetProps
     queueOrderChange(order, { kind: 'farmAnswer', answer: { lines, offers } });
   }
 
+  function openAnswerForm() {
+    onClose();
+    navigation.navigate('FarmAnswer', { orderId: order.id });
+  }
+
+  function openHandoverSettings() {
+    onClose();
+    navigation.navigate('HandoverSettings');
+  }
+
   const footer = proposedOffers.length > 0 && (
     <>
       <Button label={t('farmOrders.acceptance.confirm')} onPress={acceptRequest} />
-      <Button variant="outline" label={t('farmOrders.acceptance.editWindows')} onPress={onEdit} />
+      <Button
+        variant="outline"
+        label={t('farmOrders.acceptance.editWindows')}
+        onPress={openAnswerForm}
+      />
     </>
   );
 
@@ -47,6 +63,12 @@ export function AcceptanceSheet({ order, onEdit, onClose }: AcceptanceSheetProps
       <QueryView query={proposalQuery} skeleton={<ProposalSkeleton />}>
         {(offers) => <ProposedOffers offers={offers} customerName={order.customerName} />}
       </QueryView>
+      {proposalQuery.data?.length === 0 && (
+        <Button
+          label={t('farmCatalog.listing.handoverOption.action')}
+          onPress={openHandoverSettings}
+        />
+      )}
     </Sheet>
   );
 }

@@ -47,9 +47,7 @@ export function AnswerButtons({ order }: { order: FarmOrder }) {
       <Text variant="caption" color="secondaryText" align="center">
         {t('farmOrders.farmer.answerDeadline', deadline)}
       </Text>
-      {openSheet === 'acceptance' && (
-        <AcceptanceSheet order={order} onEdit={openAnswerForm} onClose={closeSheet} />
-      )}
+      {openSheet === 'acceptance' && <AcceptanceSheet order={order} onClose={closeSheet} />}
       {openSheet === 'refusal' && <RefusalSheet order={order} onClose={closeSheet} />}
     </>
   );

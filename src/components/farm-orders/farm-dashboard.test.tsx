@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createFarmRequest } from '@/dev/test-utilities/fixtures/farm-orders';
+import { createFarmRequest, createOffer } from '@/dev/test-utilities/fixtures/farm-orders';
 import { createFarmOwner } from '@/dev/test-utilities/fixtures/farms';
 import { mockApi } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
@@ -12,7 +12,7 @@ function renderDashboard() {
     toAnswerCount: 1,
     awaitingPaymentCount: 2,
     toHandOverCount: 3,
-    requests: [createFarmRequest()],
+    requests: [createFarmRequest({ allowedActions: ['answer'] })],
     handovers: [],
   });
   return renderScreen(FarmDashboard, { user: createFarmOwner() });
@@ -36,4 +36,24 @@ it('leads to the next handovers on a day without any', async () => {
   await fireEventAsync.press(await screen.findByRole('button', { name: /^Nothing to hand over/ }));
 
   expect(onNavigate).toHaveBeenCalledWith('FarmOrders');
+});
+
+it('accepts a request in two taps', async () => {
+  await renderDashboard();
+  mockApi('GET /pro/farm-orders/order-1/handover-proposal', { offers: [createOffer('farm')] });
+
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Accept' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Yes, accept' }));
+
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+});
+
+it('leads to the handover settings when no option serves the customer', async () => {
+  const { onNavigate } = await renderDashboard();
+  mockApi('GET /pro/farm-orders/order-1/handover-proposal', { offers: [] });
+
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Accept' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Set up handover' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('HandoverSettings');
 });

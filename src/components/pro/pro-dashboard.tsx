@@ -1,24 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  Children,
-  type ComponentProps,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { useTranslation } from 'react-i18next';
+import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BusinessSettingsMenu } from '@/components/business/business-settings-menu';
 import { LightStatusBar } from '@/components/common/light-status-bar';
 import { QueryView } from '@/components/common/query-view';
 import {
   createThemedStyles,
-  ListRow,
-  RowGroup,
   ScrollScreen,
-  SectionHeading,
   Skeleton,
   SkeletonGroup,
 } from '@/components/design-system';
@@ -32,38 +20,30 @@ import { useCurrentUser } from '@/stores/session-store';
 
 import { CountCard, CountCardSkeleton, type Count } from './count-card';
 import { ProHeader } from './pro-header';
-import { useFeedbackMenu } from './use-feedback-menu';
+import { ProMenu } from './pro-menu';
+import type { ProMenuRoute } from './pro-menu-items';
 
 type ProDashboardProps<Data> = {
   query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
   counts: (data: Data) => Count[];
   /** A fragment of buttons, which share one row. */
   actions: ReactElement<PropsWithChildren>;
-  menu: ComponentProps<typeof ListRow>[];
+  salesRoutes: ProMenuRoute[];
   children: (data: Data) => ReactNode;
 };
 
-/** The Pro tab of a shop or a farm. `actions` and `menu` stay usable when `query` fails. */
+/** The Pro tab of a shop or a farm. `actions` and the menu stay usable when `query` fails. */
 export function ProDashboard<Data>({
   query,
   counts,
   actions,
-  menu,
+  salesRoutes,
   children,
 }: ProDashboardProps<Data>) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const partner = useCurrentUser()?.partner;
-  const feedbackMenu = useFeedbackMenu();
   const canLoad = useIsOnline() && !query.error;
-  const payoutRow = {
-    icon: 'wallet-outline',
-    title: t('payouts.title'),
-    subtitle: t('payouts.menuHint'),
-    onPress: () => navigation.navigate('Payouts'),
-  } as const;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -91,13 +71,7 @@ export function ProDashboard<Data>({
           {children}
         </QueryView>
         {query.data !== undefined && <PayoutSummaryCard />}
-        <SectionHeading title={t('pro.menu')} />
-        <RowGroup>
-          {[...menu, payoutRow, ...feedbackMenu].map((row) => (
-            <ListRow key={row.title} {...row} />
-          ))}
-        </RowGroup>
-        <BusinessSettingsMenu />
+        <ProMenu salesRoutes={salesRoutes} />
       </ScrollScreen>
     </View>
   );

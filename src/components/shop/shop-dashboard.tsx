@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useClosuresMenuRow } from '@/components/closures/use-closures-menu-row';
 import { SectionHeading } from '@/components/design-system';
 import { ShopImpactCard } from '@/components/impact/impact-cards';
 import { ProDashboard } from '@/components/pro/pro-dashboard';
@@ -16,9 +14,7 @@ import { ReservationList } from './reservation-list';
 
 export function ShopDashboard() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useShopDashboard();
-  const closuresMenuRow = useClosuresMenuRow();
   const canPublish = useCurrentUser()?.partner?.status === 'approved';
 
   return (
@@ -35,27 +31,7 @@ export function ShopDashboard() {
           <NewBasketButton isCompact />
         </>
       }
-      menu={[
-        {
-          icon: 'pricetags-outline',
-          title: t('shop.offers.title'),
-          subtitle: t('shop.menu.offers'),
-          onPress: () => navigation.navigate('ShopOffers'),
-        },
-        {
-          icon: 'repeat',
-          title: t('recurring.title'),
-          subtitle: t('recurring.menuHint'),
-          onPress: () => navigation.navigate('RecurringBaskets'),
-        },
-        {
-          icon: 'qr-code-outline',
-          title: t('pickups.title'),
-          subtitle: t('shop.menu.pickups'),
-          onPress: () => navigation.navigate('Pickups'),
-        },
-        closuresMenuRow,
-      ]}
+      salesRoutes={['ShopOffers', 'RecurringBaskets', 'Pickups']}
     >
       {({ republishSuggestion, reservations, recurringBaskets }) => (
         <>

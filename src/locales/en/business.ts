@@ -2,7 +2,6 @@ import type * as fr from '../fr';
 
 export const business: typeof fr.business = {
   becomePartner: 'Become a partner',
-  settings: 'Settings',
   progress: 'Step {{number}} of {{total}}: {{label}}',
   types: {
     shop: {

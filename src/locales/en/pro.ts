@@ -3,7 +3,7 @@ import type * as fr from '../fr';
 export const pro: typeof fr.pro = {
   heading: 'Pro area · {{date}}',
   scan: 'Scan',
-  menu: 'My business',
+  menu: { sales: 'My sales', business: 'My business', settings: 'My settings' },
   toHandOver: 'To hand over',
   suspended: {
     title: 'Your partner account is suspended',

@@ -1,6 +1,5 @@
 export const business = {
   becomePartner: 'Devenir partenaire',
-  settings: 'Réglages',
   progress: 'Étape {{number}} sur {{total}} : {{label}}',
   types: {
     shop: {

@@ -1,7 +1,7 @@
 export const pro = {
   heading: 'Espace pro · {{date}}',
   scan: 'Scanner',
-  menu: 'Mon activité',
+  menu: { sales: 'Mes ventes', business: 'Mon activité', settings: 'Mes réglages' },
   toHandOver: 'À remettre',
   suspended: {
     title: 'Votre compte partenaire est suspendu',

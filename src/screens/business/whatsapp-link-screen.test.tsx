@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { BusinessSettingsMenu } from '@/components/business/business-settings-menu';
+import { ProMenu } from '@/components/pro/pro-menu';
 import { createBusinessOwner } from '@/dev/test-utilities/fixtures/business';
 import { mockApi } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
@@ -65,7 +65,7 @@ it.each([true, false])(
   async (whatsAppAvailable) => {
     queryClient.setQueryData(['capabilities'], { whatsAppAvailable });
 
-    await renderScreen(BusinessSettingsMenu, { user: createBusinessOwner() });
+    await renderScreen(() => <ProMenu salesRoutes={[]} />, { user: createBusinessOwner() });
 
     expect(screen.queryByText('WhatsApp link') !== null).toBe(whatsAppAvailable);
   },
