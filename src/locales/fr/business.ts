@@ -63,7 +63,7 @@ export const business = {
     addressHint: 'Numéro et rue, ou route et point kilométrique.',
     pin: 'Emplacement sur la carte',
     photoHint: 'Votre vitrine, votre étal ou vos champs.',
-    description: 'Présentation (facultatif)',
+    description: 'Présentation (facultative)',
     descriptionPlaceholder: 'Vos spécialités, votre histoire…',
     holderName: 'Titulaire du compte',
     holderNameHint: 'Tel qu’il figure sur votre RIB.',
@@ -121,7 +121,7 @@ export const business = {
   },
   bank: {
     title: 'Coordonnées bancaires',
-    summary: 'Le compte qui reçoit vos ventes',
+    summary: 'Le RIB de vos versements',
     current: 'Compte actuel',
     change: 'Changer de compte',
     encryption:

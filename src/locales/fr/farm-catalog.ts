@@ -3,11 +3,11 @@ export const farmCatalog = {
   listing: {
     title: 'Votre ferme n’est pas visible',
     availableProduct: {
-      reason: 'Il lui faut un produit disponible.',
+      reason: 'Proposez au moins un produit.',
       action: 'Gérer les produits',
     },
     handoverOption: {
-      reason: 'Il lui faut un mode de remise.',
+      reason: 'Proposez au moins un mode de remise.',
       action: 'Choisir un mode de remise',
     },
   },
@@ -63,7 +63,7 @@ export const farmCatalog = {
   },
   relayPoints: {
     title: 'Points relais',
-    menuHint: 'Où vous déposez les commandes',
+    menuHint: 'Lieux et jours de dépôt',
     choose: 'Choisir un point relais',
     hint: 'Touchez un point relais pour choisir vos créneaux. Ses frais sont payés par le client.',
     emptyTitle: 'Pas encore de point relais',

@@ -9,8 +9,8 @@ export const impact = {
     empty: 'Retirez un premier panier pour voir ici ce que vous sauvez et économisez.',
   },
   shop: {
-    amount: 'de recettes récupérées',
+    amount: 'de ventes en plus',
     basis: 'Sur les paniers retirés, remboursements déduits.',
-    empty: 'Vos paniers sauvés et vos recettes s’afficheront ici dès le premier retrait.',
+    empty: 'Vos paniers sauvés et vos ventes s’afficheront ici dès le premier retrait.',
   },
 };

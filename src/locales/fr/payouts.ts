@@ -23,13 +23,13 @@ export const payouts = {
     message:
       'Validez chaque commande à sa remise\u00a0: elle comptera dans votre premier versement.',
   },
-  statuses: { pending: 'En attente', sent: 'Envoyé', failed: 'Échoué' },
+  statuses: { pending: 'En attente', sent: 'Envoyé', failed: 'Rejeté' },
   detail: {
     title: 'Versement',
     reference: 'Référence {{reference}}',
     refunds: 'Remboursements déduits',
     total: 'Montant',
-    shareStatement: 'Partager le relevé CSV',
+    shareStatement: 'Partager le relevé (CSV)',
   },
   transfer: {
     account: 'Compte {{maskedIban}}',

@@ -16,7 +16,7 @@ export const pro = {
   },
   reason: {
     label: 'Motif',
-    hint: 'Il sera transmis avec l’annulation.',
+    hint: 'Le client le recevra avec l’annulation.',
     required: 'Indiquez le motif de l’annulation.',
   },
 };

@@ -2,8 +2,8 @@ export const recurring = {
   title: 'Paniers récurrents',
   newTitle: 'Nouveau panier récurrent',
   editTitle: 'Modifier le panier récurrent',
-  menuHint: 'Publiés pour vous, les jours choisis',
-  emptyTitle: 'Réglez-le une seule fois',
+  menuHint: 'Mise en vente automatique',
+  emptyTitle: 'Programmez votre panier',
   emptyMessage:
     'Choisissez un panier, des jours et un créneau : il est mis en vente tout seul. Vous pouvez toujours sauter un jour.',
   missing: 'Ce panier récurrent n’existe plus',
@@ -12,11 +12,11 @@ export const recurring = {
   nextDays: 'Jours suivants',
   editLabel: 'Modifier {{title}}',
   switchLabel: 'Publier {{title}} automatiquement',
-  paused: 'En pause. Un panier déjà en vente le reste.',
+  paused: 'En pause. Le panier déjà publié reste en vente.',
   resumed: 'La publication automatique reprend',
   statuses: {
     scheduled: 'Prévu',
-    skipped: 'Sauté',
+    skipped: 'Annulé',
     closed: 'Fermé',
     paused: 'En pause',
   },
@@ -28,7 +28,7 @@ export const recurring = {
   },
   day: {
     message: 'Le changement de « {{title}} » ne vaut que pour ce jour.',
-    skip: 'Sauter ce jour',
+    skip: 'Ne rien publier ce jour',
     restore: 'Rétablir ce jour',
     skipped: 'Aucun panier ne sera publié ce jour-là',
     saved: 'Journée enregistrée',
@@ -44,7 +44,7 @@ export const recurring = {
   deletion: {
     label: 'Supprimer le panier récurrent',
     title: 'Supprimer « {{title}} » ?',
-    message: 'Il ne sera plus publié. Un panier déjà en vente le reste, avec ses commandes.',
+    message: 'Il ne sera plus publié. Le panier déjà publié reste en vente, avec ses commandes.',
     success: 'Panier récurrent supprimé',
   },
   next: {

@@ -8,7 +8,7 @@ export const shop = {
     collected_other: 'retirés',
     onSale: 'en vente',
   },
-  menu: { offers: 'En vente, brouillons et historique', pickups: 'Valider le code d’un client' },
+  menu: { offers: 'En vente, brouillons et historique', pickups: 'Validation des codes clients' },
   reservations: {
     title: 'Réservations du jour',
     emptyTitle: 'Pas encore de réservation',
@@ -42,7 +42,7 @@ export const shop = {
   actions: {
     publish: 'Publier',
     republish: 'Republier',
-    copy: 'Dupliquer et ajuster',
+    copy: 'Copier et modifier',
     edit: 'Modifier',
     changeQuantity: 'Changer la quantité',
     withdraw: 'Arrêter la vente',

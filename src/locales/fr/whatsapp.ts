@@ -1,8 +1,8 @@
 export const whatsApp = {
-  title: 'Liaison WhatsApp',
-  summary: 'Pour que notre équipe vous joigne',
+  title: 'Numéro WhatsApp',
+  summary: 'Contact avec l’équipe Katouri',
   unlinked: {
-    title: 'Liez votre WhatsApp',
+    title: 'Associez votre WhatsApp',
     message:
       'Envoyez-nous un code depuis WhatsApp : notre équipe pourra vous y joindre. Les clients ne voient pas votre numéro.',
     action: 'Obtenir un code',
@@ -14,24 +14,24 @@ export const whatsApp = {
   },
   code: {
     title: 'Envoyez-nous ce code',
-    label: 'Code de liaison',
+    label: 'Code à envoyer',
     expiresIn: 'Ce code expire dans',
     sendTo: 'Envoyez-le au {{recipientNumber}}',
-    sendHint: 'Depuis le compte WhatsApp à lier',
+    sendHint: 'Depuis le compte WhatsApp à associer',
     return: 'Revenez ici',
     returnHint: 'Cette page se met à jour toute seule',
     open: 'Ouvrir WhatsApp',
     openFailed: 'WhatsApp ne s’ouvre pas. Envoyez le code au numéro indiqué.',
   },
   linked: {
-    title: 'WhatsApp est lié',
+    title: 'WhatsApp est associé',
     message: 'Notre équipe peut vous y joindre. Les clients ne voient pas votre numéro.',
     hiddenNumber: 'Numéro masqué par WhatsApp',
   },
   unlink: {
-    action: 'Délier ce numéro',
-    title: 'Délier WhatsApp ?',
-    message: 'Nous effaçons ce numéro. Vous pourrez en lier un autre avec un nouveau code.',
-    confirm: 'Délier',
+    action: 'Retirer ce numéro',
+    title: 'Retirer ce numéro ?',
+    message: 'Nous effaçons ce numéro. Vous pourrez en associer un autre avec un nouveau code.',
+    confirm: 'Oui, retirer',
   },
 };
