@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { createStorageState } from './e2e/support/test';
+import { createStorageState } from './e2e/support/storage-state';
 import e2eConfig, { apiServer, appServer } from './playwright.config';
 
 // Tuesday 12 January 2027 at 15:00 in Cayenne.

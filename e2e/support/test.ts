@@ -8,7 +8,7 @@ import {
 import type { Session } from '@/services/api/generated';
 
 import { getServerTime, setServerTime } from './dev-server';
-import { appOrigin, serverOrigin } from './environment';
+import { createStorageState } from './storage-state';
 
 export { expect } from '@playwright/test';
 
@@ -26,15 +26,6 @@ function getNextStartTime(now: Date): Date {
   return new Date(
     Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), now.getUTCDate() + dayCount, 18),
   );
-}
-
-export function createStorageState(session?: Session) {
-  const state = { token: session?.token, user: session?.user };
-  const localStorage = [
-    { name: 'dev.serverOrigin', value: serverOrigin },
-    { name: 'secure.session', value: JSON.stringify({ state, version: 1 }) },
-  ];
-  return { cookies: [], origins: [{ origin: appOrigin, localStorage }] };
 }
 
 export const test = baseTest.extend<Fixtures>({

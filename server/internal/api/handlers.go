@@ -13,27 +13,9 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"katouri/server/internal/accounts"
-	"katouri/server/internal/catalog"
-	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
-	"katouri/server/internal/disputes"
-	"katouri/server/internal/favourites"
-	"katouri/server/internal/mail"
-	"katouri/server/internal/moderation"
-	"katouri/server/internal/notifications"
-	"katouri/server/internal/orders"
-	"katouri/server/internal/partners"
-	"katouri/server/internal/payments"
-	"katouri/server/internal/payouts"
-	"katouri/server/internal/photos"
-	"katouri/server/internal/privacy"
 	"katouri/server/internal/realtime"
-	"katouri/server/internal/recurring"
-	"katouri/server/internal/restock"
-	"katouri/server/internal/reviews"
-	"katouri/server/internal/whatsapp"
 )
 
 // BasePath prefixes every operation's path.
@@ -48,28 +30,11 @@ const (
 
 // Handlers implements every operation of the contract.
 type Handlers struct {
-	Pool          *pgxpool.Pool
-	Clock         clock.Clock
-	Operator      config.Operator
-	Hub           *realtime.Hub
-	Accounts      *accounts.Service
-	Catalog       *catalog.Service
-	Mail          *mail.Service
-	Chat          *chat.Service
-	Disputes      *disputes.Service
-	Favourites    *favourites.Service
-	Moderation    *moderation.Service
-	Notifications *notifications.Service
-	Orders        *orders.Service
-	Partners      *partners.Service
-	Payments      *payments.Service
-	Payouts       *payouts.Service
-	Photos        *photos.Service
-	Privacy       *privacy.Service
-	Recurring     *recurring.Service
-	Restock       *restock.Service
-	Reviews       *reviews.Service
-	WhatsApp      *whatsapp.Service
+	Services
+	Pool     *pgxpool.Pool
+	Clock    clock.Clock
+	Operator config.Operator
+	Hub      *realtime.Hub
 }
 
 // RegisterRoutes adds the API to router.

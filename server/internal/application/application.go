@@ -6,6 +6,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"katouri/server/internal/accounts"
+	"katouri/server/internal/api"
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/chat"
 	"katouri/server/internal/clock"
@@ -50,29 +51,11 @@ type Dependencies struct {
 // Application is the wired server.
 type Application struct {
 	Dependencies
+	api.Services
 	Router    *gin.Engine
 	Hub       *realtime.Hub
 	Publisher *realtime.Publisher
 	Metrics   *metrics.Registry
-
-	Accounts      *accounts.Service
-	Catalog       *catalog.Service
-	Chat          *chat.Service
-	Disputes      *disputes.Service
-	Favourites    *favourites.Service
-	Mail          *mail.Service
-	Moderation    *moderation.Service
-	Notifications *notifications.Service
-	Orders        *orders.Service
-	Partners      *partners.Service
-	Payments      *payments.Service
-	Payouts       *payouts.Service
-	Photos        *photos.Service
-	Privacy       *privacy.Service
-	Recurring     *recurring.Service
-	Restock       *restock.Service
-	Reviews       *reviews.Service
-	WhatsApp      *whatsapp.Service
 }
 
 // New wires the services and the router. Nothing runs until Serve.

@@ -31,28 +31,11 @@ func (a *Application) createRouter() error {
 	a.registerBackOffice()
 
 	handlers := &api.Handlers{
-		Pool:          a.Pool,
-		Clock:         a.Clock,
-		Operator:      a.Config.Operator,
-		Hub:           a.Hub,
-		Accounts:      a.Accounts,
-		Catalog:       a.Catalog,
-		Mail:          a.Mail,
-		Chat:          a.Chat,
-		Disputes:      a.Disputes,
-		Favourites:    a.Favourites,
-		Moderation:    a.Moderation,
-		Notifications: a.Notifications,
-		Orders:        a.Orders,
-		Partners:      a.Partners,
-		Payments:      a.Payments,
-		Payouts:       a.Payouts,
-		Photos:        a.Photos,
-		Privacy:       a.Privacy,
-		Recurring:     a.Recurring,
-		Restock:       a.Restock,
-		Reviews:       a.Reviews,
-		WhatsApp:      a.WhatsApp,
+		Services: a.Services,
+		Pool:     a.Pool,
+		Clock:    a.Clock,
+		Operator: a.Config.Operator,
+		Hub:      a.Hub,
 	}
 	return handlers.RegisterRoutes(a.Router)
 }
