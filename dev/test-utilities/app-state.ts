@@ -10,7 +10,12 @@ import type { User } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { serverClock } from '@/services/api/server-clock';
 import { setAppServices, type AppServices } from '@/services/app-services';
-import { expireSession, getSessionToken, useSessionStore } from '@/stores/session-store';
+import {
+  expireSession,
+  getSessionToken,
+  getSessionUserId,
+  useSessionStore,
+} from '@/stores/session-store';
 import { persistedStores, resetStore } from '@/stores/store-lifecycle';
 
 export type AppStateOptions = {
@@ -37,7 +42,11 @@ configure({ asyncUtilTimeout: 20_000 });
 // TanStack Query notifies components from a timer, which can fire outside `waitFor`.
 notifyManager.setNotifyFunction((notify) => act(notify));
 setUpAppState();
-configureApiClient({ getToken: getSessionToken, onTokenRejected: expireSession });
+configureApiClient({
+  getToken: getSessionToken,
+  getUserId: getSessionUserId,
+  onTokenRejected: expireSession,
+});
 
 beforeEach(async () => {
   setUpAppState();

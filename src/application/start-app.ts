@@ -5,7 +5,7 @@ import { configureApiClient } from '@/services/api/api-client';
 import { checkConnectivity, monitorConnectivity } from '@/services/api/connectivity';
 import { getAppServices } from '@/services/app-services';
 import { startQueryPersistence } from '@/services/storage/query-persistence';
-import { expireSession, getSessionToken } from '@/stores/session-store';
+import { expireSession, getSessionToken, getSessionUserId } from '@/stores/session-store';
 import { restoreStores } from '@/stores/store-lifecycle';
 
 import { loadFonts } from './load-fonts';
@@ -17,7 +17,11 @@ function handleAppStateChange(status: AppStateStatus): void {
 
 /** Resolves when the first screen can render. It waits for no request and never rejects. */
 export async function startApp(): Promise<void> {
-  configureApiClient({ getToken: getSessionToken, onTokenRejected: expireSession });
+  configureApiClient({
+    getToken: getSessionToken,
+    getUserId: getSessionUserId,
+    onTokenRejected: expireSession,
+  });
   monitorConnectivity();
   // Bugsnag subscribes to NetInfo, which probes a Google address until it is configured.
   getAppServices().crashReporter?.startMonitoring();

@@ -20,13 +20,17 @@ export function getSessionToken(): string | undefined {
   return useSessionStore.getState().token;
 }
 
+export function getSessionUserId(): string | undefined {
+  return useSessionStore.getState().user?.id;
+}
+
 export function expireSession(): void {
   useSessionStore.setState({ token: undefined });
 }
 
 /** Ignores a `user` whose response arrived after they signed out. */
 export function updateSessionUser(user: User): void {
-  if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+  if (getSessionUserId() === user.id) useSessionStore.setState({ user });
 }
 
 /** Also returns the user of an expired session. */

@@ -9,8 +9,8 @@ import {
   mockApiError,
   mockNetworkError,
 } from '@/dev/test-utilities/mock-api';
-import { getSessionToken } from '@/stores/session-store';
-import { startSession } from '@/stores/store-lifecycle';
+import { expireSession, getSessionToken } from '@/stores/session-store';
+import { clearAccountData, startSession } from '@/stores/store-lifecycle';
 
 import { getCurrentUser } from './generated';
 
@@ -72,6 +72,26 @@ it("keeps a new session when a previous session's request gets a 401", async () 
   await getRejection();
 
   expect(getSessionToken()).toBe('new-token');
+});
+
+it('rejects a response that arrives after sign-out', async () => {
+  mockApi('GET /me', clearAccountData);
+
+  await expect(getCurrentUser()).rejects.toThrow('the user signed out before the response');
+});
+
+it('rejects a response that arrives after another user signed in', async () => {
+  mockApi('GET /me', () =>
+    startSession({ token: 'new-token', user: createUser({ id: 'user-2' }) }),
+  );
+
+  await expect(getCurrentUser()).rejects.toThrow('the user signed out before the response');
+});
+
+it("accepts a response that arrives after the same user's session expired", async () => {
+  mockApi('GET /me', expireSession);
+
+  await expect(getCurrentUser()).resolves.toMatchObject({ status: 200 });
 });
 
 it('keeps the session on a network error', async () => {

@@ -1,4 +1,4 @@
-import { isAxiosError, isCancel } from 'axios';
+import { AxiosError, isAxiosError, isCancel, type InternalAxiosRequestConfig } from 'axios';
 
 import { ApiError } from './api-error';
 import { checkConnectivity } from './connectivity';
@@ -8,12 +8,27 @@ import { getApiBaseUrl } from './server-url';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The user who was signed in when the request was sent. */
+    userId?: string;
+  }
+}
+
 type Authentication = {
   getToken(): string | undefined;
+  getUserId(): string | undefined;
   onTokenRejected(): void;
 };
 
-export function configureApiClient({ getToken, onTokenRejected }: Authentication): void {
+/** Keeps a response that arrives after sign-out from reaching the next user's cache and stores. */
+function requireSameUser(config: InternalAxiosRequestConfig, currentUserId?: string): void {
+  if (config.userId === undefined || config.userId === currentUserId) return;
+  const message = 'the user signed out before the response';
+  throw new ApiError(new AxiosError(message, AxiosError.ERR_CANCELED, config));
+}
+
+export function configureApiClient({ getToken, getUserId, onTokenRejected }: Authentication): void {
   client.setConfig({
     baseURL: getApiBaseUrl(),
     auth: getToken,
@@ -21,9 +36,12 @@ export function configureApiClient({ getToken, onTokenRejected }: Authentication
     transitional: { clarifyTimeoutError: true },
   });
 
+  client.instance.interceptors.request.use((config) => ({ ...config, userId: getUserId() }));
+
   client.instance.interceptors.response.use(
     (response) => {
       synchronizeServerClock(response.headers.date);
+      requireSameUser(response.config, getUserId());
       return response;
     },
     (error: unknown) => {
