@@ -175,3 +175,13 @@ func TestPartnerOfSuspendedUserCannotBeReinstated(t *testing.T) {
 
 	assert.Equal(t, "Le compte du responsable est suspendu. Rétablissez-le d’abord.", page.GetText("[role=alert]"))
 }
+
+func TestApplicationOfSuspendedUserCannotBeApproved(t *testing.T) {
+	server := testserver.New(t)
+	applicant := server.CreateApplicant()
+	decideOnUser(server, applicant, "suspend")
+
+	page := submitDecision(server, "/admin/applications/"+applicant.User.Partner.ID.String()+"/approve")
+
+	assert.Equal(t, "Le compte du responsable est suspendu. Rétablissez-le d’abord.", page.GetText("[role=alert]"))
+}

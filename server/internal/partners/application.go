@@ -76,6 +76,11 @@ func (s *Service) RejectApplication(ctx context.Context, administratorID, partne
 
 func (s *Service) decideApplication(ctx context.Context, entry audit.Entry, status Status) error {
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
+		if status == StatusApproved {
+			if err := requireActiveOwner(ctx, tx, entry.SubjectID); err != nil {
+				return err
+			}
+		}
 		result, err := tx.Exec(ctx, `
 			UPDATE partners SET status = $2, rejection_reason = nullif($3, '') WHERE id = $1 AND status = 'pending'`,
 			entry.SubjectID, status, entry.Detail)
