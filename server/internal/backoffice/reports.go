@@ -72,7 +72,8 @@ func buildContentRemovalForm(r *request) (*form, error) {
 	decision := newDecision(r)
 	message := "Plus personne ne le verra dans l’application. Cette action est définitive."
 	if report.TargetType == moderation.TargetBasket {
-		message += " Les réservations non payées sont annulées\u00a0; les commandes payées sont conservées."
+		message += " Les réservations non payées sont annulées\u00a0; les commandes payées sont conservées." +
+			" S’il vient d’un panier récurrent, celui-ci est mis en pause et ses copies en vente sont retirées."
 	}
 	return &form{
 		Title:          "Retirer ce contenu\u00a0?",

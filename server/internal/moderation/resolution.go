@@ -2,6 +2,7 @@ package moderation
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -60,13 +61,18 @@ func closeReports(ctx context.Context, tx *database.Tx, report Report, status St
 }
 
 func (s *Service) removeTarget(ctx context.Context, tx *database.Tx, report Report) error {
-	removeByType := map[TargetType]func(context.Context, *database.Tx, uuid.UUID) error{
-		TargetBasket:  s.Orders.RemoveBasket,
-		TargetProduct: s.Catalog.MarkProductRemoved,
-		TargetReview:  s.Reviews.RemoveReview,
-		TargetMessage: s.Chat.RemoveMessage,
+	switch report.TargetType {
+	case TargetBasket:
+		return s.removeBasket(ctx, tx, report)
+	case TargetProduct:
+		return s.Catalog.MarkProductRemoved(ctx, tx, report.TargetID)
+	case TargetReview:
+		return s.Reviews.RemoveReview(ctx, tx, report.TargetID)
+	case TargetMessage:
+		return s.Chat.RemoveMessage(ctx, tx, report.TargetID)
+	default:
+		return fmt.Errorf("unknown target type %q", report.TargetType)
 	}
-	return removeByType[report.TargetType](ctx, tx, report.TargetID)
 }
 
 func (s *Service) notifyAuthor(ctx context.Context, tx *database.Tx, report Report, reason string) error {
