@@ -2163,6 +2163,10 @@ components:
         photoId: { type: string, format: uuid }
         isAvailable: { type: boolean }
         availableFrom: { type: string, format: date, description: From today to 365 days ahead. }
+        clientId:
+          type: string
+          format: uuid
+          description: The same for every retry of a creation, which then updates the first product.
     AvailabilityInput:
       type: object
       required: [isAvailable]

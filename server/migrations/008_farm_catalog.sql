@@ -10,9 +10,10 @@ CREATE TABLE products (
     available_from   timestamptz,
     -- A removed product keeps its row, because order lines refer to it.
     removed_at       timestamptz,
+    client_id        uuid,
     created_at       timestamptz NOT NULL
 );
-CREATE INDEX products_by_partner ON products (partner_id) WHERE removed_at IS NULL;
+CREATE UNIQUE INDEX products_one_per_client_id ON products (partner_id, client_id) WHERE removed_at IS NULL;
 
 CREATE TABLE relay_points (
     id                uuid PRIMARY KEY,

@@ -45,6 +45,7 @@ func fromProductInput(input ProductInput) catalog.ProductInput {
 		UnitPriceCents: input.UnitPriceCents,
 		PhotoID:        input.PhotoID,
 		IsAvailable:    input.IsAvailable,
+		ClientID:       input.ClientID,
 	}
 	if input.AvailableFrom != nil {
 		productInput.AvailableFrom = new(fromCalendarDate(*input.AvailableFrom))

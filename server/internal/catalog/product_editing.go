@@ -21,6 +21,8 @@ const (
 	maxPreOrderDaysAhead = 365
 )
 
+const productAssignments = `name = $3, unit = $4, unit_price_cents = $5, photo_id = $6, is_available = $7, available_from = $8`
+
 // ProductInput holds the fields that a farmer edits.
 type ProductInput struct {
 	Name           string
@@ -29,21 +31,24 @@ type ProductInput struct {
 	PhotoID        uuid.UUID
 	IsAvailable    bool
 	AvailableFrom  *time.Time
+	ClientID       *uuid.UUID
 }
 
-// CreateProduct adds a product to a farm.
+// CreateProduct adds a product to a farm. A repeated ClientID updates the product that it created,
+// because the farmer can edit the form before retrying.
 func (s *Service) CreateProduct(ctx context.Context, farm partners.Partner, input ProductInput) (Product, error) {
 	input, err := s.parseProductInput(ctx, farm, input)
 	if err != nil {
 		return Product{}, err
 	}
 	product, err := database.QueryOne[Product](ctx, s.Pool, `
-		INSERT INTO products (`+productColumns+`, created_at)
-		SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9
-		WHERE (SELECT count(*) FROM products WHERE partner_id = $2 AND removed_at IS NULL) < $10
+		INSERT INTO products (`+productColumns+`, created_at, client_id)
+		SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10
+		WHERE (SELECT count(*) FROM products WHERE partner_id = $2 AND removed_at IS NULL AND (client_id = $10) IS NOT TRUE) < $11
+		ON CONFLICT (partner_id, client_id) WHERE removed_at IS NULL DO UPDATE SET `+productAssignments+`
 		RETURNING `+productColumns,
 		database.NewID(), farm.ID, input.Name, input.Unit, input.UnitPriceCents, input.PhotoID,
-		input.IsAvailable, input.AvailableFrom, s.Clock.Now(), maxProductCount)
+		input.IsAvailable, input.AvailableFrom, s.Clock.Now(), input.ClientID, maxProductCount)
 	if apperror.HasCode(err, apperror.NotFound) {
 		return Product{}, apperror.New(codeTooManyProducts, "farm %s has reached the limit of %d products", farm.ID, maxProductCount)
 	}
@@ -59,8 +64,7 @@ func (s *Service) UpdateProduct(ctx context.Context, farm partners.Partner, prod
 	if err != nil {
 		return Product{}, err
 	}
-	return s.writeProductColumns(ctx, farm.ID, productID,
-		`name = $3, unit = $4, unit_price_cents = $5, photo_id = $6, is_available = $7, available_from = $8`,
+	return s.writeProductColumns(ctx, farm.ID, productID, productAssignments,
 		input.Name, input.Unit, input.UnitPriceCents, input.PhotoID, input.IsAvailable, input.AvailableFrom)
 }
 

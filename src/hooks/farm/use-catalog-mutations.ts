@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import {
   createProduct,
@@ -22,11 +24,15 @@ function applySavedProduct(savedProduct: Product): void {
   }));
 }
 
-/** Creates a product if `productId` is undefined. */
+/** Without `productId`, it creates one product per mount, however often the request is retried. */
 export function useSaveProduct(productId: string | undefined) {
+  const [clientId] = useState(randomUUID);
+
   return useMutation({
     mutationFn: (body: ProductInput) =>
-      productId ? updateProduct({ path: { productId }, body }) : createProduct({ body }),
+      productId
+        ? updateProduct({ path: { productId }, body })
+        : createProduct({ body: { ...body, clientId } }),
     onSuccess: ({ data }) => applySavedProduct(data),
   });
 }
