@@ -2724,7 +2724,7 @@ components:
         id: { type: string, format: uuid }
     ReportTargetType:
       type: string
-      enum: [basket, product, review, message]
+      enum: [basket, product, review, reviewReply, message]
     ReportReason:
       type: string
       enum: [offensive, misleading, unsafe, spam, other]

@@ -23,7 +23,7 @@ CREATE INDEX blocks_by_blocked_user ON blocks (blocked_id);
 CREATE TABLE reports (
     id               uuid PRIMARY KEY,
     reporter_id      uuid NOT NULL REFERENCES users,
-    target_type      text NOT NULL CHECK (target_type IN ('basket', 'product', 'review', 'message')),
+    target_type      text NOT NULL CHECK (target_type IN ('basket', 'product', 'review', 'reviewReply', 'message')),
     target_id        uuid NOT NULL,
     reason           text NOT NULL,
     details          text NOT NULL,
@@ -34,7 +34,7 @@ CREATE TABLE reports (
     content_photo_id uuid REFERENCES photos ON DELETE SET NULL,
     created_at       timestamptz NOT NULL
 );
-CREATE UNIQUE INDEX reports_one_open_per_reporter ON reports (target_id, reporter_id) WHERE status = 'open';
+CREATE UNIQUE INDEX reports_one_open_per_reporter ON reports (target_id, target_type, reporter_id) WHERE status = 'open';
 CREATE INDEX reports_by_status ON reports (status, created_at, id);
 CREATE INDEX reports_by_author ON reports (author_id);
 CREATE INDEX reports_by_reporter ON reports (reporter_id);

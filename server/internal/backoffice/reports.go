@@ -20,10 +20,11 @@ var reportSection = section{
 		moderation.AuditActionDismissReport: "Signalement classé sans suite",
 	},
 	Labels: map[any]string{
-		moderation.TargetBasket:  "Panier",
-		moderation.TargetProduct: "Produit",
-		moderation.TargetReview:  "Avis",
-		moderation.TargetMessage: "Message",
+		moderation.TargetBasket:      "Panier",
+		moderation.TargetProduct:     "Produit",
+		moderation.TargetReview:      "Avis",
+		moderation.TargetReviewReply: "Réponse à un avis",
+		moderation.TargetMessage:     "Message",
 
 		moderation.ReasonOffensive:  "Injurieux ou choquant",
 		moderation.ReasonMisleading: "Faux ou trompeur",

@@ -21,6 +21,8 @@ const (
 	TargetProduct TargetType = "product"
 	TargetReview  TargetType = "review"
 	TargetMessage TargetType = "message"
+	// TargetReviewReply takes the ID of its review.
+	TargetReviewReply TargetType = "reviewReply"
 )
 
 // Reason is a value of ReportReason in openapi.yaml.
@@ -65,6 +67,10 @@ var contentQueries = map[TargetType]string{
 		SELECT customer_id AS author_id, concat_ws(E'\n', star_count || '/5', nullif(body, '')) AS content_text,
 			photo_id AS content_photo_id
 		FROM reviews WHERE id = @targetID AND removed_at IS NULL`,
+	TargetReviewReply: `
+		SELECT user_id AS author_id, reply AS content_text, NULL::uuid AS content_photo_id
+		FROM reviews JOIN partners ON partners.id = partner_id
+		WHERE reviews.id = @targetID AND removed_at IS NULL AND reply IS NOT NULL`,
 	TargetMessage: `
 		SELECT sender_id AS author_id, body AS content_text, NULL::uuid AS content_photo_id
 		FROM messages JOIN conversation_members USING (conversation_id)

@@ -68,6 +68,8 @@ func (s *Service) removeTarget(ctx context.Context, tx *database.Tx, report Repo
 		return s.Catalog.MarkProductRemoved(ctx, tx, report.TargetID)
 	case TargetReview:
 		return s.Reviews.RemoveReview(ctx, tx, report.TargetID)
+	case TargetReviewReply:
+		return s.Reviews.RemoveReply(ctx, tx, report.TargetID)
 	case TargetMessage:
 		return s.Chat.RemoveMessage(ctx, tx, report.TargetID)
 	default:

@@ -36,3 +36,11 @@ func (s *Service) ReplyToReview(ctx context.Context, partnerID, reviewID uuid.UU
 	}
 	return review, nil
 }
+
+// RemoveReply erases the reply to a review. The partner can then write another.
+func (s *Service) RemoveReply(ctx context.Context, tx *database.Tx, reviewID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `UPDATE reviews SET reply = NULL, replied_at = NULL WHERE id = $1`, reviewID); err != nil {
+		return fmt.Errorf("remove reply to review %s: %w", reviewID, err)
+	}
+	return nil
+}

@@ -22,7 +22,9 @@ export function ReviewCard({ review, action }: ReviewCardProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { id, customerName, starCount, body, photo, reply } = review;
-  const isOwnReview = useCurrentUser()?.id === review.customerId;
+  const user = useCurrentUser();
+  const isOwnReview = user?.id === review.customerId;
+  const isOwnReply = user?.partner?.id === review.partnerId;
   return (
     <Card>
       <View>
@@ -44,6 +46,11 @@ export function ReviewCard({ review, action }: ReviewCardProps) {
         <Card fill="mutedSurface" style={styles.reply}>
           <Text variant="captionStrong">{t('reviews.replyBy', { name: review.partnerName })}</Text>
           <Text variant="small">{reply.body}</Text>
+          {!isOwnReply && (
+            <View style={styles.actions}>
+              <ReportButton isCompact target={{ type: 'reviewReply', id }} />
+            </View>
+          )}
         </Card>
       )}
       {!isOwnReview && (

@@ -7,6 +7,7 @@ export const moderation: typeof fr.moderation = {
       basket: 'Report this basket',
       product: 'Report a product',
       review: 'Report this review',
+      reviewReply: 'Report this reply',
       message: 'Report a message',
     },
     message: 'The Katouri team looks at every report. The author will not know who sent it.',

@@ -5,6 +5,7 @@ export const moderation = {
       basket: 'Signaler ce panier',
       product: 'Signaler un produit',
       review: 'Signaler cet avis',
+      reviewReply: 'Signaler cette réponse',
       message: 'Signaler un message',
     },
     message: 'L’équipe Katouri examine chaque signalement. L’auteur ne saura pas qui l’a envoyé.',

@@ -76,6 +76,14 @@ it('does not offer its author to report the review', async () => {
   expect(screen.queryByRole('button', { name: 'Report this review' })).not.toBeOnTheScreen();
 });
 
+it("offers to report the partner's reply", async () => {
+  const reply = { body: 'Merci', createdAt: '2027-01-12T18:00:00Z' };
+  mockApi('GET /orders/order-1/review', createReview({ customerId: createUser().id, reply }));
+  await renderOrder({ isReviewed: true });
+
+  expect(await screen.findByRole('button', { name: 'Report this reply' })).toBeOnTheScreen();
+});
+
 it('says that the review was removed', async () => {
   mockApiError('GET /orders/order-1/review', 404, { code: 'not_found' });
   await renderOrder({ isReviewed: true });

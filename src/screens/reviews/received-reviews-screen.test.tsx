@@ -43,6 +43,13 @@ it('offers to report a review', async () => {
   expect(await screen.findByRole('button', { name: 'Report this review' })).toBeOnTheScreen();
 });
 
+it('does not offer its author to report the reply', async () => {
+  await renderReviews([answeredReview]);
+  await screen.findByText('Merci');
+
+  expect(screen.queryByRole('button', { name: 'Report this reply' })).not.toBeOnTheScreen();
+});
+
 it('says that there is no review yet', async () => {
   await renderReviews([]);
 
