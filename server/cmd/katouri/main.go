@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -98,5 +99,6 @@ func serveRequests(ctx context.Context, app *application.Application) error {
 	if err := migrateDatabase(ctx, app); err != nil {
 		return err
 	}
+	debug.FreeOSMemory() // Parsing the contract leaves garbage that an idle server would keep.
 	return app.Serve(ctx)
 }

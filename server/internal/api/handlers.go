@@ -9,7 +9,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -21,12 +20,8 @@ import (
 // BasePath prefixes every operation's path.
 const BasePath = "/api/v1"
 
-const (
-	// requestTimeout leaves a photo upload time to finish on a weak signal.
-	requestTimeout = 2 * time.Minute
-	// minCompressedBytes spares responses that fit in one packet anyway.
-	minCompressedBytes = 1400
-)
+// requestTimeout leaves a photo upload time to finish on a weak signal.
+const requestTimeout = 2 * time.Minute
 
 // Handlers implements every operation of the contract.
 type Handlers struct {
@@ -46,7 +41,6 @@ func (h *Handlers) RegisterRoutes(router gin.IRouter) error {
 	router.GET(SocketPath, h.serveSocket)
 	h.registerWhatsAppWebhook(router)
 	group := router.Group(BasePath,
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
 		h.prepareRequest,
 		h.limitAuthRequests(),
 		h.enforceContract(operations),

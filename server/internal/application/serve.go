@@ -11,21 +11,31 @@ import (
 	"sync"
 	"time"
 
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"golang.org/x/sync/errgroup"
 )
 
 // shutdownTimeout exceeds the payment gateway's timeout, so a running payment records its result.
 const shutdownTimeout = 15 * time.Second
 
+// minCompressedBytes spares responses that fit in one packet anyway.
+const minCompressedBytes = 1400
+
 // Serve answers requests and runs the jobs until ctx ends, then lets running requests finish.
 func (a *Application) Serve(ctx context.Context) error {
+	compressResponses, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return fmt.Errorf("configure compression: %w", err)
+	}
 	stopRealtime := a.StartRealtime()
 	defer stopRealtime()
 	defer a.Accounts.WaitForResetMail()
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.runScheduler(ctx) })
 	listenAddress := net.JoinHostPort(a.Config.ListenHost, strconv.Itoa(a.Config.Port))
-	group.Go(func() error { return serveHTTP(ctx, listenAddress, a.Router) })
+	group.Go(func() error { return serveHTTP(ctx, listenAddress, compressResponses(a.Router)) })
 	if address := a.Config.MetricsAddress; address != "" {
 		group.Go(func() error { return serveHTTP(ctx, address, a.Metrics.NewHandler()) })
 	}

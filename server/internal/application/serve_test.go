@@ -114,3 +114,14 @@ func TestMetricsAreServedOnTheirOwnAddress(t *testing.T) {
 		return err == nil && response.Body.Close() == nil && response.StatusCode == http.StatusOK
 	}, time.Minute, time.Millisecond)
 }
+
+func TestOnlyLargeResponseIsCompressed(t *testing.T) {
+	server := startServer(t)
+
+	for path, expectedCompression := range map[string]bool{"/legal/terms?language=fr": true, "/capabilities": false} {
+		response, err := http.Get("http://" + server.address + api.BasePath + path)
+		require.NoError(t, err)
+		require.NoError(t, response.Body.Close())
+		assert.Equal(t, expectedCompression, response.Uncompressed, path)
+	}
+}
