@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { getTestCredentials } from '@/dev/test-logins';
+
 import { serverOrigin } from '../support/environment';
-import { SEED_PASSWORD } from './support/scenario';
 import { captureServerPages, type ServerPage } from './support/server-pages';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
@@ -37,7 +38,7 @@ const signedInPages: ServerPage[] = [
 
 test('the pages are accessible and fit the viewport', async ({ page }) => {
   const signInProblems = await captureServerPages(page, [signInPage], DESKTOP_VIEWPORT);
-  const form = { email: 'admin@example.test', password: SEED_PASSWORD };
+  const form = getTestCredentials('admin');
   await page.request.post(serverOrigin + signInPage.path, { form });
 
   const problems = await captureServerPages(page, signedInPages, DESKTOP_VIEWPORT);

@@ -99,6 +99,8 @@ export type TextVariant = keyof typeof typography;
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { field: 8, card: 12, sheet: 20, full: 999 } as const;
 export const MIN_TOUCH_TARGET = 48;
+/** Limits large text in the bars that never scroll, which would otherwise hide the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const motion = {
   durationMs: { fast: 150, normal: 240, slow: 380 },

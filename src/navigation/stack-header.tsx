@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, IconButton, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 
 /** Draws the `title`, `headerTitle` (as a function) and `headerRight` options. */
 export function renderStackHeader(props: NativeStackHeaderProps) {
@@ -29,7 +29,12 @@ function StackHeader({ navigation, options }: NativeStackHeaderProps) {
         {typeof headerTitle === 'function' ? (
           headerTitle({ children: title })
         ) : (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </Text>
         )}

@@ -9,7 +9,7 @@ import { PHONE_VIEWPORT, variants, type Variant } from './variants';
 
 export type ResolvedScenario = Omit<Scenario, 'path'> & Pick<LaunchOptions, 'path' | 'session'>;
 
-const API_URL_PATTERN = /\/api\/v1\/(?!health|photos\/)/;
+const API_URL_PATTERN = /\/api\/v1\/(?!health|.*photo)/;
 
 /** Waits until the requests and the photos have loaded and the markup has stopped changing. */
 export async function waitUntilSettled(page: Page, shouldAwaitRequests = true): Promise<void> {

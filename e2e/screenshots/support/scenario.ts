@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { getTestCredentials } from '@/dev/test-logins';
 import { signIn, type Session } from '@/services/api/generated';
 import type { Preferences } from '@/stores/preferences-store';
 
@@ -9,7 +10,7 @@ import type { VariantName } from './variants';
 
 export type Scenario = {
   name: string;
-  /** The part before `@example.test` of a seeded account, or a function that creates an account. */
+  /** The local part of a seeded account's email, or a function that creates an account. */
   login?: string | (() => Promise<Session>);
   /** A function receives the account's token, runs once, and can create the data that it needs. */
   path: string | ((auth: string) => Promise<string>);
@@ -20,12 +21,10 @@ export type Scenario = {
   variants?: VariantName[];
 };
 
-export const SEED_PASSWORD = 'katouri-demo-973';
-
 const sessions = new Map<string, Session>();
 
 export async function getSeededSession(login: string): Promise<Session> {
-  const body = { email: `${login}@example.test`, password: SEED_PASSWORD };
+  const body = getTestCredentials(login);
   const session = sessions.get(login) ?? (await signIn({ body })).data;
   sessions.set(login, session);
   return session;

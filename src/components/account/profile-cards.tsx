@@ -32,7 +32,7 @@ export function ProfileCard({ user }: { user: User }) {
           <Text variant="heading" color="onPanel">
             {user.displayName}
           </Text>
-          <Text variant="caption" color="onPanel">
+          <Text variant="caption" color="onPanel" numberOfLines={1} ellipsizeMode="middle">
             {user.email ?? user.phoneNumber}
           </Text>
           <Text variant="caption" color="onPanel">

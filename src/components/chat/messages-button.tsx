@@ -9,7 +9,7 @@ import {
   Text,
   UnreadBadge,
 } from '@/components/design-system';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useUnreadMessageCount } from '@/hooks/chat/use-conversations';
 
 const HEIGHT = 44;
@@ -30,7 +30,9 @@ export function MessagesButton() {
       style={styles.button}
     >
       <Icon name="chatbubble-ellipses-outline" size={22} />
-      <Text variant="smallStrong">{title}</Text>
+      <Text variant="smallStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {title}
+      </Text>
       <View style={styles.badge}>
         <UnreadBadge count={count} />
       </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radius, spacing, tones, type Tone } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, radius, spacing, tones, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -33,7 +33,12 @@ export function UnreadBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View aria-hidden style={styles.unread}>
-      <Text variant="badge" color="onUnread" align="center">
+      <Text
+        variant="badge"
+        color="onUnread"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        align="center"
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

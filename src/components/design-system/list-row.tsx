@@ -17,6 +17,8 @@ export type RowContentProps = {
   subtitle?: string;
   /** A third line. */
   detail?: string;
+  /** Cuts each text to one line, where the row must not grow. */
+  isTruncated?: boolean;
   icon?: IconName;
   iconTone?: Tone;
   photoUri?: string;
@@ -49,15 +51,18 @@ export function Chevron() {
 function RowContent(props: RowContentProps) {
   const { title, subtitle, detail, icon, iconTone, photoUri, photoSize, trailing } = props;
   const { fontScale } = useWindowDimensions();
+  const numberOfLines = props.isTruncated ? 1 : undefined;
   return (
     <>
       {icon && <IconTile icon={icon} tone={iconTone} />}
       {!!photoUri && <Thumbnail uri={photoUri} size={photoSize} />}
       <View style={styles.content}>
         <View style={[styles.lines, { flexBasis: MIN_LINE_WIDTH * fontScale }]}>
-          <Text variant="smallStrong">{title}</Text>
-          <SecondaryLine text={subtitle} />
-          <SecondaryLine text={detail} />
+          <Text variant="smallStrong" numberOfLines={numberOfLines}>
+            {title}
+          </Text>
+          <SecondaryLine text={subtitle} numberOfLines={numberOfLines} />
+          <SecondaryLine text={detail} numberOfLines={numberOfLines} />
         </View>
         {trailing}
       </View>
@@ -65,10 +70,10 @@ function RowContent(props: RowContentProps) {
   );
 }
 
-function SecondaryLine({ text }: { text?: string }) {
+function SecondaryLine({ text, numberOfLines }: { text?: string; numberOfLines?: number }) {
   if (!text) return null;
   return (
-    <Text variant="caption" color="secondaryText">
+    <Text variant="caption" color="secondaryText" numberOfLines={numberOfLines}>
       {text}
     </Text>
   );

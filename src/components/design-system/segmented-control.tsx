@@ -7,7 +7,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-import { motion, radius, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, motion, radius, spacing } from '@/constants/theme';
 
 import { playHaptic } from './haptics';
 import { Icon, type IconName } from './icon';
@@ -104,7 +104,13 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
       style={styles.segment}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="smallStrong" color={color} align="center" style={styles.label}>
+      <Text
+        variant="smallStrong"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {option.label}
       </Text>
     </ScalePressable>

@@ -6,7 +6,9 @@ import { resolveServerUrl } from '@/services/api/server-url';
 
 import { formatMainProducts } from './farm-card';
 
-export function FarmRow({ farm, detail }: { farm: FarmSummary; detail: string }) {
+type FarmRowProps = { farm: FarmSummary; detail: string; isTruncated?: boolean };
+
+export function FarmRow({ farm, detail, isTruncated }: FarmRowProps) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -14,6 +16,7 @@ export function FarmRow({ farm, detail }: { farm: FarmSummary; detail: string })
       title={farm.name}
       subtitle={formatMainProducts(farm.productNames)}
       detail={detail}
+      isTruncated={isTruncated}
       onPress={() => navigation.navigate('Partner', { partnerId: farm.id })}
     />
   );

@@ -20,8 +20,9 @@ function summarizeBasket(basket: Basket): MapOffer {
     pickupTime: basket.slotStart,
     priceCents: basket.priceCents,
     isSoldOut: basket.remaining === 0,
-    renderRow: (locationLabel) => (
+    renderRow: (locationLabel, options) => (
       <BasketRow
+        {...options}
         basket={basket}
         photoSize="medium"
         detail={`${basket.partner.name} · ${locationLabel}`}

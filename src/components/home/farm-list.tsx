@@ -17,7 +17,9 @@ function summarizeFarm(farm: FarmSummary): MapOffer {
     location: farm.location,
     pickupTime: farm.nextHandover.start,
     priceCents: farm.lowestPriceCents,
-    renderRow: (locationLabel) => <FarmRow farm={farm} detail={locationLabel} />,
+    renderRow: (locationLabel, options) => (
+      <FarmRow {...options} farm={farm} detail={locationLabel} />
+    ),
   };
 }
 

@@ -6,5 +6,5 @@ import type { OfferSortKeys } from '@/lib/offer-sorting';
 export type MapOffer = OfferSortKeys & {
   id: string;
   title: string;
-  renderRow: (locationLabel: string) => ReactElement;
+  renderRow: (locationLabel: string, options?: { isTruncated: boolean }) => ReactElement;
 };

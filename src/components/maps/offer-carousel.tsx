@@ -31,7 +31,11 @@ export function OfferCarousel({ offers }: { offers: MapOffer[] }) {
 function CarouselCard({ offer, width }: { offer: MapOffer; width: number }) {
   const { language } = useFormatters();
   const locationLabel = formatProximity(offer.location, usePosition(), language);
-  return <Card style={[styles.card, { width }]}>{offer.renderRow(locationLabel)}</Card>;
+  return (
+    <Card style={[styles.card, { width }]}>
+      {offer.renderRow(locationLabel, { isTruncated: true })}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({

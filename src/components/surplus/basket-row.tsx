@@ -13,9 +13,10 @@ type BasketRowProps = {
   photoSize: ComponentProps<typeof ListRow>['photoSize'];
   /** Replaces the remaining quantity. */
   detail?: string;
+  isTruncated?: boolean;
 };
 
-export function BasketRow({ basket, photoSize, detail }: BasketRowProps) {
+export function BasketRow({ basket, photoSize, detail, isTruncated }: BasketRowProps) {
   const { t } = useTranslation();
   const { formatPrice, formatTimeWindow } = useFormatters();
   const navigation = useNavigation();
@@ -30,7 +31,9 @@ export function BasketRow({ basket, photoSize, detail }: BasketRowProps) {
       title={basket.title}
       subtitle={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd })}
       detail={detail ?? stockLabel}
-      accessory={
+      isTruncated={isTruncated}
+      accessory={null}
+      trailing={
         count > 0 ? (
           <Text variant="bodyStrong" color="primary">
             {formatPrice(basket.priceCents)}
