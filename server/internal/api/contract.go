@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strings"
 	"sync"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
@@ -30,12 +31,18 @@ type operation struct {
 // LoadContract parses openapi.yaml, once per process.
 var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateTimestamp))
 	contract, err := openapi3.NewLoader().LoadFromData(server.OpenAPIDocument)
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}
 	return contract, nil
 })
+
+// validateTimestamp refuses what time.Time cannot hold, such as a leap second.
+func validateTimestamp(text string) error {
+	return new(time.Time).UnmarshalText([]byte(text))
+}
 
 func loadOperations() (map[routeKey]operation, error) {
 	contract, err := LoadContract()

@@ -65,6 +65,12 @@ func TestInvalidBodyNamesField(t *testing.T) {
 	}
 }
 
+func TestLeapSecondIsRefusedWithItsField(t *testing.T) {
+	customer := testserver.New(t).CreateCustomer()
+
+	postRawJSON(customer, "/notifications/seen", `{"createdUntil": "2027-01-12T23:59:60Z"}`).RequireFieldError("createdUntil", "invalid")
+}
+
 func TestKeyInOtherCaseCannotBypassValidation(t *testing.T) {
 	server := testserver.New(t)
 	body := `{"basketId": "` + server.CreatePartner().CreateBasket().ID.String() + `", "quantity": 1, "Quantity": 0}`
