@@ -8,6 +8,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime"
 
 	"katouri/server/internal/apperror"
 	"katouri/server/internal/chat"
@@ -82,5 +83,5 @@ func decodeEventData(data json.RawMessage, schemaName string, target any) error 
 	if err := violations.Err(); err != nil {
 		return err
 	}
-	return json.Unmarshal(data, target)
+	return runtime.BindJSONValue(value, target)
 }
