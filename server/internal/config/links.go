@@ -19,7 +19,7 @@ type MobileApp struct {
 func parsePublicURL(text string) (string, error) {
 	origin := strings.TrimSuffix(text, "/")
 	parsedURL, err := url.Parse(origin)
-	if err != nil || (origin != "https://"+parsedURL.Host && origin != "http://"+parsedURL.Host) {
+	if err != nil || parsedURL.Hostname() == "" || (origin != "https://"+parsedURL.Host && origin != "http://"+parsedURL.Host) {
 		return "", fmt.Errorf("PUBLIC_URL %q is not an origin such as https://katouri.example", text)
 	}
 	return origin, nil
