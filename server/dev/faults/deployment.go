@@ -43,7 +43,7 @@ func startDeployment(ctx context.Context, firstPort int) (*deployment, error) {
 	if err != nil {
 		return nil, err
 	}
-	d := &deployment{clock: fakes.NewRunningClock()}
+	d := &deployment{clock: fakes.NewRunningClock(0)}
 	if d.connection, err = recreateDatabase(ctx, fmt.Sprintf("katouri_faults_%d", firstPort)); err != nil {
 		return nil, err
 	}
