@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DateField } from '@/components/common/date-field';
 import { TimeRangeFields } from '@/components/common/time-field';
 import { Button, Card, Divider, SwitchRow } from '@/components/design-system';
 import { handoverModeIcons } from '@/components/farm/handover-mode-icons';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
 import { formatIsoDate } from '@/lib/dates';
@@ -44,9 +46,9 @@ export function AnswerOfferCard({ control, index, offer }: AnswerOfferCardProps)
         value={values.isOffered}
         onChange={(isOffered) => field.onChange({ ...values, isOffered })}
       />
+      {values.isOffered && <Divider />}
       {values.isOffered && isExpanded && (
         <>
-          <Divider />
           <DateField
             label={t('farmOrders.answer.date')}
             min={formatIsoDate(now)}
@@ -62,8 +64,13 @@ export function AnswerOfferCard({ control, index, offer }: AnswerOfferCardProps)
           icon="calendar-outline"
           label={t('farmOrders.answer.editWindow')}
           onPress={() => setIsEditing(true)}
+          style={styles.editButton}
         />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { marginVertical: -spacing.sm },
+});

@@ -27,7 +27,7 @@ it.each(['1 to answer', '2 unpaid', '3 to hand over'])('counts %s', async (expec
 it('shows the deadline of a request', async () => {
   await renderDashboard();
 
-  expect(await screen.findByText('By Thursday 14 January at 15:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Answer by Thursday 14 January at 15:00')).toBeOnTheScreen();
 });
 
 it('leads to the next handovers on a day without any', async () => {
@@ -56,4 +56,13 @@ it('leads to the handover settings when no option serves the customer', async ()
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Set up handover' }));
 
   expect(onNavigate).toHaveBeenCalledWith('HandoverSettings');
+});
+
+it('opens the inbox from the header', async () => {
+  const { onNavigate } = await renderDashboard();
+  await screen.findByLabelText('1 to answer');
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Messages' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Inbox');
 });

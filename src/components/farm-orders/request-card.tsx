@@ -34,7 +34,7 @@ function AnswerableRequestCard({ order }: { order: FarmOrder }) {
         icon="chatbubble-outline"
         iconTone="warning"
         title={order.customerName}
-        subtitle={t('farmOrders.list.deadline', deadline)}
+        subtitle={t('farmOrders.farmer.answerDeadline', deadline)}
         onPress={() => navigation.navigate('Conversation', { conversationId, orderId: order.id })}
       />
       <Divider />

@@ -2,15 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  Chevron,
-  ChipGroup,
-  Icon,
-  ListRow,
-  Text,
-  type IconName,
-} from '@/components/design-system';
+import { Card, Chevron, Icon, ListRow, Text, type IconName } from '@/components/design-system';
+import { OrderCardFooter } from '@/components/orders/order-card-footer';
 import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -60,7 +53,7 @@ export function HandoverCard(props: HandoverCardProps) {
         iconTone={isSelected ? 'selected' : 'primary'}
         title={relayPoint?.name ?? t(`farm.handoverModes.${mode}`)}
         subtitle={formatOptionLocation(props) ?? description}
-        trailing={fee}
+        trailing={!badge && fee}
         accessory={onPress && <Chevron />}
       />
       {weeklyWindows && (
@@ -72,7 +65,12 @@ export function HandoverCard(props: HandoverCardProps) {
           text={t('farm.openingHours', { hours: relayPoint.hours })}
         />
       )}
-      {!!badge && <ChipGroup>{badge}</ChipGroup>}
+      {!!badge && (
+        <OrderCardFooter>
+          {badge}
+          {fee}
+        </OrderCardFooter>
+      )}
     </Card>
   );
 }

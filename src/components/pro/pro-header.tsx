@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessagesButton } from '@/components/chat/messages-button';
 import { createThemedStyles, Text } from '@/components/design-system';
 import { radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -24,10 +25,13 @@ export function ProHeader({ partnerName, card }: ProHeaderProps) {
   return (
     <View>
       <View style={[styles.panel, !!card && styles.overlapped]}>
-        <Text variant="caption" color="onPanel">
-          {t('pro.heading', { date: formatDatePattern(now, 'EEEE d MMMM') })}
-        </Text>
-        <Text role="heading" variant="title" color="onPanel">
+        <View style={styles.toolbar}>
+          <Text variant="caption" color="onPanel" style={styles.date}>
+            {t('pro.heading', { date: formatDatePattern(now, 'EEEE d MMMM') })}
+          </Text>
+          <MessagesButton />
+        </View>
+        <Text role="heading" variant="title" color="onPanel" numberOfLines={2}>
           {partnerName}
         </Text>
       </View>
@@ -40,10 +44,14 @@ const useStyles = createThemedStyles((colors) => ({
   panel: {
     marginTop: -spacing.lg,
     marginHorizontal: -spacing.lg,
+    gap: spacing.xs,
     padding: spacing.lg,
+    paddingTop: spacing.sm,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.panel,
   },
+  toolbar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  date: { flex: 1 },
   overlapped: { marginBottom: -CARD_OVERLAP, paddingBottom: spacing.lg + CARD_OVERLAP },
 }));

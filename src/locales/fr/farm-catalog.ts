@@ -3,11 +3,11 @@ export const farmCatalog = {
   listing: {
     title: 'Votre ferme n’est pas visible',
     availableProduct: {
-      reason: 'Proposez au moins un produit.',
+      reason: 'Ajoutez un produit disponible.',
       action: 'Gérer les produits',
     },
     handoverOption: {
-      reason: 'Proposez au moins un mode de remise.',
+      reason: 'Indiquez comment vous remettez les commandes.',
       action: 'Choisir un mode de remise',
     },
   },

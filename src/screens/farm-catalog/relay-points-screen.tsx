@@ -11,14 +11,20 @@ import {
   Text,
 } from '@/components/design-system';
 import { OwnHandoverCard } from '@/components/farm-catalog/own-handover-card';
+import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
 import { useFarmCatalog, useRelayPoints } from '@/hooks/farm/use-farm-catalog';
+import { calculateDistanceKm } from '@/lib/distance';
+import type { RelayPoint, User } from '@/services/api/generated';
+import { useCurrentUser } from '@/stores/session-store';
 
 export function RelayPointsScreen() {
   const catalogQuery = useFarmCatalog();
   const relayPointsQuery = useRelayPoints();
   const catalog = catalogQuery.data;
-  const relayPoints = relayPointsQuery.data;
+  const farmer = useCurrentUser();
+  const relayPoints =
+    farmer && relayPointsQuery.data && sortByDistance(relayPointsQuery.data, farmer);
   const query = {
     data: catalog && relayPoints && { catalog, relayPoints },
     error: catalogQuery.error ?? relayPointsQuery.error,
@@ -41,6 +47,12 @@ export function RelayPointsScreen() {
       )}
     </QueryView>
   );
+}
+
+function sortByDistance(relayPoints: RelayPoint[], farmer: User): RelayPoint[] {
+  const origin = getMunicipality(farmer.municipalityCode);
+  const getDistanceKm = ({ location }: RelayPoint) => calculateDistanceKm(origin, location);
+  return [...relayPoints].sort((first, second) => getDistanceKm(first) - getDistanceKm(second));
 }
 
 function RelayPointsHint() {
