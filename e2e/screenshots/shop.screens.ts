@@ -50,7 +50,7 @@ captureScreens([
   },
   { ...shop, name: 'recurring-baskets', path: '/pro/recurring-baskets', variants: listVariants },
   { ...shop, name: 'recurring-basket-form', path: '/pro/recurring-baskets/new' },
-  { ...shop, name: 'closures', path: '/pro/closures', variants: listVariants },
+  { name: 'closures', login: 'primeur', path: '/pro/closures', variants: listVariants },
   { ...shop, name: 'closure-form', path: '/pro/closures/new' },
   { ...shop, name: 'pickups', path: '/pro/pickups', variants: [...layoutVariants, 'offline'] },
   {

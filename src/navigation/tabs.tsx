@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemeColors } from '@/components/design-system';
 import { UnseenCountBadge } from '@/components/notifications/unseen-count-badge';
-import { spacing, typography } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, spacing, typography } from '@/constants/theme';
 import { i18n } from '@/lib/i18n';
 import { AccountScreen } from '@/screens/account/account-screen';
 import { FavouritesScreen } from '@/screens/favourites/favourites-screen';
@@ -80,7 +80,12 @@ export const Tabs = createBottomTabNavigator({
         tabBarLabelStyle: typography.badge,
         tabBarAllowFontScaling: false,
         // Widths follow the labels, so that the longest one fits on a narrow phone.
-        tabBarItemStyle: { flex: undefined, flexGrow: 1, flexBasis: 'auto' },
+        tabBarItemStyle: {
+          flex: undefined,
+          flexGrow: 1,
+          flexBasis: 'auto',
+          minWidth: MIN_TOUCH_TARGET,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs / 2 },
       }}
     />

@@ -34,6 +34,7 @@ var initialSteps = []step{
 	createDeactivatedRelayPoint,
 	createReports,
 	createShopConversation,
+	createRepublishableBasket,
 	createFavourites,
 	createRecurringBasket,
 	createClosure,

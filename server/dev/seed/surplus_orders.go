@@ -61,6 +61,19 @@ func sellPastBasket(ctx context.Context, app *devapp.App, offer offer, slotStart
 	return nil
 }
 
+// createRepublishableBasket gives the test shop a basket that ended yesterday, for its dashboard to suggest.
+func createRepublishableBasket(ctx context.Context, app *devapp.App) error {
+	offers, err := listOffers(ctx, app)
+	if err != nil {
+		return err
+	}
+	offer := offers[0]
+	offer.title, offer.quantity = "Viennoiseries du soir", 4
+	app.Clock.Reset()
+	yesterday := clock.GetDayStart(app.Clock.Now()).Add(-clock.Day)
+	return sellPastBasket(ctx, app, offer, yesterday.Add(19*time.Hour), nil)
+}
+
 // seedLiveBaskets publishes each offer for its next slot, unless it is still on sale, and sells one.
 func seedLiveBaskets(ctx context.Context, app *devapp.App) error {
 	offers, err := listOffers(ctx, app)

@@ -9,7 +9,7 @@ export const closures = {
   range: 'Fermé du {{firstDay}} au {{lastDay}}',
   reopening: 'Réouverture {{day}}',
   form: {
-    shopHint: 'Aucun panier récurrent n’est publié pour ces jours-là.',
+    shopHint: 'Pendant la fermeture, vos paniers récurrents ne sont pas mis en vente.',
     farmHint:
       'Aucune remise n’est proposée ces jours-là. Vos clients peuvent toujours commander pour la réouverture.',
     firstDay: 'Premier jour de fermeture',

@@ -67,7 +67,7 @@
   display: inline-flex;
   align-items: center;
   gap: 4px;
-  min-height: 44px;
+  min-height: 48px;
   padding: 0 16px;
   border: 1px solid var(--control-border);
   border-radius: var(--radius-full);
@@ -129,6 +129,10 @@ blockquote,
 blockquote {
   white-space: pre-line;
   overflow-wrap: anywhere;
+}
+
+.message blockquote {
+  margin-top: 4px;
 }
 
 .rows {

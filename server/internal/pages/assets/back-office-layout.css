@@ -156,6 +156,13 @@ hgroup {
   border-radius: var(--radius-card);
 }
 
+@media (width < 480px) {
+  .page-heading > *,
+  .page-heading .button {
+    flex-grow: 1;
+  }
+}
+
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 360px), 1fr));

@@ -14,6 +14,14 @@
   text-decoration: none;
 }
 
+/* The label is drawn above its count, so that a plural label also suits a count of one. */
+.tile > :has(.figure) {
+  display: flex;
+  flex-direction: column-reverse;
+  align-self: stretch;
+  justify-content: space-between;
+}
+
 .tile:hover {
   border-color: var(--primary);
 }

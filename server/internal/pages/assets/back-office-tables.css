@@ -72,7 +72,6 @@ tr:has(.row-link):is(:hover, :focus-within) {
 
 td .button {
   position: relative;
-  min-height: 44px;
   padding-inline: 16px;
   font-size: 0.875rem;
   white-space: nowrap;

@@ -64,6 +64,7 @@ textarea {
 .search input {
   min-width: 0;
   padding-inline: 20px;
+  text-overflow: ellipsis;
   border-radius: var(--radius-full);
 }
 
