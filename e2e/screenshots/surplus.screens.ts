@@ -1,5 +1,10 @@
-import { createCustomer } from '../support/accounts';
-import { DECLINED_CARD, holdBasket } from '../support/orders';
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { createCustomer, PASSWORD } from '../support/accounts';
+import { APPROVED_CARD, DECLINED_CARD, holdBasket } from '../support/orders';
 import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
 import { findBasket, getPartnerId, getPartnerPath } from './support/seeded-data';
@@ -13,6 +18,26 @@ async function getBasketPath(): Promise<string> {
 async function startCheckout(token: string): Promise<string> {
   const basket = await findBasket(({ remaining }) => remaining > 2);
   return `/checkout/${(await holdBasket({ token }, basket.id)).id}`;
+}
+
+async function submitCard(page: Page, t: TFunction, cardNumber: string): Promise<void> {
+  await page.getByRole('textbox', { name: t('payment.cardNumber') }).fill(cardNumber);
+  await page.getByRole('textbox', { name: t('payment.expiry') }).fill('12/29');
+  await page.getByRole('textbox', { name: t('payment.securityCode') }).fill('123');
+  await page.getByRole('button', { name: t('payment.pay', { total: '' }) }).click();
+}
+
+async function signUpAndBuyBasket(page: Page, t: TFunction): Promise<void> {
+  await page.getByRole('button', { name: 'Panier traiteur' }).first().click();
+  await pressButtons('basket.reserve', 'auth.createAccount')(page, t);
+  await page.getByRole('textbox', { name: t('auth.displayName') }).fill('Léa');
+  await page.getByRole('textbox', { name: t('auth.email') }).fill(`${randomUUID()}@example.test`);
+  await page.getByRole('textbox', { name: t('auth.password') }).fill(PASSWORD);
+  await pressButtons('municipalities.label')(page, t);
+  await page.getByRole('radio', { name: 'Cayenne' }).click();
+  await pressButtons('auth.signUp.submit', 'basket.reserve')(page, t);
+  await submitCard(page, t, APPROVED_CARD);
+  await page.getByText(t('orders.code.title')).waitFor();
 }
 
 captureScreens([
@@ -30,12 +55,15 @@ captureScreens([
     name: 'declined-card',
     login: createCustomer,
     path: startCheckout,
-    interact: async (page, t) => {
-      await page.getByRole('textbox', { name: t('payment.cardNumber') }).fill(DECLINED_CARD);
-      await page.getByRole('textbox', { name: t('payment.expiry') }).fill('12/29');
-      await page.getByRole('textbox', { name: t('payment.securityCode') }).fill('123');
-      await page.getByRole('button', { name: t('payment.pay', { total: '' }) }).click();
-    },
+    interact: (page, t) => submitCard(page, t, DECLINED_CARD),
     variants: [],
   },
+  { name: 'first-order', path: '/home', interact: signUpAndBuyBasket, variants: [] },
+  {
+    name: 'sold-out',
+    login: 'customer',
+    path: async () => `/baskets/${(await findBasket(({ remaining }) => remaining === 0)).id}`,
+    variants: layoutVariants,
+  },
+  { name: 'not-found', path: `/baskets/${randomUUID()}`, variants: [] },
 ]);

@@ -8,6 +8,8 @@ import { hasErrorCode } from '@/services/api/api-error';
 import { checkConnectivity } from '@/services/api/connectivity';
 import { getErrorMessage } from '@/services/api/error-messages';
 
+import { NotFoundState } from './not-found-state';
+
 type QueryViewProps<Data> = {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
   skeleton: ReactNode;
@@ -33,6 +35,13 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
     );
   }
   if (hasErrorCode(error, 'unauthorized')) return <SignInPrompt />;
+  if (hasErrorCode(error, 'not_found')) return <NotFoundState onRetry={refetch} />;
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
   return skeleton;
+}
+
+/** Whether `QueryView` shows an offline or error state for `query`. */
+export function useHasLoadFailed({ data, error }: QueryViewProps<unknown>['query']): boolean {
+  const isOnline = useIsOnline();
+  return data === undefined && (!isOnline || error !== null);
 }

@@ -25,6 +25,8 @@ type DetailScreenProps = {
   photoUri?: string;
   /** The card size of the photo, which the previous screen has usually cached. */
   previewUri?: string;
+  /** Hides the photo's placeholder, above an error state. */
+  hasLoadFailed?: boolean;
   onBack: () => void;
   /** Icon buttons over the photo, opposite the back button. */
   actions?: ReactNode;
@@ -37,6 +39,7 @@ type DetailScreenProps = {
 export function DetailScreen({
   photoUri,
   previewUri,
+  hasLoadFailed = false,
   onBack,
   actions,
   footer,
@@ -65,7 +68,11 @@ export function DetailScreen({
         <View style={styles.actions}>{actions}</View>
       </View>
       <Animated.ScrollView onScroll={handleScroll} refreshControl={refreshControl}>
-        <Photo uri={photoUri} previewUri={previewUri} style={{ height: photoHeight }} />
+        <Photo
+          uri={photoUri}
+          previewUri={previewUri}
+          style={{ height: photoHeight, opacity: hasLoadFailed ? 0 : 1 }}
+        />
         <View style={[styles.panel, !footer && { paddingBottom: spacing.lg + insets.bottom }]}>
           {children}
         </View>

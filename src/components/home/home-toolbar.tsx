@@ -9,7 +9,8 @@ import { SortChip } from './sort-chip';
 
 /** The sort and map chips with the margins. A long municipality name is cut to keep them in view. */
 const RESERVED_WIDTH = 228;
-const MIN_MUNICIPALITY_WIDTH = 136;
+const MIN_MUNICIPALITY_WIDTH = 132;
+const MIN_WIDTH_WITH_ICON = 120;
 
 type HomeToolbarProps = {
   isMapShown: boolean;
@@ -26,11 +27,12 @@ export function HomeToolbar({
   const code = useSelectedMunicipalityCode();
   const municipalityName = code ? getMunicipality(code).name : t('municipalities.all');
   const { width, fontScale } = useWindowDimensions();
-  const maxWidth = Math.max(width - RESERVED_WIDTH, MIN_MUNICIPALITY_WIDTH * fontScale);
+  const availableWidth = width - RESERVED_WIDTH;
+  const maxWidth = Math.max(availableWidth, MIN_MUNICIPALITY_WIDTH * fontScale);
   return (
     <ChipScroller>
       <Chip
-        icon="location-outline"
+        icon={availableWidth < MIN_WIDTH_WITH_ICON ? undefined : 'location-outline'}
         trailingIcon="chevron-down"
         label={code ? municipalityName : t('municipalities.allShort')}
         aria-label={`${t('municipalities.label')}, ${municipalityName}`}

@@ -16,6 +16,7 @@ export const shell: typeof fr.shell = {
     noDataTitle: 'No connection',
     noDataMessage: 'This page will load as soon as the network is back.',
   },
+  notFound: 'Page not found',
   crash: {
     title: 'Something went wrong',
     message: 'Your orders and pickup codes are safe.',

@@ -14,6 +14,7 @@ export const shell = {
     noDataTitle: 'Pas de connexion',
     noDataMessage: 'Cette page s’affichera dès le retour du réseau.',
   },
+  notFound: 'Page introuvable',
   crash: {
     title: 'Un problème est survenu',
     message: 'Vos commandes et vos codes de retrait sont conservés.',

@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { ClosureNotice } from '@/components/closures/closure-notice';
-import { QueryView } from '@/components/common/query-view';
+import { QueryView, useHasLoadFailed } from '@/components/common/query-view';
 import { DetailScreen } from '@/components/design-system';
 import { FarmOverview } from '@/components/farm/farm-overview';
 import { RequestFooter } from '@/components/farm/request-footer';
@@ -22,11 +22,13 @@ export function PartnerScreen({ route }: StaticScreenProps<{ partnerId: string }
   const navigation = useNavigation();
   const query = usePartnerProfile(route.params.partnerId);
   const partner = query.data;
+  const hasLoadFailed = useHasLoadFailed(query);
 
   return (
     <DetailScreen
       photoUri={partner && resolveServerUrl(partner.photo.url)}
       previewUri={partner && resolveServerUrl(partner.photo.cardUrl)}
+      hasLoadFailed={hasLoadFailed}
       onBack={navigation.goBack}
       actions={
         partner && (

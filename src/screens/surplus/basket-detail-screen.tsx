@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { QueryView } from '@/components/common/query-view';
+import { QueryView, useHasLoadFailed } from '@/components/common/query-view';
 import { Card, DetailScreen } from '@/components/design-system';
 import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { ReportButton } from '@/components/moderation/report-button';
@@ -25,11 +25,13 @@ export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: stri
   const query = useBasket(basketId, quantity);
   const { data: basket, quote } = query;
   useEndedBasketRedirect(basket);
+  const hasLoadFailed = useHasLoadFailed(query);
 
   return (
     <DetailScreen
       photoUri={basket && resolveServerUrl(basket.photo.url)}
       previewUri={basket && resolveServerUrl(basket.photo.cardUrl)}
+      hasLoadFailed={hasLoadFailed}
       onBack={navigation.goBack}
       actions={
         basket && (
