@@ -47,6 +47,7 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
 
     return elements.flatMap((element) => {
       if (element.childElementCount > 0 || !element.textContent) return [];
+      if (element.closest('[aria-hidden=true]')) return [];
       const { left, right } = element.getBoundingClientRect();
       const isOutside = left < -1 || right > innerWidth + 1;
       return isOutside && !isPannable(element) ? [`"${element.textContent}" overflows`] : [];
