@@ -1,6 +1,7 @@
 package photos
 
 import (
+	"bytes"
 	"image"
 	"image/jpeg"
 	"net/http"
@@ -20,12 +21,14 @@ type Size struct {
 	name          string
 	maxEdgePixels int
 	jpegQuality   int
+	maxFileBytes  int
 }
 
 // The stored sizes.
 var (
-	SizeCard = Size{name: "card", maxEdgePixels: 800, jpegQuality: 75}
-	SizeFull = Size{name: "full", maxEdgePixels: 1600, jpegQuality: 85}
+	// Home loads four cards at once, within 250 kB.
+	SizeCard = Size{name: "card", maxEdgePixels: 800, jpegQuality: 75, maxFileBytes: 60_000}
+	SizeFull = Size{name: "full", maxEdgePixels: 1600, jpegQuality: 85, maxFileBytes: 500_000}
 )
 
 // BuildURL returns a photo's URL, relative to the server's origin.
@@ -43,21 +46,40 @@ func writeFiles(directory string, photoID uuid.UUID, fullImage image.Image) erro
 	}
 	for _, size := range []Size{SizeCard, SizeFull} {
 		filePath := filepath.Join(directory, buildFileName(photoID, size))
-		if err := writeJPEG(filePath, resizeImage(fullImage, size), size.jpegQuality); err != nil {
+		if err := writeJPEG(filePath, fullImage, size); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
+// encodeJPEG lowers the dimensions and the quality in steps until the file fits in size.maxFileBytes.
+func encodeJPEG(source image.Image, size Size) ([]byte, error) {
+	for {
+		var content bytes.Buffer
+		if err := jpeg.Encode(&content, resizeImage(source, size), &jpeg.Options{Quality: size.jpegQuality}); err != nil {
+			return nil, err
+		}
+		if content.Len() <= size.maxFileBytes {
+			return content.Bytes(), nil
+		}
+		size.maxEdgePixels = size.maxEdgePixels * 9 / 10
+		size.jpegQuality -= 10
+	}
+}
+
 // writeJPEG syncs the file, so that a photo's row never outlives its content after a power loss.
-func writeJPEG(filePath string, source image.Image, quality int) error {
+func writeJPEG(filePath string, source image.Image, size Size) error {
+	content, err := encodeJPEG(source, size)
+	if err != nil {
+		return err
+	}
 	file, err := os.Create(filePath)
 	if err != nil {
 		return err
 	}
 	defer file.Close()
-	if err := jpeg.Encode(file, source, &jpeg.Options{Quality: quality}); err != nil {
+	if _, err := file.Write(content); err != nil {
 		return err
 	}
 	return file.Sync()

@@ -46,6 +46,15 @@ func TestPhotoIsStoredInCardAndFullSize(t *testing.T) {
 	assert.Equal(t, image.Pt(800, 40), downloadImage(t, server, photo.CardURL).Bounds().Size())
 }
 
+func TestDetailedPhotoIsStoredWithinItsByteLimits(t *testing.T) {
+	server := testserver.New(t)
+
+	photo := uploadPhoto(server, encodeNoisePNG(t, 1000, 1000))
+
+	assert.LessOrEqual(t, downloadFile(server, photo.CardURL).Body.Len(), 60_000)
+	assert.LessOrEqual(t, downloadFile(server, photo.URL).Body.Len(), 500_000)
+}
+
 func TestSmallWebPIsConvertedWithoutEnlargement(t *testing.T) {
 	server := testserver.New(t)
 

@@ -8,6 +8,7 @@ import (
 	"image/draw"
 	"image/jpeg"
 	"image/png"
+	"math/rand/v2"
 	"slices"
 	"testing"
 
@@ -31,6 +32,16 @@ const exifPayload = "Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08" +
 func encodeTransparentPNG(t *testing.T, width, height int) []byte {
 	var content bytes.Buffer
 	require.NoError(t, png.Encode(&content, image.NewNRGBA(image.Rect(0, 0, width, height))))
+	return content.Bytes()
+}
+
+// encodeNoisePNG returns seeded random pixels, which JPEG compresses less than any photo.
+func encodeNoisePNG(t *testing.T, width, height int) []byte {
+	noise := image.NewGray(image.Rect(0, 0, width, height))
+	_, err := rand.NewChaCha8([32]byte{}).Read(noise.Pix)
+	require.NoError(t, err)
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, noise))
 	return content.Bytes()
 }
 
