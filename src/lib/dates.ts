@@ -1,6 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { millisecondsInDay } from 'date-fns/constants';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 
@@ -18,19 +19,24 @@ const relativeDayLabels: Record<Language, Record<number, string>> = {
   en: { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' },
 };
 
-/** Formats with a date-fns `pattern`. Avoid `zzz`, which Hermes cannot format. */
+// date-fns-tz's `formatInTimeZone` would add all of date-fns to the bundle.
+function toLocalTime(instant: Instant): Date {
+  return toZonedTime(instant, TIME_ZONE);
+}
+
+/** Formats with a date-fns `pattern`, which must have no time zone token. */
 export function formatDatePattern(instant: Instant, pattern: string, language: Language): string {
-  return formatInTimeZone(instant, TIME_ZONE, pattern, { locale: dateLocales[language] });
+  return format(toLocalTime(instant), pattern, { locale: dateLocales[language] });
 }
 
 /** Returns "18:00". */
 export function formatTime(instant: Instant): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'HH:mm');
+  return format(toLocalTime(instant), 'HH:mm');
 }
 
 /** Returns the calendar day, such as "2027-01-12". */
 export function formatIsoDate(instant: Instant): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'yyyy-MM-dd');
+  return format(toLocalTime(instant), 'yyyy-MM-dd');
 }
 
 /** Returns the instant at which clocks in Cayenne show `isoDate` and `time` ("18:00"). */
