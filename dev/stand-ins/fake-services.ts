@@ -1,5 +1,6 @@
 import type { AppServices } from '@/services/app-services';
 
+import { FakeBackButton } from './fake-back-button';
 import { FakeBackgroundTask } from './fake-background-task';
 import { FakeCalendar } from './fake-calendar';
 import { FakeCardTokenizer } from './fake-card-tokenizer';
@@ -18,6 +19,7 @@ import { FakeMap } from './map/fake-map';
 /** A stand-in for every service, for the browser preview and for Jest. */
 export function createFakeServices() {
   return {
+    backButton: new FakeBackButton(),
     backgroundTask: new FakeBackgroundTask(),
     calendar: new FakeCalendar(),
     cardTokenizer: new FakeCardTokenizer(),

@@ -14,6 +14,7 @@ import { ActiveFilterChips } from '@/components/search/active-filter-chips';
 import { FilterSheet } from '@/components/search/filter-sheet';
 import { SearchBar } from '@/components/search/search-bar';
 import { spacing } from '@/constants/theme';
+import { useBackButton } from '@/hooks/use-back-button';
 import { requestPositionPermission } from '@/hooks/use-position';
 import { useSelectedArea, useSelectedMunicipalityCode } from '@/hooks/use-preferences';
 import { setFilters } from '@/stores/filter-store';
@@ -40,6 +41,10 @@ export function HomeScreen() {
     setFilters({ searchQuery: '' });
     setIsSearchOpen(!isSearchOpen);
   }
+
+  // On Home the back button would otherwise leave the app.
+  useBackButton(isMapShown, () => setIsMapShown(false));
+  useBackButton(isSearchOpen, toggleSearch);
 
   const actions = (
     <View style={styles.actions}>

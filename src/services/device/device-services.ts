@@ -1,3 +1,4 @@
+import { backButton } from './back-button';
 import { backgroundTask } from './background-task';
 import { calendar } from './calendar';
 import { dateTimePicker } from './date-time-picker';
@@ -12,6 +13,7 @@ import { systemNotifications } from './system-notifications';
 
 /** The phone's adapters that need no key. The dev entry point also uses them on a phone. */
 export const deviceServices = {
+  backButton,
   backgroundTask,
   calendar,
   dateTimePicker,
