@@ -8,6 +8,9 @@ const positionQuery = queryOptions({
   queryKey: ['position'],
   queryFn: () => getAppServices().location.getPosition(),
   networkMode: 'always',
+  // Each card that scrolls into view mounts this query, and a new position sorts the list again.
+  refetchOnMount: false,
+  retryOnMount: false,
   meta: { isMemoryOnly: true },
 });
 

@@ -6,7 +6,7 @@ import { Badge, Text } from '@/components/design-system';
 import { OfferCard } from '@/components/home/offer-card';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useLocationLabel } from '@/hooks/use-location-label';
-import { useNow } from '@/hooks/use-now';
+import { useToday } from '@/hooks/use-now';
 import { formatUpcomingDay } from '@/lib/weekly-windows';
 import type { FarmSummary } from '@/services/api/generated';
 
@@ -22,7 +22,7 @@ export function formatMainProducts(productNames: string[]): string {
 export const FarmCard = memo(function FarmCard({ farm }: { farm: FarmSummary }) {
   const { t } = useTranslation();
   const { formatPrice, formatUnit, language } = useFormatters();
-  const handoverDay = formatUpcomingDay(farm.nextHandover.start, useNow(), language);
+  const handoverDay = formatUpcomingDay(farm.nextHandover.start, useToday(), language);
   const navigation = useNavigation();
   const locationLabel = useLocationLabel(farm.location);
 

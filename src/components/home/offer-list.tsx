@@ -15,6 +15,9 @@ import { useFilterStore } from '@/stores/filter-store';
 
 import { OfferListSkeleton } from './offer-card';
 
+/** Four cards mount before the first scroll. Each further one would download another photo. */
+const DRAW_DISTANCE = 250;
+
 export type AreaListProps = {
   municipalityCode: string | undefined;
   isMapShown: boolean;
@@ -52,6 +55,7 @@ export function OfferList<Offer extends { id: string }>(props: OfferListProps<Of
         // Another filter or order starts again from the top.
         key={JSON.stringify([municipalityCode, criteria.sortOrder, filters])}
         data={offers}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(offer) => offer.id}
         renderItem={({ item }) => renderCard(item, criteria.position)}
         ListEmptyComponent={query.data?.length ? <NoMatchState /> : props.emptyState}

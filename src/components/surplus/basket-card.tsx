@@ -7,7 +7,7 @@ import { Badge, Text } from '@/components/design-system';
 import { OfferCard } from '@/components/home/offer-card';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useNow } from '@/hooks/use-now';
+import { useToday } from '@/hooks/use-now';
 import { isLowStock } from '@/lib/basket-availability';
 import { formatTimeWindow } from '@/lib/dates';
 import { formatProximity, type Coordinates } from '@/lib/distance';
@@ -24,7 +24,7 @@ export const BasketCard = memo(function BasketCard({ basket, position }: BasketC
   const { t } = useTranslation();
   const { formatPrice, language } = useFormatters();
   const navigation = useNavigation();
-  const now = useNow();
+  const today = useToday();
   const { name: shopName, location } = basket.partner;
   const locationLabel = formatProximity(location, position, language);
   const originalValue = formatPrice(basket.originalValueCents);
@@ -38,7 +38,7 @@ export const BasketCard = memo(function BasketCard({ basket, position }: BasketC
       badges={<BasketBadges basket={basket} />}
       title={basket.title}
       subtitle={`${shopName} · ${locationLabel}`}
-      schedule={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd }, now, language)}
+      schedule={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd }, today, language)}
       price={
         <View
           role="group"

@@ -285,6 +285,29 @@ describe('rendering', () => {
     expect(onBubbleRender).not.toHaveBeenCalled();
   });
 
+  it('renders no bubble twice while scrolling 2,000 messages', async () => {
+    const messages = Array.from({ length: 2000 }, (_, index) =>
+      createMessage(index + 1, { sentAt: new Date(Date.UTC(2027, 0, 12, 12, 0, index)).toJSON() }),
+    );
+    mockApi('GET /conversations/conversation-1', createConversation());
+    mockApi(MESSAGES_ROUTE, { items: messages });
+    const onBubbleRender = spyOnBubbleRenders();
+    await renderConnectedScreen();
+
+    fireEvent.scroll(await screen.findByText('Message 2000'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 600 },
+        contentSize: { width: 390, height: 120_000 },
+        layoutMeasurement: { width: 390, height: 844 },
+      },
+    });
+    fireEvent(screen.getByText('Message 2000'), 'contentSizeChange', 390, 120_000);
+    await screen.findByText('Message 1970');
+
+    const renderedTimes = onBubbleRender.mock.calls.flat();
+    expect(renderedTimes).toEqual([...new Set(renderedTimes)]);
+  });
+
   it('renders only the new bubble when a message arrives', async () => {
     await openConversation([createMessage(1), createMessage(2)]);
     const onBubbleRender = spyOnBubbleRenders();
