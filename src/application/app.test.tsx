@@ -136,6 +136,28 @@ describe('shared links', () => {
     },
   );
 
+  it('leads to the shop of a basket that was withdrawn after Home listed it', async () => {
+    mockApi('GET /baskets', createPage([createBasket()]));
+    mockApi('GET /baskets/basket-1', createBasket({ status: 'withdrawn' }));
+    await renderApp({ user: createUser() });
+    await screen.findByText('Panier boulangerie');
+
+    emitLink(BASKET_URL);
+
+    expect(await findHeading('Fournil des Palmistes')).toBeOnTheScreen();
+  });
+
+  it('closes a sheet that would cover the page', async () => {
+    await renderApp({ user: createUser() });
+    await pressButton(/^Sort/);
+    const sortOption = screen.getByRole('radio', { name: /Price/ });
+
+    emitLink(FARM_URL);
+    await findHeading('Les Jardins de Cacao');
+
+    expect(sortOption).not.toBeOnTheScreen();
+  });
+
   it('leads to the shop of an expired basket from a warm start', async () => {
     mockApi('GET /baskets/basket-1', createBasket({ status: 'expired' }));
     await renderApp({ user: createUser() });

@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,7 +18,7 @@ const MIN_TOP_MARGIN = 72;
 type SheetProps = {
   isOpen: boolean;
   title: string;
-  /** Called by the close button, the backdrop and Android's back button. */
+  /** Called by the close button, the backdrop, Android's back button, and when the screen is left. */
   onClose: () => void;
   /** Stays above the scrolling content, such as a search field. */
   header?: ReactNode;
@@ -62,6 +63,10 @@ function SheetPanel({ title, onClose, header, footer, children }: Omit<SheetProp
   useEffect(() => {
     offset.set(withTiming(0, { duration: motion.durationMs.normal }));
   }, [offset]);
+
+  // A modal would stay above the screen that a link or a notification opens.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Animated.View

@@ -9,9 +9,9 @@ import { getServerTime } from '@/services/api/server-clock';
 
 /**
  * Replaces the screen with the shop's page if a link opened a basket that is no longer on sale.
- * A basket that ends while it is on screen stays.
+ * A cached `basket` is checked again once `isFetched`. One that ends while it is on screen stays.
  */
-export function useEndedBasketRedirect(basket: Basket | undefined): void {
+export function useEndedBasketRedirect(basket: Basket | undefined, isFetched: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Only a route that was opened by a link has a path.
@@ -27,5 +27,5 @@ export function useEndedBasketRedirect(basket: Basket | undefined): void {
 
   useEffect(() => {
     if (isLinkLoaded) redirectIfEnded();
-  }, [isLinkLoaded]);
+  }, [isLinkLoaded, isFetched]);
 }

@@ -14,7 +14,7 @@ const SOLD_OUT_POLL_INTERVAL_MS = 15_000;
 /** A basket, at once if a list has loaded it. `quote` is undefined until it matches `quantity`. */
 export function useBasket(basketId: string, quantity: number) {
   const isFocused = useIsFocused();
-  const { data, error, refetch, isPlaceholderData } = useQuery<Basket & Partial<BasketDetail>>({
+  const query = useQuery<Basket & Partial<BasketDetail>>({
     queryKey: basketKeys.detail(basketId, { quantity }),
     queryFn: async () => (await getBasket({ path: { basketId }, query: { quantity } })).data,
     refetchInterval: ({ state }) =>
@@ -22,7 +22,9 @@ export function useBasket(basketId: string, quantity: number) {
     placeholderData: (previousBasket) =>
       previousBasket ?? findInCachedPages<Basket>(basketKeys.list(), basketId),
   });
-  return { data, error, refetch, quote: isPlaceholderData ? undefined : data?.quote };
+  const { data, error, refetch, isFetchedAfterMount } = query;
+  const quote = query.isPlaceholderData ? undefined : data?.quote;
+  return { data, error, refetch, isFetchedAfterMount, quote };
 }
 
 export function invalidateBaskets(): void {

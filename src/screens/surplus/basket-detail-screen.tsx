@@ -24,7 +24,7 @@ export function BasketDetailScreen({ route }: StaticScreenProps<{ basketId: stri
   const quantity = chosenQuantity ?? hold?.surplus?.quantity ?? 1;
   const query = useBasket(basketId, quantity);
   const { data: basket, quote } = query;
-  useEndedBasketRedirect(basket);
+  useEndedBasketRedirect(basket, query.isFetchedAfterMount);
   const hasLoadFailed = useHasLoadFailed(query);
 
   return (
