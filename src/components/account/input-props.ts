@@ -17,6 +17,8 @@ export const currentPasswordInputProps = {
   secureTextEntry: true,
   autoComplete: 'current-password',
   autoCapitalize: 'none',
+  // A revealed password is ordinary text, which the keyboard would correct and learn.
+  autoCorrect: false,
 } satisfies TextInputProps;
 
 export const newPasswordInputProps = {

@@ -67,7 +67,12 @@ export function DetailScreen({
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => onBack()} />
         <View style={styles.actions}>{actions}</View>
       </View>
-      <Animated.ScrollView onScroll={handleScroll} refreshControl={refreshControl}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        refreshControl={refreshControl}
+        // By default it takes the first tap inside a descendant `Sheet`, to dismiss the keyboard.
+        keyboardShouldPersistTaps="handled"
+      >
         <Photo
           uri={photoUri}
           previewUri={previewUri}

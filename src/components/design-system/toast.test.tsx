@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { showToast, ToastHost } from './toast';
 
@@ -28,4 +29,12 @@ it('leaves no timer after it unmounts', () => {
   act(() => jest.advanceTimersByTime(1000));
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+it('stays above an open keyboard', () => {
+  jest.mocked(useKeyboardState).mockReturnValueOnce(300);
+
+  screen.rerender(<ToastHost />);
+
+  expect(screen.getByTestId('toast-container')).toHaveStyle({ bottom: 388 });
 });

@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 
@@ -34,6 +35,7 @@ const toastRenderers = {
 /** Rendered once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   // The library leaves its timer running after it unmounts.
   useLayoutEffect(() => () => Toast.hide(), []);
@@ -41,7 +43,7 @@ export function ToastHost() {
     <ToastManager
       config={toastRenderers}
       position="bottom"
-      bottomOffset={BOTTOM_OFFSET + insets.bottom}
+      bottomOffset={BOTTOM_OFFSET + Math.max(insets.bottom, keyboardHeight)}
       duration={TOAST_DURATION_MS}
       showProgressBar={false}
       useModal={false}

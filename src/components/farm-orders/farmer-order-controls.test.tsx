@@ -114,3 +114,15 @@ it('calls the customer of a delivery', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('tel:+594694201234');
 });
+
+it('says so when the device cannot call', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no handler for tel:'));
+  await renderCard({
+    ...paidOrder,
+    handover: { optionId: 'option-delivery', mode: 'delivery', phoneNumber: '+594 694 20 12 34' },
+  });
+
+  await pressButton('Call');
+
+  expect(await screen.findByText('The call could not be started.')).toBeOnTheScreen();
+});

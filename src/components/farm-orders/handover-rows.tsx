@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Button, ListRow, Text } from '@/components/design-system';
+import { Button, ListRow, showToast, Text } from '@/components/design-system';
 import { handoverModeIcons } from '@/components/farm/handover-mode-icons';
 import { useFormatters } from '@/hooks/use-formatters';
 import { formatAddress, formatHandoverTitle } from '@/lib/farm-orders';
@@ -37,6 +37,10 @@ export function DeliveryContactRow({ order: { handover } }: { order: Order }) {
   const { t } = useTranslation();
   if (!handover?.phoneNumber) return null;
   const callUrl = `tel:${handover.phoneNumber.replace(/\s/g, '')}`;
+  const callCustomer = () =>
+    Linking.openURL(callUrl).catch(() =>
+      showToast(t('farmOrders.handover.callFailed'), { tone: 'danger' }),
+    );
   return (
     <ListRow
       icon="flag-outline"
@@ -48,7 +52,7 @@ export function DeliveryContactRow({ order: { handover } }: { order: Order }) {
           size="small"
           icon="call-outline"
           label={t('farmOrders.handover.call')}
-          onPress={() => Linking.openURL(callUrl)}
+          onPress={callCustomer}
         />
       }
     />

@@ -23,6 +23,7 @@ export const farmOrders: typeof fr.farmOrders = {
     unavailable: 'No longer available',
     address: 'Address: {{address}}',
     call: 'Call',
+    callFailed: 'The call could not be started.',
   },
   customer: {
     awaitingAnswer: 'The farm will answer by {{day}} at {{time}}. You only pay after its answer.',

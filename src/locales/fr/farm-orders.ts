@@ -21,6 +21,7 @@ export const farmOrders = {
     unavailable: 'N’est plus disponible',
     address: 'Lieu : {{address}}',
     call: 'Appeler',
+    callFailed: 'L’appel n’a pas pu être lancé.',
   },
   customer: {
     awaitingAnswer:
