@@ -4,6 +4,8 @@ import englishPrompts from './src/locales/en/permission-prompts.json';
 import frenchPrompts from './src/locales/fr/permission-prompts.json';
 
 const APPLICATION_ID = 'gf.katouri.app';
+/** Each store requires a higher number for every upload. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#3D5A40';
 
 // The server lists the same paths in its apple-app-site-association file.
@@ -23,12 +25,14 @@ const config: ExpoConfig = {
   locales: { fr: frenchPrompts, en: englishPrompts },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'fr', ...frenchPrompts.ios },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     intentFilters: linkHosts.map((host) => ({
