@@ -28,7 +28,9 @@ async function openHome(lastArea: Area) {
   mockApi('GET /baskets', createPage(baskets));
   mockApi('GET /farms', createPage(farms));
   await renderScreen(HomeScreen, { user: createUser({ lastArea }) });
-  await screen.findAllByText(/450 m/);
+  await screen.findByText('Offer 0');
+  // In Jest, the cards below the viewport mount only on the first scroll event.
+  await scrollList([1]);
   await act(() => jest.advanceTimersByTimeAsync(1000));
   jest.clearAllMocks();
 }
