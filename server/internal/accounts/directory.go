@@ -41,17 +41,17 @@ func (s *Service) ListRecords(ctx context.Context, filter RecordFilter, page dat
 	if e164, isPhoneNumber := phonenumber.Parse(filter.SearchText); isPhoneNumber {
 		filter.SearchText = e164
 	}
-	query := selectRecords + `WHERE deleted_at IS NULL AND (created_at, id) < ($1, $2)`
-	args := []any{page.Before.Time, page.Before.ID, page.RowLimit}
+	condition := `deleted_at IS NULL AND strpos(search_text, (SELECT normalize_search_text($1))) > 0`
 	if filter.IsSuspendedOnly {
-		query += ` AND suspension_reason IS NOT NULL`
+		condition += ` AND suspension_reason IS NOT NULL`
 	}
-	if filter.SearchText != "" {
-		// The trigram index serves LIKE, whose wildcards are escaped in the text.
-		query += ` AND search_text LIKE (SELECT '%' || regexp_replace(normalize_search_text($4), '[%_\\]', '\\\&', 'g') || '%')`
-		args = append(args, filter.SearchText)
-	}
-	records, err := database.QueryAll[Record](ctx, s.Pool, query+` ORDER BY created_at DESC, id DESC LIMIT $3`, args...)
+	// The subquery searches the index users_by_creation without reading the table.
+	records, err := database.QueryAll[Record](ctx, s.Pool, selectRecords+`
+		WHERE id = ANY(ARRAY(
+			SELECT id FROM users WHERE `+condition+` AND (created_at, id) < ($2, $3)
+			ORDER BY created_at DESC, id DESC LIMIT $4))
+		ORDER BY created_at DESC, id DESC`,
+		filter.SearchText, page.Before.Time, page.Before.ID, page.RowLimit)
 	if err != nil {
 		return database.Page[Record]{}, fmt.Errorf("list users: %w", err)
 	}

@@ -4,7 +4,7 @@ const (
 	accountingRecord = "It is an accounting record that does not identify the customer."
 	// ownOrderCondition selects the orders that the user placed, and the paid ones of their business.
 	ownOrderCondition = `customer_id = @userID OR (partner_id = @partnerID AND paid_at IS NOT NULL)`
-	whereOwnOrder     = ` WHERE order_id IN (SELECT id FROM orders WHERE ` + ownOrderCondition + `) ORDER BY order_id`
+	whereOwnOrder     = ` WHERE order_id = ANY(ARRAY(SELECT id FROM orders WHERE ` + ownOrderCondition + `)) ORDER BY order_id`
 )
 
 var orderRules = []TableRule{
