@@ -46,6 +46,20 @@ func TestAddressLimitSeparatesClientsOfTrustedProxy(t *testing.T) {
 	assert.Equal(t, http.StatusBadRequest, sendSignInFrom(server, "203.0.113.2"))
 }
 
+func TestAddressLimitIgnoresForwardedAddressOfUnlistedProxy(t *testing.T) {
+	server := testserver.New(t, "TRUSTED_PROXIES=198.51.100.1")
+	exhaustAddressLimit(t, server, "203.0.113.1")
+
+	assert.Equal(t, http.StatusTooManyRequests, sendSignInFrom(server, "203.0.113.2"))
+}
+
+func TestAddressLimitIgnoresAddressThatClientPrepends(t *testing.T) {
+	server := testserver.New(t, "TRUSTED_PROXIES=192.0.2.0/24")
+	exhaustAddressLimit(t, server, "203.0.113.1")
+
+	assert.Equal(t, http.StatusTooManyRequests, sendSignInFrom(server, "203.0.113.2, 203.0.113.1"))
+}
+
 func TestUnknownAPIRouteAnswersErrorCode(t *testing.T) {
 	response := serveRequest(testserver.New(t), httptest.NewRequest(http.MethodGet, "/api/v1/unknown", nil))
 
