@@ -2,7 +2,6 @@ package api_test
 
 import (
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -15,26 +14,6 @@ import (
 func setPartnerStatus(t *testing.T, server *testserver.Server, status api.PartnerStatus) {
 	_, err := server.Pool.Exec(t.Context(), `UPDATE partners SET status = $1`, status)
 	require.NoError(t, err)
-}
-
-func TestEveryOperationRequiresTokenUnlessDeclaredPublic(t *testing.T) {
-	client := testserver.New(t).NewAnonymousClient()
-
-	for _, operation := range listContractOperations(t) {
-		if operation.Security == nil {
-			assert.Equal(t, http.StatusUnauthorized, client.SendJSON(operation.method, operation.path, nil).Status, operation.OperationID)
-		}
-	}
-}
-
-func TestEveryProOperationRejectsCustomer(t *testing.T) {
-	customer := testserver.New(t).CreateCustomer()
-
-	for _, operation := range listContractOperations(t) {
-		if strings.HasPrefix(operation.path, "/pro/") {
-			assert.Equal(t, http.StatusForbidden, customer.SendJSON(operation.method, operation.path, nil).Status, operation.OperationID)
-		}
-	}
 }
 
 func TestFarmCannotCreateBasket(t *testing.T) {

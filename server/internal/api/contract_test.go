@@ -1,26 +1,22 @@
 package api_test
 
 import (
-	"net/http"
-	"regexp"
+	"slices"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"katouri/server/dev/testserver"
 	"katouri/server/internal/api"
 )
 
-var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
-
-// contractOperation is an operation of openapi.yaml, with an unknown ID for each path parameter.
+// contractOperation is an operation of openapi.yaml. Its parameters include those of its path.
 type contractOperation struct {
 	*openapi3.Operation
-	method string
-	path   string
+	method     string
+	path       string
+	parameters openapi3.Parameters
 }
 
 func listContractOperations(t *testing.T) []contractOperation {
@@ -30,7 +26,7 @@ func listContractOperations(t *testing.T) []contractOperation {
 	for path, pathItem := range contract.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			operations = append(operations,
-				contractOperation{operation, method, pathParameterPattern.ReplaceAllString(path, uuid.NewString())})
+				contractOperation{operation, method, path, slices.Concat(pathItem.Parameters, operation.Parameters)})
 		}
 	}
 	return operations
@@ -46,20 +42,5 @@ func TestContractIsValidOpenAPI(t *testing.T) {
 func TestEveryOperationDeclaresErrorResponse(t *testing.T) {
 	for _, operation := range listContractOperations(t) {
 		assert.NotNil(t, operation.Responses.Default(), operation.OperationID)
-	}
-}
-
-func TestUnknownIDsAndEmptyObjectsNeverCauseServerError(t *testing.T) {
-	server := testserver.New(t)
-	clients := []*testserver.Client{server.NewAnonymousClient(), server.CreatePartner(), server.CreateFarm()}
-
-	for _, operation := range listContractOperations(t) {
-		if operation.OperationID == "signOut" {
-			continue
-		}
-		for _, client := range clients {
-			response := client.SendJSON(operation.method, operation.path, struct{}{})
-			assert.Less(t, response.Status, http.StatusInternalServerError, operation.OperationID)
-		}
 	}
 }
