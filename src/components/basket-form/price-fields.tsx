@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '@/components/common/columns';
 import { PriceField } from '@/components/common/price-field';
 import { Notice } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { BasketContentValues } from '@/lib/basket-schema';
 import { calculateMaxPriceCents, parsePrice } from '@/lib/money';
@@ -28,13 +27,12 @@ export function PriceFields({ isLocked }: { isLocked?: boolean }) {
 
   return (
     <>
-      <View style={styles.row}>
+      <Columns>
         <PriceField
           control={control}
           name="originalValueCents"
           label={t('basketForm.labels.originalValueCents')}
           readOnly={isLocked}
-          style={styles.field}
         />
         <PriceField
           control={control}
@@ -43,17 +41,11 @@ export function PriceFields({ isLocked }: { isLocked?: boolean }) {
           hint={maxPriceCents > 0 && !priceError && !isLocked ? maxPriceMessage : undefined}
           readOnly={isLocked}
           isErrorHidden={!!discountError}
-          style={styles.field}
         />
-      </View>
+      </Columns>
       {!!discountError && (
         <Notice tone="danger" message={discountError} emphasis={maxPriceMessage} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
-});

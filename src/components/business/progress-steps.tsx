@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles, Icon, Text, useAnnouncement } from '@/components/design-system';
-import { radius, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, radius, spacing } from '@/constants/theme';
 
 type ProgressStepsProps = { labels: string[]; currentIndex: number };
 
@@ -35,6 +35,7 @@ export function ProgressSteps({ labels, currentIndex }: ProgressStepsProps) {
               ) : (
                 <Text
                   variant="captionStrong"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                   color={index === currentIndex ? 'onPrimary' : 'secondaryText'}
                 >
                   {index + 1}
@@ -47,6 +48,7 @@ export function ProgressSteps({ labels, currentIndex }: ProgressStepsProps) {
             variant={index === currentIndex ? 'captionStrong' : 'caption'}
             color={index === currentIndex ? 'text' : 'secondaryText'}
             align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {label}
           </Text>

@@ -10,7 +10,7 @@ import { QueryView } from './query-view';
 
 type PagedListProps<Item> = Pick<
   FlashListProps<Item>,
-  'renderItem' | 'ListEmptyComponent' | 'ListHeaderComponent'
+  'renderItem' | 'ListEmptyComponent' | 'ListHeaderComponent' | 'tabIndex'
 > & {
   query: UseInfiniteQueryResult<Item[]>;
   skeleton?: ReactNode;

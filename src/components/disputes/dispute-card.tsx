@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, Chevron, Divider, ListRow, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
+import { Card, Chevron, ListRow, Text } from '@/components/design-system';
+import { OrderCardFooter } from '@/components/orders/order-card-footer';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Dispute } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
@@ -23,22 +22,12 @@ export function DisputeCard({ dispute }: { dispute: Dispute }) {
         subtitle={`${dispute.customerName} · ${dispute.orderTitle}`}
         accessory={<Chevron />}
       />
-      <Divider />
-      <View style={styles.footer}>
+      <OrderCardFooter>
         <DisputeStatusBadge status={dispute.status} canReply={dispute.canReply} />
         <Text variant="caption" color="secondaryText">
           {formatDate(dispute.createdAt)}
         </Text>
-      </View>
+      </OrderCardFooter>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

@@ -39,7 +39,7 @@ function AvailabilitySwitch({ product }: { product: Product }) {
         value={isAvailable}
         onChange={(value) => change.mutateAsync(value).catch(showFailure)}
       />
-      <Text aria-hidden variant="badge" color="secondaryText">
+      <Text aria-hidden variant="badge" color="secondaryText" maxFontSizeMultiplier={1.2}>
         {isAvailable ? t('farmCatalog.products.available') : t('farm.unavailable')}
       </Text>
     </View>

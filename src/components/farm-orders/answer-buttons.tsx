@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { Columns } from '@/components/common/columns';
 import { Button, ConfirmSheet, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
 import type { FarmOrder } from '@/lib/farm-orders';
 import { queueOrderChange } from '@/stores/outbox-store';
 
@@ -30,20 +29,18 @@ export function AnswerButtons({ order }: { order: FarmOrder }) {
         label={t('farmOrders.farmer.accept')}
         onPress={() => setOpenSheet('acceptance')}
       />
-      <View style={styles.row}>
+      <Columns>
         <Button
           variant="outline"
           label={t('farmOrders.farmer.acceptPartly')}
           onPress={openAnswerForm}
-          style={styles.button}
         />
         <Button
           variant="outline"
           label={t('farmOrders.farmer.decline')}
           onPress={() => setOpenSheet('refusal')}
-          style={styles.button}
         />
-      </View>
+      </Columns>
       <Text variant="caption" color="secondaryText" align="center">
         {t('farmOrders.farmer.answerDeadline', deadline)}
       </Text>
@@ -72,8 +69,3 @@ function RefusalSheet({ order, onClose }: { order: FarmOrder; onClose: () => voi
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-});

@@ -5,7 +5,6 @@ import { Button, ListRow, RowGroup, SectionHeading } from '@/components/design-s
 import { ListingNotice } from '@/components/farm-catalog/listing-notice';
 import { ProDashboard } from '@/components/pro/pro-dashboard';
 import { ProMenuRow } from '@/components/pro/pro-menu';
-import { ScanButton } from '@/components/pro/scan-button';
 import { useFarmDashboard } from '@/hooks/farm-orders/use-farm-order-queries';
 import { hasFarmDetails } from '@/lib/farm-orders';
 
@@ -27,11 +26,8 @@ export function FarmDashboard() {
         { label: t('farmOrders.dashboard.awaitingPayment', { count }), value: count },
         { label: t('farmOrders.dashboard.toHandOver'), value: toHandOverCount },
       ]}
-      actions={
-        <>
-          <ScanButton />
-          <Button variant="outline" label={t('farmOrders.dashboard.orders')} onPress={openOrders} />
-        </>
+      secondaryAction={
+        <Button variant="outline" label={t('farmOrders.dashboard.orders')} onPress={openOrders} />
       }
       salesRoutes={['FarmOrders', 'Products', 'HandoverSettings', 'RelayPoints']}
     >

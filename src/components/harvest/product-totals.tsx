@@ -29,7 +29,7 @@ function ProductTotalRow({ product }: { product: ProductTotal }) {
         photoSize="small"
         title={product.name}
         subtitle={orderCountLabel}
-        accessory={
+        trailing={
           <Text variant="price" color="primary">
             {quantity}
           </Text>

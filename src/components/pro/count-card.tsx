@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card, createThemedStyles, Skeleton, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 
 export type Count = { label: string; value: number };
 
@@ -18,7 +18,7 @@ export function CountCard({ counts }: { counts: Count[] }) {
           style={[styles.cell, index > 0 && styles.divided]}
         >
           <Text variant="amount">{value}</Text>
-          <Text variant="caption" align="center">
+          <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {label}
           </Text>
         </View>

@@ -1,7 +1,8 @@
-import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Columns } from '@/components/common/columns';
 import { LightStatusBar } from '@/components/common/light-status-bar';
 import { QueryView } from '@/components/common/query-view';
 import {
@@ -13,7 +14,6 @@ import {
 import { SuspensionNotice } from '@/components/moderation/suspension-notice';
 import { PermissionCard } from '@/components/notifications/permission-card';
 import { PayoutSummaryCard } from '@/components/payouts/payout-summary-card';
-import { spacing } from '@/constants/theme';
 import { invalidatePayouts } from '@/hooks/payouts/use-payouts';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentUser } from '@/stores/session-store';
@@ -22,21 +22,22 @@ import { CountCard, CountCardSkeleton, type Count } from './count-card';
 import { ProHeader } from './pro-header';
 import { ProMenu } from './pro-menu';
 import type { ProMenuRoute } from './pro-menu-items';
+import { ScanButton } from './scan-button';
 
 type ProDashboardProps<Data> = {
   query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
   counts: (data: Data) => Count[];
-  /** A fragment of buttons, which share one row. */
-  actions: ReactElement<PropsWithChildren>;
+  /** The button beside "Scan". */
+  secondaryAction: ReactNode;
   salesRoutes: ProMenuRoute[];
   children: (data: Data) => ReactNode;
 };
 
-/** The Pro tab of a shop or a farm. `actions` and the menu stay usable when `query` fails. */
+/** The Pro tab of a shop or a farm. The buttons and the menu stay usable when `query` fails. */
 export function ProDashboard<Data>({
   query,
   counts,
-  actions,
+  secondaryAction,
   salesRoutes,
   children,
 }: ProDashboardProps<Data>) {
@@ -60,12 +61,10 @@ export function ProDashboard<Data>({
           }
         />
         {partner?.status === 'suspended' && <SuspensionNotice reason={partner.suspensionReason} />}
-        <View style={styles.actions}>
-          {Children.map(
-            actions.props.children,
-            (button) => button && <View style={styles.action}>{button}</View>,
-          )}
-        </View>
+        <Columns>
+          <ScanButton />
+          {secondaryAction}
+        </Columns>
         <PermissionCard purpose="pro" />
         <QueryView query={query} skeleton={<ContentSkeleton />}>
           {children}
@@ -88,6 +87,4 @@ function ContentSkeleton() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.panel },
-  actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
 }));

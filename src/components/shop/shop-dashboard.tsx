@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '@/components/design-system';
 import { ShopImpactCard } from '@/components/impact/impact-cards';
 import { ProDashboard } from '@/components/pro/pro-dashboard';
-import { ScanButton } from '@/components/pro/scan-button';
 import { RecurringBasketCard } from '@/components/recurring/recurring-basket-card';
 import { useShopDashboard } from '@/hooks/shop/use-shop-queries';
 import { useCurrentUser } from '@/stores/session-store';
@@ -25,12 +24,7 @@ export function ShopDashboard() {
         { label: t('shop.counts.collected', { count: collectedCount }), value: collectedCount },
         { label: t('shop.counts.onSale'), value: onSaleCount },
       ]}
-      actions={
-        <>
-          <ScanButton />
-          <NewBasketButton isCompact />
-        </>
-      }
+      secondaryAction={<NewBasketButton isCompact />}
       salesRoutes={['ShopOffers', 'RecurringBaskets', 'Pickups']}
     >
       {({ republishSuggestion, reservations, recurringBaskets }) => (

@@ -27,7 +27,7 @@ export const payouts = {
   detail: {
     title: 'Versement',
     reference: 'Référence {{reference}}',
-    refunds: 'Remboursements déduits',
+    refunds: 'Remboursé aux clients',
     total: 'Montant',
     shareStatement: 'Partager le relevé (CSV)',
   },

@@ -25,6 +25,8 @@ export function PayoutDetailScreen({ route }: StaticScreenProps<{ payoutId: stri
           <View style={styles.fill}>
             <PagedList
               query={itemsQuery}
+              // No row is focusable, so a keyboard scrolls the list itself.
+              tabIndex={0}
               skeleton={<PayoutSkeleton />}
               onRefresh={invalidatePayouts}
               renderItem={({ item }) => <PayoutItemCard item={item} />}

@@ -56,7 +56,14 @@ export function FarmOrdersScreen() {
     </View>
   );
   const emptyTab = (
-    <QueryView query={{ ...tabQuery, refetch: refreshOrders }} skeleton={<ListSkeleton />}>
+    <QueryView
+      query={{ ...tabQuery, refetch: refreshOrders }}
+      skeleton={
+        <View style={styles.skeleton}>
+          <ListSkeleton />
+        </View>
+      }
+    >
       {() => (
         <EmptyState
           icon={tabIcons[tabStage]}
@@ -100,5 +107,7 @@ function StageSection({ stage, orders = [] }: { stage: FarmOrderStage; orders?: 
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xl, paddingBottom: spacing.md },
+  // The list and the skeleton each have the screen's padding.
+  skeleton: { margin: -spacing.lg },
   section: { gap: spacing.md },
 });
