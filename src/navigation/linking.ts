@@ -1,4 +1,5 @@
 import { getActionFromState } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
 
 import { resolveServerUrl } from '@/services/api/server-url';
 
@@ -13,6 +14,11 @@ const getLinkAction: typeof getActionFromState = (state, config) => {
   return hasTabs ? getActionFromState(state, config) : undefined;
 };
 
+function subscribeToLinks(listener: (url: string) => void): () => void {
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}
+
 export function createLinkingOptions() {
   return {
     enabled: true,
@@ -20,5 +26,7 @@ export function createLinkingOptions() {
     // A page opened by a link has the tabs below it to go back to.
     config: { initialRouteName: 'Tabs' },
     getActionFromState: getLinkAction,
+    getInitialURL: Linking.getInitialURL,
+    subscribe: subscribeToLinks,
   };
 }
