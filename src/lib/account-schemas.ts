@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CODE_LENGTH } from './codes';
+import { createRequiredTextSchema } from './field-schemas';
 import { translateError } from './i18n';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -28,14 +29,7 @@ export const passwordProofSchema = z.object({
 export const signInSchema = passwordProofSchema.extend({ email: emailSchema });
 
 export const profileSchema = z.object({
-  displayName: z
-    .string()
-    .trim()
-    .min(1, translateError('auth.errors.displayName'))
-    .max(
-      MAX_DISPLAY_NAME_LENGTH,
-      translateError('errors.fields.too_long', MAX_DISPLAY_NAME_LENGTH),
-    ),
+  displayName: createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH, 'auth.errors.displayName'),
   municipalityCode: z.string().min(1, translateError('auth.errors.municipality')),
 });
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Allergen, BasketCategory, Photo, ShopBasket } from '@/services/api/generated';
 
 import { getBasketSlot, resolveSlot } from './basket-slot';
+import { createChoiceSchema, createRequiredTextSchema, createTextSchema } from './field-schemas';
 import { i18n, translateError } from './i18n';
 import { calculateMaxPriceCents, MIN_DISCOUNT_PERCENT } from './money';
 import { priceSchema } from './price-schema';
@@ -10,24 +11,10 @@ import { priceSchema } from './price-schema';
 const MAX_TITLE_LENGTH = 80;
 const MAX_DESCRIPTION_LENGTH = 500;
 
-/** A choice that is null until the user makes it. */
-function createChoiceSchema<Value>(errorKey: Parameters<typeof translateError>[0]) {
-  return z
-    .custom<Value | null>()
-    .pipe(z.custom<Value>((value) => value !== null, translateError(errorKey)));
-}
-
 const detailsSchema = z.object({
   photo: createChoiceSchema<Photo>('photos.required'),
-  title: z
-    .string()
-    .trim()
-    .min(1, translateError('basketForm.errors.title'))
-    .max(MAX_TITLE_LENGTH, translateError('errors.fields.too_long', MAX_TITLE_LENGTH)),
-  description: z
-    .string()
-    .trim()
-    .max(MAX_DESCRIPTION_LENGTH, translateError('errors.fields.too_long', MAX_DESCRIPTION_LENGTH)),
+  title: createRequiredTextSchema(MAX_TITLE_LENGTH, 'basketForm.errors.title'),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH),
   category: createChoiceSchema<BasketCategory>('basketForm.errors.category'),
   allergens: createChoiceSchema<Allergen[]>('basketForm.errors.allergens'),
   quantity: z.number().min(1, translateError('errors.fields.too_small', 1)),

@@ -1,4 +1,3 @@
-import type { ParseKeys } from 'i18next';
 import { z } from 'zod';
 
 import type { Business, Photo, User } from '@/services/api/generated';
@@ -6,20 +5,8 @@ import type { Business, Photo, User } from '@/services/api/generated';
 import { emailSchema, profileSchema } from './account-schemas';
 import { hasValidIbanChecksum, isValidSiret } from './business-identifiers';
 import type { Coordinates } from './distance';
+import { createChoiceSchema, createRequiredTextSchema, createTextSchema } from './field-schemas';
 import { translateError } from './i18n';
-
-function createTextSchema(maxLength: number) {
-  return z.string().trim().max(maxLength, translateError('errors.fields.too_long', maxLength));
-}
-
-function createRequiredTextSchema(maxLength: number) {
-  return createTextSchema(maxLength).min(1, translateError('errors.fields.required'));
-}
-
-/** A value that is null until the user has chosen one. */
-function createChoiceSchema<Value>(errorKey: ParseKeys) {
-  return z.custom<Value | null>().pipe(z.custom<Value>(Boolean, translateError(errorKey)));
-}
 
 export const businessProfileSchema = z.object({
   name: createRequiredTextSchema(60),

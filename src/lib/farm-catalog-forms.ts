@@ -9,6 +9,7 @@ import type {
   ProductInput,
 } from '@/services/api/generated';
 
+import { createRequiredTextSchema } from './field-schemas';
 import { translateError } from './i18n';
 import { formatPriceInput, parsePrice } from './money';
 import { priceSchema } from './price-schema';
@@ -27,14 +28,7 @@ export const productFormSchema = z
       .custom<Photo | null>()
       .transform((photo) => photo?.id)
       .pipe(z.string(translateError('photos.required'))),
-    name: z
-      .string()
-      .trim()
-      .min(1, translateError('farmCatalog.errors.name'))
-      .max(
-        MAX_PRODUCT_NAME_LENGTH,
-        translateError('errors.fields.too_long', MAX_PRODUCT_NAME_LENGTH),
-      ),
+    name: createRequiredTextSchema(MAX_PRODUCT_NAME_LENGTH, 'farmCatalog.errors.name'),
     unit: z.enum(PRODUCT_UNITS),
     unitPrice: priceSchema,
     isAvailable: z.boolean(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { DisputeReason, Photo } from '@/services/api/generated';
 
+import { createTextSchema } from './field-schemas';
 import { translateError } from './i18n';
 
 const MAX_TEXT_LENGTH = 1000;
@@ -17,10 +18,7 @@ export const disputeReasons = [
   'other',
 ] as const satisfies DisputeReason[];
 
-const textSchema = z
-  .string()
-  .trim()
-  .max(MAX_TEXT_LENGTH, translateError('errors.fields.too_long', MAX_TEXT_LENGTH));
+const textSchema = createTextSchema(MAX_TEXT_LENGTH);
 const photoSchema = z.custom<Photo>().nullable();
 
 export const disputeSchema = z.object({

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Chip, ChipGroup, Field, FormTextField, showToast } from '@/components/design-system';
 import { ConfirmationStep } from '@/components/pro/confirmation-step';
 import { useReportContent } from '@/hooks/moderation/use-report-content';
+import { createTextSchema } from '@/lib/field-schemas';
 import { translateError } from '@/lib/i18n';
 import type { ReportTarget } from '@/services/api/generated';
 
@@ -16,10 +17,7 @@ const reasons = ['offensive', 'misleading', 'unsafe', 'spam', 'other'] as const;
 
 const reportSchema = z.object({
   reason: z.enum(reasons, translateError('moderation.report.reasonRequired')),
-  details: z
-    .string()
-    .trim()
-    .max(MAX_DETAILS_LENGTH, translateError('errors.fields.too_long', MAX_DETAILS_LENGTH)),
+  details: createTextSchema(MAX_DETAILS_LENGTH),
 });
 
 type ReportValues = z.infer<typeof reportSchema>;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField, Sheet } from '@/components/design-system';
-import { translateError } from '@/lib/i18n';
+import { createRequiredTextSchema } from '@/lib/field-schemas';
 
 import { ConfirmationStep } from './confirmation-step';
 import { useCloseGuard } from './use-close-guard';
@@ -14,11 +14,7 @@ import { useCloseGuard } from './use-close-guard';
 const MAX_REASON_LENGTH = 300;
 
 const reasonSchema = z.object({
-  reason: z
-    .string()
-    .trim()
-    .min(1, translateError('pro.reason.required'))
-    .max(MAX_REASON_LENGTH, translateError('errors.fields.too_long', MAX_REASON_LENGTH)),
+  reason: createRequiredTextSchema(MAX_REASON_LENGTH, 'pro.reason.required'),
 });
 
 type ReasonFormProps = {
