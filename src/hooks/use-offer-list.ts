@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 
-import { createPagedQueryOptions, type Page } from '@/services/api/query-options';
+import { createPagedQueryOptions, MAX_PAGE_SIZE, type Page } from '@/services/api/query-options';
 
 import { useRemainingPages } from './use-remaining-pages';
 
 // A small first page paints sooner on a weak network.
 const FIRST_PAGE_SIZE = 20;
-const MAX_PAGE_SIZE = 100;
 const STALE_TIME_MS = 30_000;
 
 /** Loads every page of a list that Home sorts on the phone. */

@@ -49,11 +49,6 @@ export function formatHandoverTitle({
   return i18n.t('farmOrders.handover.delivery', { municipality });
 }
 
-/** Returns "8 rue Lalouette, Cayenne". */
-export function formatAddress({ address, municipalityCode }: HandoverOffer['location']): string {
-  return `${address}, ${getMunicipality(municipalityCode).name}`;
-}
-
 /** Fits a narrow row: "Samedi, 08:00 – 12:00" in the next six days, or else the day above the times. */
 export function formatHandoverWindow(window: TimeWindow, now: Instant, language: Language): string {
   const dayOffset = getDayOffset(window.start, now);

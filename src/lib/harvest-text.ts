@@ -1,5 +1,5 @@
+import { formatAddress } from './addresses';
 import { formatAbsoluteDay, formatTimeRange, parseLocalDateTime } from './dates';
-import { formatAddress } from './farm-orders';
 import {
   sumProducts,
   type HarvestDay,

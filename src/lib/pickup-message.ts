@@ -1,8 +1,8 @@
 import type { Order } from '@/services/api/generated';
 
+import { formatPickupAddress } from './addresses';
 import { formatPickupCode } from './codes';
 import { formatAbsoluteDay, formatTimeRange } from './dates';
-import { formatAddress } from './farm-orders';
 import { getLanguage, i18n } from './i18n';
 import { formatOrderTitle } from './orders';
 
@@ -17,6 +17,6 @@ export function formatPickupMessage(order: Order): string | undefined {
     code: formatPickupCode(pickupCode),
     day: formatAbsoluteDay(window.start, getLanguage()),
     times: formatTimeRange(window),
-    address: [handover?.relayName, formatAddress(location)].filter(Boolean).join(', '),
+    address: formatPickupAddress(location, handover),
   });
 }

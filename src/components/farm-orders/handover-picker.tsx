@@ -6,7 +6,8 @@ import { Button, Notice, SelectableRow, Text } from '@/components/design-system'
 import { spacing } from '@/constants/theme';
 import type { useChooseHandover } from '@/hooks/farm-orders/use-farm-order-mutations';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { formatAddress, type FarmOrder } from '@/lib/farm-orders';
+import { formatAddress } from '@/lib/addresses';
+import { type FarmOrder } from '@/lib/farm-orders';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { HandoverOffer } from '@/services/api/generated';
 import { useCurrentUser } from '@/stores/session-store';

@@ -4,7 +4,8 @@ import { Linking } from 'react-native';
 import { Button, ListRow, showToast, Text } from '@/components/design-system';
 import { handoverModeIcons } from '@/components/farm/handover-mode-icons';
 import { useFormatters } from '@/hooks/use-formatters';
-import { formatAddress, formatHandoverTitle } from '@/lib/farm-orders';
+import { formatAddress } from '@/lib/addresses';
+import { formatHandoverTitle } from '@/lib/farm-orders';
 import type { HandoverOffer, Order } from '@/services/api/generated';
 
 /** Returns the function that describes an offer in a list row. */

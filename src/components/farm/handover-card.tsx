@@ -7,6 +7,7 @@ import { OrderCardFooter } from '@/components/orders/order-card-footer';
 import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { formatAddress } from '@/lib/addresses';
 import { formatWeeklyWindows } from '@/lib/weekly-windows';
 import type { HandoverOption, Location } from '@/services/api/generated';
 
@@ -23,10 +24,6 @@ type HandoverCardProps = {
   isSelected?: boolean;
   onPress?: () => void;
 };
-
-function formatAddress({ address, municipalityCode }: Location): string {
-  return `${address}, ${getMunicipality(municipalityCode).name}`;
-}
 
 function formatOptionLocation({ option, farmLocation }: HandoverCardProps): string | undefined {
   if (option.mode === 'delivery') {

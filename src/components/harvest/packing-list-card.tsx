@@ -13,7 +13,7 @@ import {
 import { handoverModeIcons } from '@/components/farm/handover-mode-icons';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
-import { formatAddress } from '@/lib/farm-orders';
+import { formatAddress } from '@/lib/addresses';
 import { sumProducts, type PackingList, type ScheduledOrder } from '@/lib/harvest-list';
 import { formatDeliveryDetails, formatPackingTitle } from '@/lib/harvest-text';
 

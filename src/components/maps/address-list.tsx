@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Notice, RefreshableList } from '@/components/design-system';
-import { getMunicipality } from '@/constants/municipalities';
 import { spacing } from '@/constants/theme';
+import { formatAddress } from '@/lib/addresses';
 
 import type { MapOffer } from './map-offer';
 
@@ -17,9 +17,7 @@ export function AddressList({ offers, onRefresh }: AddressListProps) {
       data={offers}
       keyExtractor={({ id }) => id}
       renderItem={({ item: { location, renderRow } }) => (
-        <Card>
-          {renderRow(`${location.address}, ${getMunicipality(location.municipalityCode).name}`)}
-        </Card>
+        <Card>{renderRow(formatAddress(location))}</Card>
       )}
       ListHeaderComponent={<Notice icon="map-outline" message={t('maps.unavailable')} />}
       ListHeaderComponentStyle={styles.header}

@@ -9,6 +9,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useToday } from '@/hooks/use-now';
 import { isLowStock } from '@/lib/basket-availability';
+import { getBasketSlot } from '@/lib/basket-slot';
 import { formatTimeWindow } from '@/lib/dates';
 import { formatProximity, type Coordinates } from '@/lib/distance';
 import { formatDiscount } from '@/lib/money';
@@ -38,7 +39,7 @@ export const BasketCard = memo(function BasketCard({ basket, position }: BasketC
       badges={<BasketBadges basket={basket} />}
       title={basket.title}
       subtitle={`${shopName} · ${locationLabel}`}
-      schedule={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd }, today, language)}
+      schedule={formatTimeWindow(getBasketSlot(basket), today, language)}
       price={
         <View
           role="group"

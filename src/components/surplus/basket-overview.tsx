@@ -16,6 +16,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { useNow } from '@/hooks/use-now';
 import { getBasketAvailability, isLowStock } from '@/lib/basket-availability';
+import { getBasketSlot } from '@/lib/basket-slot';
 import { formatDiscount } from '@/lib/money';
 import type { Basket } from '@/services/api/generated';
 
@@ -62,7 +63,7 @@ export function BasketOverview({ basket }: { basket: Basket }) {
         />
         <ListRow
           icon="time-outline"
-          title={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd })}
+          title={formatTimeWindow(getBasketSlot(basket))}
           subtitle={t('basket.collectInStore')}
         />
         <AllergenRow allergens={basket.allergens} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text } from '@/components/design-system';
 import { useFormatters } from '@/hooks/use-formatters';
 import { isLowStock } from '@/lib/basket-availability';
+import { getBasketSlot } from '@/lib/basket-slot';
 import type { Basket } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
 
@@ -29,7 +30,7 @@ export function BasketRow({ basket, photoSize, detail, isTruncated }: BasketRowP
       photoUri={resolveServerUrl(basket.photo.cardUrl)}
       photoSize={photoSize}
       title={basket.title}
-      subtitle={formatTimeWindow({ start: basket.slotStart, end: basket.slotEnd })}
+      subtitle={formatTimeWindow(getBasketSlot(basket))}
       detail={detail ?? stockLabel}
       isTruncated={isTruncated}
       accessory={null}

@@ -1,5 +1,5 @@
-import { getMunicipality } from '@/constants/municipalities';
 import { requestPermission } from '@/hooks/use-permission';
+import { formatPickupAddress } from '@/lib/addresses';
 import { formatTimeRange } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import { formatOrderTitle } from '@/lib/orders';
@@ -21,15 +21,10 @@ function getNotificationKey(orderId: string): string {
 function describeOrder(order: ScheduledOrder) {
   const { handover, location, partnerName } = order;
   const titleKey = handover?.mode === 'delivery' ? 'deliveryTitle' : 'pickupTitle';
-  const addressParts = [
-    handover?.relayName,
-    location.address,
-    getMunicipality(location.municipalityCode).name,
-  ];
   return {
     title: i18n.t(`reminder.${titleKey}`, { partnerName }),
     items: formatOrderTitle(order),
-    address: addressParts.filter(Boolean).join(', '),
+    address: formatPickupAddress(location, handover),
   };
 }
 

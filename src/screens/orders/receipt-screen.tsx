@@ -11,8 +11,8 @@ import {
   Text,
 } from '@/components/design-system';
 import { ReceiptCard } from '@/components/orders/receipt-card';
-import { getMunicipality } from '@/constants/municipalities';
 import { useReceipt } from '@/hooks/orders/use-receipt';
+import { formatAddress } from '@/lib/addresses';
 import type { Receipt } from '@/services/api/generated';
 
 export function ReceiptScreen({ route }: StaticScreenProps<{ orderId: string }>) {
@@ -39,7 +39,7 @@ function ReceiptParties({ receipt: { seller, customerName } }: { receipt: Receip
       <ListRow
         icon="storefront-outline"
         title={t('receipt.soldBy', { name: seller.legalName })}
-        subtitle={`${seller.address}, ${getMunicipality(seller.municipalityCode).name}`}
+        subtitle={formatAddress(seller)}
         detail={`SIRET ${seller.siret}`}
       />
       <ListRow icon="person-outline" title={t('receipt.orderedBy', { name: customerName })} />
