@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardChangesSheet } from '@/components/common/discard-changes-sheet';
 import { Button, Notice, ScrollScreen, Text } from '@/components/design-system';
 import { applicationSteps, useApplicationForm } from '@/hooks/business/use-application-form';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { createApplicationValues } from '@/lib/business-schemas';
 import type { Business, User } from '@/services/api/generated';
 
@@ -21,7 +21,7 @@ type ApplicationFormProps = { user: User; business: Business | null };
 export function ApplicationForm({ user, business }: ApplicationFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isUploading, setIsUploading] = useState(false);
   const { form, step, previousStep, nextStep, submission, openStep, submitStep } =
     useApplicationForm(createApplicationValues(user, business));
@@ -40,7 +40,7 @@ export function ApplicationForm({ user, business }: ApplicationFormProps) {
 
   function getDisabledReason() {
     if (step === 'location' && isUploading) return t('photos.uploading');
-    return nextStep || isOnline ? undefined : t('common.requiresConnection');
+    return nextStep ? undefined : offlineReason;
   }
 
   const footer = (

@@ -11,8 +11,8 @@ import {
   useAnnouncement,
 } from '@/components/design-system';
 import { useCreateWhatsAppCode, useDeleteWhatsAppLink } from '@/hooks/business/use-whatsapp-link';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { WhatsAppLink } from '@/services/api/generated';
 
@@ -20,7 +20,7 @@ import { WhatsAppCodeView } from './whatsapp-code-view';
 
 export function UnlinkedState({ pendingCode }: Pick<WhatsAppLink, 'pendingCode'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const now = useNow(1000);
   const codeCreation = useCreateWhatsAppCode();
   const remainingMs = pendingCode ? Date.parse(pendingCode.expiresAt) - now.getTime() : 0;
@@ -40,7 +40,7 @@ export function UnlinkedState({ pendingCode }: Pick<WhatsAppLink, 'pendingCode'>
       <Button
         label={t(`whatsApp.${state}.action`)}
         isLoading={codeCreation.isPending}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        disabledReason={offlineReason}
         onPress={() => codeCreation.mutate()}
       />
     </EmptyState>

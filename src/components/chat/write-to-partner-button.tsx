@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, showToast } from '@/components/design-system';
 import { useRequireAccount } from '@/hooks/account/use-require-account';
 import { useOpenConversation } from '@/hooks/chat/use-conversations';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -12,10 +11,9 @@ type WriteToPartnerButtonProps = { partnerId: string; label: string };
 
 /** Opens the conversation with a partner. Its owner sees no button. */
 export function WriteToPartnerButton({ partnerId, label }: WriteToPartnerButtonProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const isOwner = useCurrentUser()?.partner?.id === partnerId;
   const { mutate, isPending } = useOpenConversation();
 
@@ -33,7 +31,7 @@ export function WriteToPartnerButton({ partnerId, label }: WriteToPartnerButtonP
       icon="chatbubble-ellipses-outline"
       label={label}
       isLoading={isPending}
-      disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+      disabledReason={offlineReason}
       onPress={() => requireAccount(openConversation)}
     />
   );

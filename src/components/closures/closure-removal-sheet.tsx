@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, showToast } from '@/components/design-system';
 import { useRemoveClosure } from '@/hooks/schedules/use-closures';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { Closure } from '@/services/api/generated';
 
@@ -17,7 +17,7 @@ export function ClosureRemovalSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const removal = useRemoveClosure(closure.id);
 
   function handleSuccess() {
@@ -32,7 +32,7 @@ export function ClosureRemovalSheet({
       message={t('closures.removal.message')}
       confirmLabel={t('closures.removal.confirm')}
       isLoading={removal.isPending}
-      disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+      disabledReason={offlineReason}
       error={removal.error ? getErrorMessage(removal.error) : undefined}
       onConfirm={() => removal.mutate(undefined, { onSuccess: handleSuccess })}
       onClose={onClose}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardChangesSheet } from '@/components/common/discard-changes-sheet';
 import { Button, ConfirmSheet, Notice, ScrollScreen } from '@/components/design-system';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 type MutationState = Pick<UseMutationResult, 'error' | 'isPending' | 'isSuccess'>;
@@ -37,7 +37,7 @@ export function CatalogFormLayout(props: CatalogFormLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { errors, isDirty } = useFormState();
-  const offlineReason = useIsOnline() ? undefined : t('common.requiresConnection');
+  const offlineReason = useOfflineReason();
   const isPending = saveMutation.isPending || removal?.mutation.isPending;
   const isFinished = saveMutation.isSuccess || removal?.mutation.isSuccess;
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { phoneInputProps } from '@/components/account/input-props';
 import { Button, FormTextField, Notice, Sheet } from '@/components/design-system';
 import { useChooseHandover } from '@/hooks/farm-orders/use-farm-order-mutations';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { deliverySchema } from '@/lib/delivery-schema';
 import { formatHandoverTitle } from '@/lib/farm-orders';
 import { setFormErrors } from '@/services/api/error-messages';
@@ -33,7 +33,7 @@ export function DeliverySheet({
   ...sheetProps
 }: DeliverySheetProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const chooseHandover = useChooseHandover(orderId);
   const form = useForm({ resolver: zodResolver(deliverySchema), defaultValues });
   const rootError = form.formState.errors.root?.message;
@@ -54,7 +54,7 @@ export function DeliverySheet({
       <Button
         label={t('farmOrders.delivery.confirm')}
         isLoading={chooseHandover.isPending}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        disabledReason={offlineReason}
         onPress={submitForm}
       />
     </>

@@ -7,6 +7,7 @@ import { ReasonSheet } from '@/components/pro/reason-sheet';
 import { useCancelFarmOrder } from '@/hooks/farm-orders/use-farm-order-mutations';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import type { Order } from '@/services/api/generated';
 import { queueOrderChange } from '@/stores/outbox-store';
 
@@ -15,6 +16,7 @@ export function CompletionButtons({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isRelayOrder = order.handover?.mode === 'relay';
 
@@ -24,7 +26,7 @@ export function CompletionButtons({ order }: { order: Order }) {
         <Button
           icon="scan-outline"
           label={t('farmOrders.farmer.validateCode')}
-          disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+          disabledReason={offlineReason}
           onPress={() => navigation.navigate('Pickups')}
         />
       )}

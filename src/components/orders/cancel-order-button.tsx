@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '@/components/design-system';
 import { useCancelOrder } from '@/hooks/orders/use-cancel-order';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { Order } from '@/services/api/generated';
 
@@ -12,7 +12,7 @@ import type { Order } from '@/services/api/generated';
 export function CancelOrderButton({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const cancelOrder = useCancelOrder(order.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const subject = order.status === 'held' ? 'hold' : 'order';
@@ -44,7 +44,7 @@ export function CancelOrderButton({ order }: { order: Order }) {
         cancelLabel={t('orders.cancellation.keep')}
         isDestructive
         isLoading={cancelOrder.isPending}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        disabledReason={offlineReason}
         error={cancelOrder.error ? getErrorMessage(cancelOrder.error) : undefined}
         onConfirm={() => cancelOrder.mutate(undefined, { onSuccess: closeSheet })}
         onClose={closeSheet}

@@ -6,7 +6,7 @@ import { DiscardChangesSheet } from '@/components/common/discard-changes-sheet';
 import { Button, Card, Notice, ScrollScreen, showToast } from '@/components/design-system';
 import { PhotoField } from '@/components/photos/photo-field';
 import { useOrder } from '@/hooks/orders/use-order';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { OrderSummaryRow } from './order-summary-row';
@@ -28,7 +28,7 @@ export function FeedbackFormLayout(props: FeedbackFormLayoutProps) {
   const { isPending, isSuccess, error } = props.mutation;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { data: order } = useOrder(orderId);
   const [isUploading, setIsUploading] = useState(false);
   const uploadReason = isUploading ? t('photos.uploading') : undefined;
@@ -46,7 +46,7 @@ export function FeedbackFormLayout(props: FeedbackFormLayoutProps) {
       <Button
         label={submitLabel}
         isLoading={isPending}
-        disabledReason={isOnline ? uploadReason : t('common.requiresConnection')}
+        disabledReason={offlineReason ?? uploadReason}
         onPress={onSubmit}
       />
     </>

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, ScreenFooter } from '@/components/design-system';
 import { useShareStatement } from '@/hooks/payouts/use-payouts';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 export function StatementFooter({ payoutId }: { payoutId: string }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { mutate: shareStatement, isPending, error } = useShareStatement(payoutId);
 
   return (
@@ -17,7 +19,7 @@ export function StatementFooter({ payoutId }: { payoutId: string }) {
         icon="share-outline"
         label={t('payouts.detail.shareStatement')}
         isLoading={isPending}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        disabledReason={offlineReason}
         onPress={() => shareStatement()}
       />
     </ScreenFooter>

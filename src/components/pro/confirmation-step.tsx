@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Text } from '@/components/design-system';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 type ConfirmationStepProps = {
@@ -26,7 +26,7 @@ export function ConfirmationStep({
   children,
 }: ConfirmationStepProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   return (
     <>
       <Text color="secondaryText">{message}</Text>
@@ -36,7 +36,7 @@ export function ConfirmationStep({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={mutation.isPending}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        disabledReason={offlineReason}
         onPress={onConfirm}
       />
       <Button label={t('common.back')} variant="outline" onPress={onBack} />

@@ -7,6 +7,7 @@ import { BasketActionSheet } from '@/components/shop/basket-action-sheet';
 import { useChangeOccurrence } from '@/hooks/schedules/use-recurring-baskets';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { listOccurrenceActions } from '@/lib/basket-schedule';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { Occurrence, RecurringBasket } from '@/services/api/generated';
@@ -36,6 +37,7 @@ function UnpublishedOccurrenceSheet({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const change = useChangeOccurrence(recurringBasket.id);
   const [quantity, setQuantity] = useState(occurrence.quantity);
   const wasSkipped = occurrence.status === 'skipped';
@@ -61,7 +63,7 @@ function UnpublishedOccurrenceSheet({
         label={t(wasSkipped ? 'recurring.day.restore' : 'basketForm.save')}
         isLoading={isSaving}
         disabled={isSkipping}
-        disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+        disabledReason={offlineReason}
         onPress={() => saveOccurrence(false)}
       />
       {!wasSkipped && (

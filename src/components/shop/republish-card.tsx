@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ConfirmSheet, ListRow } from '@/components/design-system';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getDayOffset } from '@/lib/dates';
 import type { ShopBasket } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
@@ -44,7 +44,7 @@ function RepublishSheet({ basket, onClose }: { basket: ShopBasket; onClose: () =
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const publication = useBasketPublication(basket, onClose);
 
   function openForm() {
@@ -59,7 +59,7 @@ function RepublishSheet({ basket, onClose }: { basket: ShopBasket; onClose: () =
       message={t('shop.republish.message', { price: formatPrice(basket.priceCents) })}
       confirmLabel={t('basketForm.publish')}
       isLoading={publication.isPending}
-      disabledReason={isOnline ? undefined : t('common.requiresConnection')}
+      disabledReason={offlineReason}
       error={publication.errorMessage}
       onConfirm={publication.publishBasket}
       onClose={onClose}

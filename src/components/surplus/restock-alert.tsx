@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, playHaptic, showToast } from '@/components/design-system';
 import { useRequireAccount } from '@/hooks/account/use-require-account';
 import { useRestockAlert } from '@/hooks/surplus/use-restock-alert';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { requestPermission, usePermission } from '@/hooks/use-permission';
 import { getErrorMessage } from '@/services/api/error-messages';
 
@@ -16,7 +16,7 @@ type RestockAlertProps = {
 
 export function RestockAlert({ basketId, soldOutNotice }: RestockAlertProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const requireAccount = useRequireAccount();
   const canNotify = usePermission('systemNotifications') === 'granted';
   const { isSubscribed, setSubscribed } = useRestockAlert(basketId, (error) =>
@@ -29,7 +29,6 @@ export function RestockAlert({ basketId, soldOutNotice }: RestockAlertProps) {
     void requestPermission('systemNotifications');
   }
 
-  const disabledReason = isOnline ? undefined : t('common.requiresConnection');
   if (!isSubscribed) {
     return (
       <>
@@ -37,7 +36,7 @@ export function RestockAlert({ basketId, soldOutNotice }: RestockAlertProps) {
         <Button
           icon="notifications-outline"
           label={t('restock.subscribe')}
-          disabledReason={disabledReason}
+          disabledReason={offlineReason}
           onPress={() => requireAccount(addAlert)}
         />
       </>
@@ -55,7 +54,7 @@ export function RestockAlert({ basketId, soldOutNotice }: RestockAlertProps) {
         variant="outline"
         icon="notifications-off-outline"
         label={t('restock.unsubscribe')}
-        disabledReason={disabledReason}
+        disabledReason={offlineReason}
         onPress={() => setSubscribed(false)}
       />
     </>

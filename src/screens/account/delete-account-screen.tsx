@@ -15,7 +15,7 @@ import {
 import { DataExportRow } from '@/components/privacy/data-export-row';
 import { DeletionBlockers, DeletionConsequences } from '@/components/privacy/deletion-details';
 import { useDeleteAccount, useDeletionBlockers } from '@/hooks/account/use-privacy';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { IdentityProof } from '@/services/api/generated';
 
@@ -49,7 +49,7 @@ function DeletionFooter({ isBlocked }: { isBlocked: boolean }) {
   const deletion = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const offlineReason = useIsOnline() ? undefined : t('common.requiresConnection');
+  const offlineReason = useOfflineReason();
 
   async function deleteAccount(proof: IdentityProof) {
     await deletion.mutateAsync(proof);

@@ -11,11 +11,13 @@ import {
 import { ScannerPanel } from '@/components/pickups/scanner-panel';
 import { usePickupValidation } from '@/hooks/pickups/use-pickup-validation';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 export function PickupsScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const validation = usePickupValidation();
   const { code, status, order, error } = validation;
   const rejectionCode = getRejectionCode(error);
@@ -40,7 +42,7 @@ export function PickupsScreen() {
       <ScannerPanel onScan={validation.handleScan} />
       <CodeInput
         label={t('pickups.codeLabel')}
-        hint={isOnline ? undefined : t('common.requiresConnection')}
+        hint={offlineReason}
         value={code}
         autoComplete="off"
         readOnly={!isOnline || isPending || !!order}
