@@ -5,7 +5,7 @@ import { createNotification } from '@/dev/test-utilities/fixtures/notifications'
 import { createPaidOrder } from '@/dev/test-utilities/fixtures/orders';
 import { mockApi } from '@/dev/test-utilities/mock-api';
 import { mockMissedNotifications } from '@/dev/test-utilities/mock-installation';
-import { createReminder, type ScheduledOrder } from '@/hooks/reminders/reminders';
+import { createReminder, type ReminderOrder } from '@/hooks/reminders/reminders';
 import { updatePickupCode } from '@/stores/pickup-code-store';
 import { clearAccountData, startSession } from '@/stores/store-lifecycle';
 
@@ -15,7 +15,7 @@ let systemNotifications: FakeSystemNotifications;
 
 async function setUpReminder() {
   updatePickupCode(createPaidOrder());
-  await createReminder(createPaidOrder() as ScheduledOrder);
+  await createReminder(createPaidOrder() as ReminderOrder);
 }
 
 beforeEach(() => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Notice } from '@/components/design-system';
-import { PartnerStatusBadge } from '@/components/pro/partner-order-row';
+import { PartnerOrderStatusBadge } from '@/components/pro/partner-order-row';
 import type { FarmOrder } from '@/lib/farm-orders';
 import { useUnsentOrderEntry, type FarmOrderEntry } from '@/stores/outbox-store';
 
@@ -9,7 +9,7 @@ import { useUnsentOrderEntry, type FarmOrderEntry } from '@/stores/outbox-store'
 export function FarmerStatusBadge({ order }: { order: FarmOrder }) {
   const { t } = useTranslation();
   const unsentEntry = useUnsentOrderEntry(order.id);
-  if (!unsentEntry) return <PartnerStatusBadge order={order} />;
+  if (!unsentEntry) return <PartnerOrderStatusBadge order={order} />;
   return <Badge icon="cloud-upload-outline" tone="neutral" label={t('chat.statuses.queued')} />;
 }
 

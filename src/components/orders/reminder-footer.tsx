@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Button, ChipGroup, Notice, showToast } from '@/components/design-system';
-import type { ScheduledOrder } from '@/hooks/reminders/reminders';
+import type { ReminderOrder } from '@/hooks/reminders/reminders';
 import { useCreateReminder, useReminder } from '@/hooks/reminders/use-reminder';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNow } from '@/hooks/use-now';
@@ -17,7 +17,7 @@ export function useReminderFooter(orderId: string): ReactNode {
   return <ReminderFooter order={{ ...order, window: order.window, location: order.location }} />;
 }
 
-function ReminderFooter({ order }: { order: ScheduledOrder }) {
+function ReminderFooter({ order }: { order: ReminderOrder }) {
   const { t } = useTranslation();
   const { formatInlineDay, formatTime } = useFormatters();
   const reminder = useReminder(order.id);

@@ -25,13 +25,13 @@ export function PartnerOrderRow({ order, onPress }: { order: Order; onPress?: ()
       title={formatOrderTitle(order)}
       subtitle={order.customerName}
       detail={order.window && formatWindow(order.window)}
-      trailing={<PartnerStatusBadge order={order} />}
+      trailing={<PartnerOrderStatusBadge order={order} />}
       onPress={onPress}
     />
   );
 }
 
-export function PartnerStatusBadge({ order }: { order: Order }) {
+export function PartnerOrderStatusBadge({ order }: { order: Order }) {
   const { t } = useTranslation();
   if (order.status === 'paid') {
     return <Badge icon="time-outline" tone="warning" label={t('pro.toHandOver')} />;

@@ -9,7 +9,7 @@ import { getAppServices } from '@/services/app-services';
 import { removeReminder, updateReminder, useNotificationStore } from '@/stores/notification-store';
 import { usePickupCodeStore } from '@/stores/pickup-code-store';
 
-export type ScheduledOrder = Order & { window: TimeWindow; location: Location };
+export type ReminderOrder = Order & { window: TimeWindow; location: Location };
 
 const LEAD_TIME_MS = 60 * 60_000;
 
@@ -18,7 +18,7 @@ function getNotificationKey(orderId: string): string {
 }
 
 /** The texts never hold the pickup code: a lock screen shows them, and calendars are shared. */
-function describeOrder(order: ScheduledOrder) {
+function describeOrder(order: ReminderOrder) {
   const { handover, location, partnerName } = order;
   const titleKey = handover?.mode === 'delivery' ? 'deliveryTitle' : 'pickupTitle';
   return {
@@ -28,7 +28,7 @@ function describeOrder(order: ScheduledOrder) {
   };
 }
 
-async function scheduleNotification(order: ScheduledOrder): Promise<void> {
+async function scheduleNotification(order: ReminderOrder): Promise<void> {
   if ((await requestPermission('systemNotifications')) !== 'granted') return;
 
   const startMs = Date.parse(order.window.start);
@@ -47,7 +47,7 @@ async function scheduleNotification(order: ScheduledOrder): Promise<void> {
   updateReminder(order.id, { notificationTime: new Date(timeMs).toISOString() });
 }
 
-async function addCalendarEvent(order: ScheduledOrder): Promise<void> {
+async function addCalendarEvent(order: ReminderOrder): Promise<void> {
   const { title, items, address } = describeOrder(order);
   const hasCalendarEvent = await getAppServices().calendar.addEvent({
     title,
@@ -60,7 +60,7 @@ async function addCalendarEvent(order: ScheduledOrder): Promise<void> {
 }
 
 /** Creates the parts of the reminder that are missing. Each works without the other. */
-export async function createReminder(order: ScheduledOrder): Promise<void> {
+export async function createReminder(order: ReminderOrder): Promise<void> {
   const existing = useNotificationStore.getState().remindersByOrderId[order.id];
   try {
     if (!existing?.notificationTime) await scheduleNotification(order);
