@@ -59,7 +59,7 @@ func (s *Service) SignUp(ctx context.Context, input SignUpInput) (SignedSession,
 }
 
 func parseNewProfile(profile NewProfile, violations apperror.Violations) NewProfile {
-	profile.DisplayName = parseDisplayName(profile.DisplayName, violations)
+	profile.DisplayName = violations.ParseRequiredLine("displayName", profile.DisplayName)
 	profile.Language = cmp.Or(profile.Language, localization.French)
 	validateMunicipality(profile.MunicipalityCode, violations)
 	return profile

@@ -3,7 +3,6 @@ package accounts
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -46,7 +45,7 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (User, error) {
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update ProfileUpdate) (User, error) {
 	violations := apperror.Violations{}
 	if update.DisplayName != nil {
-		update.DisplayName = new(parseDisplayName(*update.DisplayName, violations))
+		update.DisplayName = new(violations.ParseRequiredLine("displayName", *update.DisplayName))
 	}
 	if update.MunicipalityCode != nil {
 		validateMunicipality(*update.MunicipalityCode, violations)
@@ -66,14 +65,6 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update Pr
 		return User{}, fmt.Errorf("update profile of user %s: %w", userID, err)
 	}
 	return user, nil
-}
-
-func parseDisplayName(text string, violations apperror.Violations) string {
-	displayName := strings.Join(strings.Fields(text), " ")
-	if displayName == "" {
-		violations.Add("displayName", apperror.Required)
-	}
-	return displayName
 }
 
 func validateMunicipality(code string, violations apperror.Violations) {

@@ -43,6 +43,16 @@ func (v Violations) AddLimit(field string, reason Reason, limit int) {
 	v[field] = Violation{Reason: reason, Limit: &limit}
 }
 
+// ParseRequiredLine returns text with its white space collapsed, and records field as Required if
+// nothing remains.
+func (v Violations) ParseRequiredLine(field, text string) string {
+	line := strings.Join(strings.Fields(text), " ")
+	if line == "" {
+		v.Add(field, Required)
+	}
+	return line
+}
+
 // Err returns an InvalidInput error that names every violation, or nil if there is none.
 func (v Violations) Err() error {
 	if len(v) == 0 {

@@ -59,14 +59,11 @@ func (s *Service) ParseBasketInput(ctx context.Context, tx *database.Tx, shop pa
 	if err := shop.RequireApproved(); err != nil {
 		return BasketInput{}, err
 	}
-	input.Title = strings.Join(strings.Fields(input.Title), " ")
 	input.Description = strings.TrimSpace(input.Description)
 
 	now := s.Clock.Now()
 	violations := apperror.Violations{}
-	if input.Title == "" {
-		violations.Add("title", apperror.Required)
-	}
+	input.Title = violations.ParseRequiredLine("title", input.Title)
 	if maxPriceCents := money.CalculateMaxPriceCents(input.OriginalValueCents); input.PriceCents > maxPriceCents {
 		violations.AddLimit("priceCents", reasonDiscountTooSmall, maxPriceCents)
 	}

@@ -3,7 +3,6 @@ package catalog
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -96,12 +95,9 @@ func (s *Service) parseProductInput(ctx context.Context, farm partners.Partner, 
 	if err := farm.RequireApproved(); err != nil {
 		return ProductInput{}, err
 	}
-	input.Name = strings.Join(strings.Fields(input.Name), " ")
 
 	violations := apperror.Violations{}
-	if input.Name == "" {
-		violations.Add("name", apperror.Required)
-	}
+	input.Name = violations.ParseRequiredLine("name", input.Name)
 	if input.AvailableFrom != nil {
 		leadTime := input.AvailableFrom.Sub(clock.GetDayStart(s.Clock.Now()))
 		if leadTime < 0 {

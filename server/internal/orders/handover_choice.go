@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -102,14 +101,8 @@ func (o Order) IsOfferAvailable(offer HandoverOffer, now time.Time) bool {
 func parseDelivery(input Delivery) (Delivery, error) {
 	violations := apperror.Violations{}
 	delivery := Delivery{
-		Address:  strings.Join(strings.Fields(input.Address), " "),
-		Landmark: strings.Join(strings.Fields(input.Landmark), " "),
-	}
-	if delivery.Address == "" {
-		violations.Add("delivery.address", apperror.Required)
-	}
-	if delivery.Landmark == "" {
-		violations.Add("delivery.landmark", apperror.Required)
+		Address:  violations.ParseRequiredLine("delivery.address", input.Address),
+		Landmark: violations.ParseRequiredLine("delivery.landmark", input.Landmark),
 	}
 	var isValid bool
 	if delivery.PhoneNumber, isValid = phonenumber.Parse(input.PhoneNumber); !isValid {

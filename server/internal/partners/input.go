@@ -42,7 +42,7 @@ func parseApplicationInput(input ApplicationInput) (ApplicationInput, error) {
 	violations := apperror.Violations{}
 	input.ProfileInput = parseProfileInput(input.ProfileInput, violations)
 	input.BankAccount = parseBankAccountFields(input.BankAccount, violations)
-	input.LegalName = parseRequiredLine("legalName", input.LegalName, violations)
+	input.LegalName = violations.ParseRequiredLine("legalName", input.LegalName)
 	if input.SIRET = strings.Join(strings.Fields(input.SIRET), ""); !isValidSIRET(input.SIRET) {
 		violations.Add("siret", apperror.Invalid)
 	}
@@ -50,8 +50,8 @@ func parseApplicationInput(input ApplicationInput) (ApplicationInput, error) {
 }
 
 func parseProfileInput(input ProfileInput, violations apperror.Violations) ProfileInput {
-	input.Name = parseRequiredLine("name", input.Name, violations)
-	input.Address = parseRequiredLine("address", input.Address, violations)
+	input.Name = violations.ParseRequiredLine("name", input.Name)
+	input.Address = violations.ParseRequiredLine("address", input.Address)
 	input.Description = strings.TrimSpace(input.Description)
 	var ok bool
 	if input.AlertEmail, ok = mail.ParseAddress(input.AlertEmail); !ok {
@@ -80,15 +80,7 @@ func parseBankAccountFields(input BankAccount, violations apperror.Violations) B
 	} else if err != nil {
 		violations.Add("iban", apperror.Invalid)
 	}
-	return BankAccount{HolderName: parseRequiredLine("holderName", input.HolderName, violations), IBAN: number}
-}
-
-func parseRequiredLine(field, text string, violations apperror.Violations) string {
-	line := strings.Join(strings.Fields(text), " ")
-	if line == "" {
-		violations.Add(field, apperror.Required)
-	}
-	return line
+	return BankAccount{HolderName: violations.ParseRequiredLine("holderName", input.HolderName), IBAN: number}
 }
 
 // isValidSIRET applies the Luhn check, and refuses the all-zero number that would pass it.
