@@ -15,25 +15,25 @@ import (
 // cancellationNotice is how long before the slot a customer can last cancel a paid surplus order.
 const cancellationNotice = 2 * time.Hour
 
-// closure describes how an order ends without a handover.
-type closure struct {
+// termination describes how an order ends without a handover.
+type termination struct {
 	actor         Actor
 	reason        Reason
 	note          *string
 	shouldRestock bool
 }
 
-// newPartnerClosure requires the reason that the customer will read.
-func newPartnerClosure(reason string) (closure, error) {
+// newPartnerTermination requires the reason that the customer will read.
+func newPartnerTermination(reason string) (termination, error) {
 	note := strings.TrimSpace(reason)
 	if note == "" {
-		return closure{}, apperror.NewFieldError("reason", apperror.Required)
+		return termination{}, apperror.NewFieldError("reason", apperror.Required)
 	}
-	return closure{actor: ActorPartner, reason: ReasonPartnerCancelled, note: &note}, nil
+	return termination{actor: ActorPartner, reason: ReasonPartnerCancelled, note: &note}, nil
 }
 
-func (c closure) toTransition(status Status) transition {
-	return transition{status: status, actor: c.actor, reason: &c.reason, note: c.note}
+func (t termination) toTransition(status Status) transition {
+	return transition{status: status, actor: t.actor, reason: &t.reason, note: t.note}
 }
 
 // CancelOrder ends an order at its customer's request, with a full refund if it was paid.
@@ -49,7 +49,7 @@ func (s *Service) CancelOrder(ctx context.Context, customerID, orderID uuid.UUID
 		if err := order.checkCancellable(s.Clock.Now()); err != nil {
 			return err
 		}
-		return s.closeOrder(ctx, tx, &order, closure{actor: ActorCustomer, reason: ReasonCustomerCancelled, shouldRestock: true})
+		return s.closeOrder(ctx, tx, &order, termination{actor: ActorCustomer, reason: ReasonCustomerCancelled, shouldRestock: true})
 	})
 	if err != nil {
 		return Order{}, fmt.Errorf("cancel order %s: %w", orderID, err)
@@ -79,20 +79,20 @@ func (o Order) checkCancellable(now time.Time) error {
 }
 
 // closeOrder cancels an unpaid order or refunds a paid one. A restock needs the basket's lock.
-func (s *Service) closeOrder(ctx context.Context, tx *database.Tx, order *Order, closure closure) error {
-	if closure.shouldRestock && order.BasketID != nil {
+func (s *Service) closeOrder(ctx context.Context, tx *database.Tx, order *Order, termination termination) error {
+	if termination.shouldRestock && order.BasketID != nil {
 		if err := s.Catalog.IncrementStock(ctx, tx, *order.BasketID, order.Quantity); err != nil {
 			return err
 		}
 	}
 	if order.PaidAt != nil {
-		return s.refundOrder(ctx, tx, order, closure)
+		return s.refundOrder(ctx, tx, order, termination)
 	}
-	return s.applyTransition(ctx, tx, order, closure.toTransition(StatusCancelled))
+	return s.applyTransition(ctx, tx, order, termination.toTransition(StatusCancelled))
 }
 
-func (s *Service) refundOrder(ctx context.Context, tx *database.Tx, order *Order, closure closure) error {
-	if err := s.applyTransition(ctx, tx, order, closure.toTransition(StatusRefunded)); err != nil {
+func (s *Service) refundOrder(ctx context.Context, tx *database.Tx, order *Order, termination termination) error {
+	if err := s.applyTransition(ctx, tx, order, termination.toTransition(StatusRefunded)); err != nil {
 		return err
 	}
 	order.RefundedCents = order.TotalCents

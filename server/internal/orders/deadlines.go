@@ -18,7 +18,7 @@ const (
 	noShowGracePeriod = 30 * time.Minute
 )
 
-var expiryClosure = closure{actor: ActorSystem, reason: ReasonPaymentExpired, shouldRestock: true}
+var expiryTermination = termination{actor: ActorSystem, reason: ReasonPaymentExpired, shouldRestock: true}
 
 func (o Order) isExpired(now time.Time) bool {
 	if o.ExpiresAt == nil {
@@ -51,7 +51,7 @@ func (s *Service) expireOrder(ctx context.Context, orderID uuid.UUID) error {
 		if order.Status == StatusRequested {
 			return s.applyTransition(ctx, tx, &order, transition{status: StatusDeclined, actor: ActorSystem, reason: new(ReasonNoAnswer)})
 		}
-		return s.closeOrder(ctx, tx, &order, expiryClosure)
+		return s.closeOrder(ctx, tx, &order, expiryTermination)
 	})
 }
 

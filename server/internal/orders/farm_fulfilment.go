@@ -19,7 +19,7 @@ func (s *Service) CompleteFarmOrder(ctx context.Context, farmID, orderID, client
 // CancelFarmOrder ends an answered order at the farmer's request, with a full refund if it was paid.
 // It also ends one whose payment is pending: its charge, if any, is refunded.
 func (s *Service) CancelFarmOrder(ctx context.Context, farmID, orderID uuid.UUID, reason string) (Order, error) {
-	closure, err := newPartnerClosure(reason)
+	termination, err := newPartnerTermination(reason)
 	if err != nil {
 		return Order{}, err
 	}
@@ -27,7 +27,7 @@ func (s *Service) CancelFarmOrder(ctx context.Context, farmID, orderID uuid.UUID
 		if err := order.checkCancellableByFarmer(); err != nil {
 			return err
 		}
-		return s.closeOrder(ctx, tx, order, closure)
+		return s.closeOrder(ctx, tx, order, termination)
 	})
 }
 

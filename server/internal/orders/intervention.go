@@ -50,7 +50,7 @@ func (s *Service) RefundUncollectedOrder(ctx context.Context, administratorID, o
 		if !order.IsUncollected() {
 			return apperror.New(apperror.InvalidTransition, "order with status %s is not awaiting a handover", order.Status)
 		}
-		return s.refundOrder(ctx, tx, order, closure{actor: ActorAdministrator, reason: ReasonSupportRefund, note: &reason})
+		return s.refundOrder(ctx, tx, order, termination{actor: ActorAdministrator, reason: ReasonSupportRefund, note: &reason})
 	})
 }
 

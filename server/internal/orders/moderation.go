@@ -15,7 +15,7 @@ func (s *Service) RemoveBasket(ctx context.Context, tx *database.Tx, basketID uu
 		return err
 	}
 	return s.closeBasketOrders(ctx, tx, basketID, []Status{StatusHeld},
-		closure{actor: ActorAdministrator, reason: ReasonOfferWithdrawn, shouldRestock: true})
+		termination{actor: ActorAdministrator, reason: ReasonOfferWithdrawn, shouldRestock: true})
 }
 
 // CancelUnpaidOrdersOfPartner also cancels an order whose payment is pending: its charge, if any, is refunded.
@@ -34,7 +34,7 @@ func (s *Service) CancelUnpaidOrdersOfPartner(ctx context.Context, tx *database.
 		return fmt.Errorf("lock unpaid orders of partner %s: %w", partnerID, err)
 	}
 	for _, order := range orders {
-		err := s.closeOrder(ctx, tx, &order, closure{actor: ActorAdministrator, reason: ReasonPartnerUnavailable, shouldRestock: true})
+		err := s.closeOrder(ctx, tx, &order, termination{actor: ActorAdministrator, reason: ReasonPartnerUnavailable, shouldRestock: true})
 		if err != nil {
 			return err
 		}

@@ -149,7 +149,7 @@ func (s *Service) applyCharge(ctx context.Context, tx *database.Tx, attempt paym
 		issueReceipt(tx, order)
 		err = s.applyTransition(ctx, tx, &order, transition{status: StatusPaid, actor: ActorCustomer})
 	} else {
-		err = s.refundOrder(ctx, tx, &order, closure{actor: ActorSystem, reason: *order.StatusReason, note: order.StatusNote})
+		err = s.refundOrder(ctx, tx, &order, termination{actor: ActorSystem, reason: *order.StatusReason, note: order.StatusNote})
 	}
 	return order, err
 }

@@ -90,7 +90,7 @@ func (s *Service) reuseHold(ctx context.Context, tx *database.Tx, orderID uuid.U
 	case hold.IsPaymentPending && hold.Quantity != quantity:
 		return false, paymentPendingError{orderID}
 	case !hold.IsPaymentPending && hold.isExpired(s.Clock.Now()):
-		return false, s.closeOrder(ctx, tx, &hold, expiryClosure)
+		return false, s.closeOrder(ctx, tx, &hold, expiryTermination)
 	default:
 		return true, s.changeHoldQuantity(ctx, tx, hold, quantity)
 	}

@@ -17,7 +17,7 @@ func (s *Service) WithdrawBasket(ctx context.Context, shopID, basketID uuid.UUID
 			return err
 		}
 		return s.closeBasketOrders(ctx, tx, basketID, []Status{StatusHeld},
-			closure{actor: ActorPartner, reason: ReasonOfferWithdrawn, shouldRestock: true})
+			termination{actor: ActorPartner, reason: ReasonOfferWithdrawn, shouldRestock: true})
 	})
 	if err != nil {
 		return catalog.ShopBasket{}, fmt.Errorf("withdraw basket %s: %w", basketID, err)
@@ -28,7 +28,7 @@ func (s *Service) WithdrawBasket(ctx context.Context, shopID, basketID uuid.UUID
 // CancelBasketOrders stops the sale of a basket, cancels its holds and refunds its paid orders.
 // Nothing is restocked, because the shop no longer has the goods.
 func (s *Service) CancelBasketOrders(ctx context.Context, shopID, basketID uuid.UUID, reason string) (catalog.ShopBasket, error) {
-	closure, err := newPartnerClosure(reason)
+	termination, err := newPartnerTermination(reason)
 	if err != nil {
 		return catalog.ShopBasket{}, err
 	}
@@ -36,7 +36,7 @@ func (s *Service) CancelBasketOrders(ctx context.Context, shopID, basketID uuid.
 		if err := s.Catalog.StopSale(ctx, tx, shopID, basketID, catalog.ActionCancelOrders); err != nil {
 			return err
 		}
-		return s.closeBasketOrders(ctx, tx, basketID, []Status{StatusHeld, StatusPaid}, closure)
+		return s.closeBasketOrders(ctx, tx, basketID, []Status{StatusHeld, StatusPaid}, termination)
 	})
 	if err != nil {
 		return catalog.ShopBasket{}, fmt.Errorf("cancel orders of basket %s: %w", basketID, err)
@@ -45,7 +45,7 @@ func (s *Service) CancelBasketOrders(ctx context.Context, shopID, basketID uuid.
 }
 
 // closeBasketOrders also closes a hold whose payment is pending: its charge, if any, is refunded.
-func (s *Service) closeBasketOrders(ctx context.Context, tx *database.Tx, basketID uuid.UUID, statuses []Status, closure closure) error {
+func (s *Service) closeBasketOrders(ctx context.Context, tx *database.Tx, basketID uuid.UUID, statuses []Status, termination termination) error {
 	orders, err := queryOrders(ctx, tx, `
 		WHERE basket_id = $1 AND status IN ('held', 'paid') AND status = ANY($2)
 		ORDER BY id FOR NO KEY UPDATE OF orders`, basketID, statuses)
@@ -53,7 +53,7 @@ func (s *Service) closeBasketOrders(ctx context.Context, tx *database.Tx, basket
 		return err
 	}
 	for _, order := range orders {
-		if err := s.closeOrder(ctx, tx, &order, closure); err != nil {
+		if err := s.closeOrder(ctx, tx, &order, termination); err != nil {
 			return err
 		}
 	}
