@@ -4,12 +4,11 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
+
+	"katouri/server/internal/money"
 )
 
-const (
-	noBreakSpace       = "\u00a0"
-	thousandthsPerUnit = 1000
-)
+const noBreakSpace = "\u00a0"
 
 var (
 	decimalSeparators   = map[string]string{French: ",", English: "."}
@@ -26,9 +25,9 @@ func (l Localizer) FormatPrice(cents int) string {
 
 // FormatQuantity returns "1,25 kg" or "2 bottes". unit is "kg", "piece" or "bunch".
 func (l Localizer) FormatQuantity(thousandths int, unit string) string {
-	wholeUnits := thousandths / thousandthsPerUnit
+	wholeUnits := thousandths / money.ThousandthsPerUnit
 	quantity := l.formatInteger(wholeUnits)
-	if fraction := thousandths % thousandthsPerUnit; fraction > 0 {
+	if fraction := thousandths % money.ThousandthsPerUnit; fraction > 0 {
 		quantity += decimalSeparators[l.Language] + strings.TrimRight(fmt.Sprintf("%03d", fraction), "0")
 	}
 	return l.Translate("units."+unit, Data{"Quantity": quantity, "Count": wholeUnits})

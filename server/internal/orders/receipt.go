@@ -11,9 +11,8 @@ import (
 	"katouri/server/internal/catalog"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/database"
+	"katouri/server/internal/money"
 )
-
-const thousandthsPerBasket = 1000
 
 // Receipt is the customer's record of a payment.
 type Receipt struct {
@@ -54,7 +53,7 @@ func (r Receipt) FormatNumber() string {
 // ListLines leaves out the products of which the farmer accepted nothing.
 func (o Order) ListLines() (lines []ReceiptLine) {
 	if o.Farm == nil {
-		return []ReceiptLine{{o.Title, o.Quantity * thousandthsPerBasket, nil, o.UnitPriceCents, o.SubtotalCents}}
+		return []ReceiptLine{{o.Title, o.Quantity * money.ThousandthsPerUnit, nil, o.UnitPriceCents, o.SubtotalCents}}
 	}
 	for _, line := range o.Farm.Lines {
 		if quantity := line.GetQuantityThousandths(); quantity > 0 {

@@ -9,6 +9,7 @@ import (
 	"katouri/server/internal/database"
 	"katouri/server/internal/localization"
 	"katouri/server/internal/mail"
+	"katouri/server/internal/money"
 	"katouri/server/internal/municipalities"
 )
 
@@ -51,7 +52,7 @@ func (r Receipt) buildMessage() mail.Message {
 
 func (o Order) buildLineRows(localizer localization.Localizer) (rows []mail.Row) {
 	for _, line := range o.ListLines() {
-		quantity := strconv.Itoa(line.QuantityThousandths / thousandthsPerBasket)
+		quantity := strconv.Itoa(line.QuantityThousandths / money.ThousandthsPerUnit)
 		if line.Unit != nil {
 			quantity = localizer.FormatQuantity(line.QuantityThousandths, string(*line.Unit))
 		}
