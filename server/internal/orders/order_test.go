@@ -51,10 +51,17 @@ func TestPaidOrderAllowsCancellationUntilDeadline(t *testing.T) {
 	s := createSurplusScenario(t)
 
 	order := s.customer.CreatePaidOrder(s.basket.ID)
+
 	assert.Equal(t, testserver.BuildTime(16, 0), *order.CancellableUntil)
 	assert.Contains(t, order.AllowedActions, api.OrderActionCancel)
+}
+
+func TestPaidOrderOffersNoCancellationAfterDeadline(t *testing.T) {
+	s := createSurplusScenario(t)
+	order := s.customer.CreatePaidOrder(s.basket.ID)
 
 	s.server.Clock.Set(testserver.BuildTime(16, 1))
+
 	assert.NotContains(t, s.customer.GetOrder(order.ID).AllowedActions, api.OrderActionCancel)
 }
 
