@@ -61,6 +61,10 @@ func startDeployment(ctx context.Context, firstPort int) (*deployment, error) {
 
 // recreateDatabase replaces the database of the previous run, which stays until then for inspection.
 func recreateDatabase(ctx context.Context, name string) (*pgx.Conn, error) {
+	templateName, err := devdb.EnsureTemplate(ctx)
+	if err != nil {
+		return nil, err
+	}
 	cluster, err := devdb.ConnectCluster(ctx)
 	if err != nil {
 		return nil, err
@@ -69,7 +73,7 @@ func recreateDatabase(ctx context.Context, name string) (*pgx.Conn, error) {
 	if err := cluster.DropDatabase(ctx, name); err != nil {
 		return nil, err
 	}
-	if err := cluster.EnsureDatabase(ctx, name, "template0"); err != nil {
+	if err := cluster.EnsureDatabase(ctx, name, templateName); err != nil {
 		return nil, err
 	}
 	return pgx.Connect(ctx, cluster.BuildURL(name))

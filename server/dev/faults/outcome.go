@@ -46,9 +46,6 @@ func storeJournal(ctx context.Context, connection *pgx.Conn, entries []entry) er
 	_, err := connection.Exec(ctx, `
 		CREATE TABLE journal AS
 		SELECT * FROM ROWS FROM (jsonb_to_recordset($1) AS (kind text, id uuid, sequence integer)) WITH ORDINALITY`, entries)
-	if err == nil {
-		_, err = connection.Exec(ctx, `ANALYZE`)
-	}
 	return err
 }
 
