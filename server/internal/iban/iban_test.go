@@ -11,9 +11,9 @@ import (
 
 func TestParseNormalizesSpacesAndLetterCase(t *testing.T) {
 	for text, expected := range map[string]string{
-		"FR7630006000011234567890189":          "FR7630006000011234567890189",
+		"FR7630006000011234567890189":           "FR7630006000011234567890189",
 		"\tfr14 2004 1010 0505 0001 3m02 606\n": "FR1420041010050500013M02606",
-		"BE68\u00a05390-0754-7034":             "BE68539007547034",
+		"BE68\u00a05390-0754-7034":              "BE68539007547034",
 	} {
 		number, err := iban.Parse(text)
 
