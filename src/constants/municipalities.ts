@@ -1,7 +1,7 @@
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- go:embed needs it under server/.
 import municipalityData from '../../server/internal/municipalities/municipalities.json';
 
-export type Municipality = (typeof municipalityData)[number];
+type Municipality = (typeof municipalityData)[number];
 
 /** The 22 municipalities of French Guiana, by name. The server embeds the same file. */
 export const municipalities: readonly Municipality[] = [...municipalityData].sort((first, second) =>

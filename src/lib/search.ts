@@ -1,5 +1,5 @@
 /** Folds case, accents and ligatures, and turns hyphens and apostrophes into spaces. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

@@ -15,7 +15,7 @@ import { useSubmitApplication } from './use-business';
 
 export const applicationSteps = ['business', 'location', 'bank'] as const;
 
-export type ApplicationStep = (typeof applicationSteps)[number];
+type ApplicationStep = (typeof applicationSteps)[number];
 
 const fieldNamesByStep: Record<ApplicationStep, (keyof ApplicationValues)[]> = {
   business: ['type', 'name', 'legalName', 'siret', 'alertEmail'],
