@@ -26,9 +26,14 @@ func loadBundle() *i18n.Bundle {
 	bundle := i18n.NewBundle(language.French)
 	paths, _ := fs.Glob(messageFiles, "messages/*.json") // Fails only for a malformed pattern.
 	for _, path := range paths {
-		if _, err := bundle.LoadMessageFileFS(messageFiles, path); err != nil {
+		file, err := bundle.LoadMessageFileFS(messageFiles, path)
+		if err != nil {
 			panic(fmt.Errorf("load %s: %w", path, err))
 		}
+		for _, message := range file.Messages {
+			message.Many = message.Other // French selects this form for whole millions.
+		}
+		bundle.MustAddMessages(file.Tag, file.Messages...)
 	}
 	return bundle
 }

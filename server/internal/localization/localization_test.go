@@ -73,3 +73,9 @@ func TestFormatWindowNamesBothDaysAcrossMidnight(t *testing.T) {
 	assert.Equal(t, "Tuesday 12 January, 23:00 – Wednesday 13 January, 01:00",
 		New(English).FormatWindow(start, start.Add(2*time.Hour)))
 }
+
+func TestFrenchMillionUsesThePluralText(t *testing.T) {
+	text := New(French).Translate("website.remaining", Data{"Count": 1_000_000})
+
+	assert.Equal(t, "1000000 disponibles", text)
+}
