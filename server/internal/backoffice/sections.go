@@ -25,6 +25,6 @@ func listQueues(r *request) []queue {
 		{"Versements à traiter", "wallet-outline", payoutsPath, r.Payouts.CountUnsentPayouts},
 		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.CountUnresolvedOrders},
 		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.CountOverdueFarmOrders},
-		{"Non retirées ces 7 derniers jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.CountRecentNoShows},
+		{"Paniers non retirés en 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.CountRecentNoShows},
 	}
 }
