@@ -13,6 +13,7 @@ import { createFarmOwner } from '@/dev/test-utilities/fixtures/farms';
 import { mockApi, mockApiError, mockNetworkError } from '@/dev/test-utilities/mock-api';
 import { runOutboxSenderInTests } from '@/dev/test-utilities/outbox';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
+import { createMessagesQuery } from '@/hooks/chat/message-cache';
 import { useFarmOrderSync } from '@/hooks/farm-orders/use-farm-order-sync';
 import { orderKeys } from '@/hooks/orders/order-cache';
 import { ConversationScreen } from '@/screens/chat/conversation-screen';
@@ -53,7 +54,14 @@ async function synchronizeOrders(
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     ),
   });
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitFor(() => {
+    expect(queryClient.isFetching()).toBe(0);
+    // A request's messages start loading one render after its list has arrived.
+    if (ordersByStage.toAnswer) {
+      const { queryKey } = createMessagesQuery(params.conversationId);
+      expect(queryClient.getQueryState(queryKey)?.status).toMatch(/success|error/);
+    }
+  });
   unmount();
   return listOrders;
 }
