@@ -32,6 +32,13 @@ describe('formatDate', () => {
   it('adds the year to a date of another year', () => {
     expect(formatDate('2027-01-01T02:00:00Z', SATURDAY_NOON, 'fr')).toBe('31 décembre 2026');
   });
+
+  it.each([
+    ['fr', '1er février'],
+    ['en', '1 February'],
+  ] as const)('writes the first day of a month in %s as "%s"', (language, expectedText) => {
+    expect(formatDate('2027-02-01T15:00:00Z', SATURDAY_NOON, language)).toBe(expectedText);
+  });
 });
 
 describe('formatTimeWindow', () => {

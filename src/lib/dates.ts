@@ -26,7 +26,10 @@ function toLocalTime(instant: Instant): Date {
 
 /** Formats with a date-fns `pattern`, which must have no time zone token. */
 export function formatDatePattern(instant: Instant, pattern: string, language: Language): string {
-  return format(toLocalTime(instant), pattern, { locale: dateLocales[language] });
+  const localTime = toLocalTime(instant);
+  // French writes only the first day of a month as an ordinal: "1er janvier", "2 janvier".
+  const dayToken = language === 'fr' && localTime.getDate() === 1 ? 'do' : 'd';
+  return format(localTime, pattern.replace(/\bd\b/, dayToken), { locale: dateLocales[language] });
 }
 
 /** Returns "18:00". */

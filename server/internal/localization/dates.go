@@ -37,9 +37,13 @@ func (l Localizer) FormatWindow(start, end time.Time) string {
 }
 
 func (l Localizer) formatInCayenne(instant time.Time, layout string) string {
-	text := instant.In(clock.Cayenne).Format(layout)
-	if l.Language == French {
-		return frenchCalendarNames.Replace(text)
+	localTime := instant.In(clock.Cayenne)
+	if l.Language != French {
+		return localTime.Format(layout)
 	}
-	return text
+	// French writes only the first day of a month as an ordinal: "1er janvier", "2 janvier".
+	if localTime.Day() == 1 {
+		layout = strings.Replace(layout, "2 January", "2er January", 1)
+	}
+	return frenchCalendarNames.Replace(localTime.Format(layout))
 }

@@ -61,6 +61,13 @@ func TestFormatDateUsesCayenneDay(t *testing.T) {
 	assert.Equal(t, "28 February 2027, 21:30", New(English).FormatDateTime(instant))
 }
 
+func TestFirstDayOfMonthIsOrdinalOnlyInFrench(t *testing.T) {
+	instant := time.Date(2027, time.March, 1, 15, 0, 0, 0, time.UTC)
+
+	assert.Equal(t, "1er mars 2027", New(French).FormatDate(instant))
+	assert.Equal(t, "1 March 2027", New(English).FormatDate(instant))
+}
+
 func TestFormatWindowNamesSingleDayOnce(t *testing.T) {
 	start := time.Date(2027, time.January, 13, 0, 30, 0, 0, time.UTC)
 
