@@ -11,7 +11,7 @@ import {
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { createPagedQueryOptions, createQueryKeys } from '@/services/api/query-options';
-import { useIsSignedIn } from '@/stores/session-store';
+import { useCurrentUser, useIsSignedIn } from '@/stores/session-store';
 
 const notificationKeys = createQueryKeys('notifications');
 const unseenCountKey = [...notificationKeys.all, 'unseen-count'];
@@ -32,8 +32,10 @@ export function useUnseenNotificationCount(): number {
 /** Marks what it loads as seen. */
 export function useNotifications() {
   const isFocused = useIsFocused();
+  // The server writes the texts in the language saved in the profile.
+  const language = useCurrentUser()?.language;
   const query = useInfiniteQuery({
-    ...createPagedQueryOptions(notificationKeys.list(), (cursor) =>
+    ...createPagedQueryOptions(notificationKeys.list({ language }), (cursor) =>
       listNotifications({ query: { cursor } }),
     ),
     subscribed: isFocused,

@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, createUser } from '@/dev/test-utilities/fixtures/common';
 import { createNotification } from '@/dev/test-utilities/fixtures/notifications';
 import { mockApi } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
 import { invalidateNotifications } from '@/hooks/notifications/use-notifications';
+import { updateSessionUser } from '@/stores/session-store';
 
 import { NotificationsScreen } from './notifications-screen';
 
@@ -32,6 +33,16 @@ it('keeps that label when the list is loaded again', async () => {
 
   await screen.findByText('Reloaded');
   expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+it('loads the list again when the language of the profile changes', async () => {
+  await renderList();
+  await screen.findByText('New');
+  mockApi('GET /notifications', createPage([createNotification({ title: 'Demande acceptée' })]));
+
+  act(() => updateSessionUser(createUser({ language: 'fr' })));
+
+  expect(await screen.findByText('Demande acceptée')).toBeOnTheScreen();
 });
 
 it('marks the notifications as seen up to the newest one shown', async () => {
