@@ -7,12 +7,12 @@ import { useIsSessionExpired } from '@/stores/session-store';
 /** Replaces content that needs an account. `message` says what signing in gives access to. */
 export function SignInPrompt({ message }: { message?: string }) {
   const { t } = useTranslation();
-  const isSessionExpired = useIsSessionExpired();
+  const prompt = useIsSessionExpired() ? 'expiredSessionPrompt' : 'prompt';
   return (
     <EmptyState
       icon="person-outline"
-      title={t(isSessionExpired ? 'auth.sessionExpired' : 'auth.prompt.title')}
-      message={message ?? t('auth.prompt.message')}
+      title={t(`auth.${prompt}.title`)}
+      message={message ?? t(`auth.${prompt}.message`)}
     >
       <SignInButtons />
     </EmptyState>

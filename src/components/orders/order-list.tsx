@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SignInPrompt } from '@/components/account/sign-in-prompt';
 import { LoadFailure } from '@/components/common/load-failure';
 import { QueryView } from '@/components/common/query-view';
-import { ListSkeleton, RefreshableList, SectionHeading } from '@/components/design-system';
+import { ListSkeleton, Notice, RefreshableList, SectionHeading } from '@/components/design-system';
+import { spacing } from '@/constants/theme';
 import { useActiveOrders, usePastOrders } from '@/hooks/orders/use-order-lists';
 import type { Area } from '@/services/api/generated';
 import { loadNextPage } from '@/services/api/query-options';
@@ -53,6 +55,7 @@ export function OrderList({ area }: { area: Area }) {
               <OrderListCard order={item} />
             )
           }
+          ListHeaderComponent={isSignedIn ? null : <ExpiredSessionNotice />}
           ListEmptyComponent={<NoOrdersState area={area} />}
           ListFooterComponent={
             error && (
@@ -70,3 +73,16 @@ export function OrderList({ area }: { area: Area }) {
     </QueryView>
   );
 }
+
+function ExpiredSessionNotice() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.notice}>
+      <Notice tone="warning" message={t('orders.sessionExpired')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.md },
+});

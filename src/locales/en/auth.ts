@@ -10,7 +10,10 @@ export const auth: typeof fr.auth = {
   signIn: 'Sign in',
   createAccount: 'Create an account',
   browse: 'See offers without an account',
-  sessionExpired: 'Your session has expired',
+  expiredSessionPrompt: {
+    title: 'Your session has expired',
+    message: 'Sign in again to get back to your orders and messages.',
+  },
   showPickupCodes: 'See my pickup codes',
   prompt: {
     title: 'Sign in to continue',

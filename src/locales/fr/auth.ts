@@ -8,7 +8,10 @@ export const auth = {
   signIn: 'Se connecter',
   createAccount: 'Créer un compte',
   browse: 'Voir les offres sans compte',
-  sessionExpired: 'Votre session a expiré',
+  expiredSessionPrompt: {
+    title: 'Votre session a expiré',
+    message: 'Reconnectez-vous pour retrouver vos commandes et vos messages.',
+  },
   showPickupCodes: 'Voir mes codes de retrait',
   prompt: {
     title: 'Connectez-vous pour continuer',

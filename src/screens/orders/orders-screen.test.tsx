@@ -89,3 +89,12 @@ it('lists the saved codes after the session has expired', async () => {
 
   expect(await findOrderCard()).toHaveTextContent(/482 913/);
 });
+
+it('mentions no saved code to an expired session that has none', async () => {
+  setUpAppState({ user: createUser() });
+  expireSession();
+
+  await renderScreen(OrdersScreen);
+
+  expect(screen.queryByText(/pickup codes are still available/)).toBeNull();
+});

@@ -3,26 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { SignInPrompt } from '@/components/account/sign-in-prompt';
 import { AreaToggle } from '@/components/common/area-toggle';
-import { Notice, TabScreen } from '@/components/design-system';
+import { TabScreen } from '@/components/design-system';
 import { OrderList } from '@/components/orders/order-list';
 import { useSelectedArea } from '@/hooks/use-preferences';
 import type { Area } from '@/services/api/generated';
-import { useCurrentUser, useIsSessionExpired } from '@/stores/session-store';
+import { useCurrentUser } from '@/stores/session-store';
 
 export function OrdersScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isSessionExpired = useIsSessionExpired();
   const homeArea = useSelectedArea();
   const [chosenArea, setChosenArea] = useState<Area>();
   const area = chosenArea ?? homeArea;
 
-  const header = user && (
-    <>
-      <AreaToggle value={area} onChange={setChosenArea} />
-      {isSessionExpired && <Notice tone="warning" message={t('orders.sessionExpired')} />}
-    </>
-  );
+  const header = user && <AreaToggle value={area} onChange={setChosenArea} />;
 
   return (
     <TabScreen title={t('orders.title')} header={header}>
