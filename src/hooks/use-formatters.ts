@@ -4,7 +4,7 @@ import * as dates from '@/lib/dates';
 import { formatDistance } from '@/lib/distance';
 import { formatDuration } from '@/lib/durations';
 import { formatHandoverWindow } from '@/lib/farm-orders';
-import { formatPrice, formatPriceInput } from '@/lib/money';
+import { formatPrice } from '@/lib/money';
 import { formatPayoutDay, formatPayoutPeriod } from '@/lib/payouts';
 import * as quantities from '@/lib/quantities';
 import type { Language, Payout, ProductUnit, TimeWindow } from '@/services/api/generated';
@@ -14,7 +14,6 @@ function createFormatters(language: Language) {
   return {
     language,
     formatPrice: (cents: number) => formatPrice(cents, language),
-    formatPriceInput: (cents: number) => formatPriceInput(cents, language),
     formatUnit: (unit: ProductUnit) => quantities.formatUnit(unit, language),
     formatUnitPrice: (cents: number, unit: ProductUnit) =>
       quantities.formatUnitPrice(cents, unit, language),

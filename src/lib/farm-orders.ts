@@ -55,9 +55,7 @@ export function formatHandoverWindow(window: TimeWindow, now: Instant, language:
   const day = formatDay(window.start, now, language);
   if (dayOffset < 1 || dayOffset >= daysInWeek) return `${day}\n${formatTimeRange(window)}`;
   const weekday = capitalizeFirstLetter(formatDatePattern(window.start, 'EEEE', language));
-  // No-break spaces and a word joiner leave the comma as the only place to wrap.
-  const timeRange = formatTimeRange(window).replace(' – ', '\u00a0–\u2060\u00a0');
-  return `${dayOffset === 1 ? day : weekday}, ${timeRange}`;
+  return `${dayOffset === 1 ? day : weekday}, ${formatTimeRange(window)}`;
 }
 
 /** Tells the farmer why the order of the customer `name` ended. */

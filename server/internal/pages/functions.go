@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"html/template"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -32,6 +33,8 @@ func createFunctions(localizer localization.Localizer) template.FuncMap {
 		"buildAssetURL":     buildAssetURL,
 		"buildPhotoURL":     func(photoID uuid.UUID) string { return photos.BuildURL(photoID, photos.SizeFull) },
 		"buildCardPhotoURL": func(photoID uuid.UUID) string { return photos.BuildURL(photoID, photos.SizeCard) },
+		// A line can break between a dash and a no-break space, so a word joiner goes between them.
+		"preventWrapAtDash": strings.NewReplacer(" – ", "\u00a0–\u2060\u00a0").Replace,
 		"getMunicipalityName": func(code string) string {
 			municipality, _ := municipalities.Find(code)
 			return municipality.Name

@@ -20,6 +20,15 @@ func buildBasketPath(basket api.ShopBasket) string {
 	return "/baskets/" + basket.ID.String()
 }
 
+func TestBasketPageAllowsNoLineBreakInsideTimeRange(t *testing.T) {
+	server := testserver.New(t)
+	basket := server.CreatePartner().CreateBasket()
+
+	page := requestPageInLanguage(server, buildBasketPath(basket), "").Body.String()
+
+	assert.Contains(t, page, "<dd>mardi 12 janvier, 18:00\u00a0–\u2060\u00a019:00</dd>")
+}
+
 func TestBasketPageHasLinkPreviewWithAbsoluteURLs(t *testing.T) {
 	server := testserver.New(t, "PUBLIC_URL=https://katouri.example/")
 	basket := server.CreatePartner().CreateBasket()

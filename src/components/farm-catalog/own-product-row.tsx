@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, ListRow, showToast, Switch, Text } from '@/components/design-system';
 import { useProductRowContent } from '@/components/farm/use-product-row-content';
@@ -9,12 +9,16 @@ import { useSetProductAvailability } from '@/hooks/farm/use-catalog-mutations';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { Product } from '@/services/api/generated';
 
+/** The switch wraps below the product when it would leave it narrower than this, at 100 % text. */
+const MIN_CONTENT_WIDTH = 150;
+
 export function OwnProductRow({ product }: { product: Product }) {
   const navigation = useNavigation();
   const content = useProductRowContent(product);
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <ListRow
           {...content}
           accessory={null}
@@ -51,7 +55,12 @@ function showFailure(error: Error): void {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  content: { flexGrow: 1, flexShrink: 1 },
   availability: { minWidth: 76, alignItems: 'center', gap: spacing.xs },
 });

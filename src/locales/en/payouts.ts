@@ -38,7 +38,7 @@ export const payouts: typeof fr.payouts = {
     pending: { title: 'Transfer being prepared', message: 'We will tell you when it is sent.' },
     sent: { title: 'Transfer sent on {{date}}', message: 'Allow 1 to 2 working days.' },
     failed: {
-      title: 'Transfer rejected on {{date}}',
+      title: 'Transfer failed on {{date}}',
       message: 'You are still owed this amount. We will send it again.',
     },
   },

@@ -23,7 +23,7 @@ export const payouts = {
     message:
       'Validez chaque commande à sa remise\u00a0: elle comptera dans votre premier versement.',
   },
-  statuses: { pending: 'En attente', sent: 'Envoyé', failed: 'Rejeté' },
+  statuses: { pending: 'En attente', sent: 'Envoyé', failed: 'Échoué' },
   detail: {
     title: 'Versement',
     reference: 'Référence {{reference}}',
@@ -37,7 +37,7 @@ export const payouts = {
     pending: { title: 'Virement en préparation', message: 'Nous vous prévenons dès son envoi.' },
     sent: { title: 'Virement envoyé le {{date}}', message: 'Comptez 1 à 2 jours ouvrés.' },
     failed: {
-      title: 'Virement rejeté le {{date}}',
+      title: 'Le virement a échoué le {{date}}',
       message: 'Cette somme vous reste due. Nous allons refaire le virement.',
     },
   },

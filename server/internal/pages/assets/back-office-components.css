@@ -44,7 +44,8 @@
   overflow-wrap: anywhere;
 }
 
-.badge {
+.badge,
+.reference {
   white-space: nowrap;
 }
 
@@ -175,6 +176,18 @@ blockquote {
 .facts dd {
   text-align: end;
   overflow-wrap: anywhere;
+}
+
+/* On a narrow screen a value that does not fit beside its label wraps below it. */
+@media (width < 480px) {
+  .facts > div {
+    flex-wrap: wrap;
+    row-gap: 0;
+  }
+
+  .facts dd {
+    text-align: start;
+  }
 }
 
 .facts dd:not(.identifier) {

@@ -158,7 +158,8 @@ hgroup {
 
 @media (width < 480px) {
   .page-heading > *,
-  .page-heading .button {
+  .page-heading .button,
+  .form .button {
     flex-grow: 1;
   }
 }
