@@ -14,6 +14,7 @@ export type LaunchOptions = {
   session?: Session;
   preferences: Partial<Preferences>;
   fontScale: number;
+  isOnline: boolean;
 };
 
 const useIsMounted = create(() => true);
@@ -26,7 +27,7 @@ const appControls = {
   unmountApp: () => useIsMounted.setState(false),
 
   /** Starts the app on empty stores, at a fraction of the cost of a page load. */
-  async mountApp({ path, session, preferences, fontScale }: LaunchOptions) {
+  async mountApp({ path, session, preferences, fontScale, isOnline }: LaunchOptions) {
     await clearAccountData();
     useSessionStore.setState({ token: session?.token, user: session?.user });
     usePreferencesStore.setState(
@@ -34,7 +35,7 @@ const appControls = {
       true,
     );
     Dimensions.get('window').fontScale = fontScale;
-    onlineManager.setOnline(true);
+    onlineManager.setOnline(isOnline);
     history.replaceState(null, '', path);
     useIsMounted.setState(true);
   },

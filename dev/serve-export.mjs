@@ -9,5 +9,8 @@ createServer((request, response) => {
   const { pathname } = new URL(`http://localhost${request.url}`);
   const filePath = path.join(EXPORT_DIRECTORY, pathname);
   const isFile = statSync(filePath, { throwIfNoEntry: false })?.isFile();
-  createReadStream(isFile ? filePath : path.join(EXPORT_DIRECTORY, 'index.html')).pipe(response);
+  createReadStream(isFile ? filePath : path.join(EXPORT_DIRECTORY, 'index.html'))
+    // `expo export` empties the directory while it builds.
+    .on('error', (error) => response.writeHead(503).end(error.message))
+    .pipe(response);
 }).listen(Number(process.env.PORT), 'localhost');

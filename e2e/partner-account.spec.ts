@@ -1,9 +1,5 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { createCustomer, createPartner, PASSWORD } from './support/accounts';
 import { openBackOffice } from './support/back-office';
-import { serverPort } from './support/environment';
 import {
   approveApplication,
   fillBusinessStep,
@@ -11,11 +7,7 @@ import {
   submitApplication,
 } from './support/partner-application';
 import { expect, test } from './support/test';
-
-async function sendWhatsAppMessage(text: string): Promise<void> {
-  const env = { ...process.env, PORT: String(serverPort) };
-  await promisify(execFile)('npm', ['run', 'dev:whatsapp', '--', text], { env });
-}
+import { sendWhatsAppMessage } from './support/whatsapp';
 
 test('the Pro tab appears on approval without a restart', async ({ openApp }) => {
   const page = await openApp('/account', await createCustomer());

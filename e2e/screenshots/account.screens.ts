@@ -1,12 +1,12 @@
 import { createCustomer } from '../support/accounts';
 import { captureScreens } from './support/capture';
-import { layoutVariants, listVariants } from './support/variants';
+import { layoutVariants, listVariants, stateVariants } from './support/variants';
 
 const login = 'customer';
 
 captureScreens([
   { name: 'account', login, path: '/account', variants: [...layoutVariants, 'offline'] },
-  { name: 'signed-out', path: '/account', variants: [] },
+  { name: 'signed-out', path: '/account', variants: stateVariants },
   { name: 'favourites', login, path: '/favourites', variants: listVariants },
   { name: 'notifications', login, path: '/notifications', variants: listVariants },
   { name: 'notification-settings', login, path: '/notifications/settings' },
@@ -15,7 +15,7 @@ captureScreens([
   { name: 'phone', login, path: '/account/phone', variants: layoutVariants },
   { name: 'blocked-contacts', login, path: '/account/blocked-contacts' },
   { name: 'deletion', login: createCustomer, path: '/account/deletion' },
-  { name: 'deletion-blocked', login, path: '/account/deletion', variants: [] },
+  { name: 'deletion-blocked', login, path: '/account/deletion', variants: stateVariants },
   { name: 'help', path: '/help', variants: layoutVariants },
   { name: 'terms', path: '/legal/terms' },
 ]);

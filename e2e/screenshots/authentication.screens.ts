@@ -2,18 +2,30 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
-import { layoutVariants } from './support/variants';
+import { getSeededSession } from './support/scenario';
+import { layoutVariants, stateVariants } from './support/variants';
 
 const signIn = { path: '/sign-in', variants: layoutVariants };
+const expiredSession = {
+  login: async () => ({ ...(await getSeededSession('customer')), token: 'revoked' }),
+  path: '/account',
+  variants: stateVariants,
+};
 
 captureScreens([
   { ...signIn, name: 'sign-in', variants: [...layoutVariants, 'offline'] },
+  { ...expiredSession, name: 'expired-session' },
+  {
+    ...expiredSession,
+    name: 'expired-session-orders',
+    interact: pressButtons('auth.showPickupCodes'),
+  },
   { name: 'sign-up', path: '/sign-up', variants: layoutVariants },
   {
     name: 'sign-up-invalid',
     path: '/sign-up',
     interact: pressButtons('auth.signUp.submit'),
-    variants: [],
+    variants: stateVariants,
   },
   { ...signIn, name: 'forgot-password', interact: pressButtons('auth.reset.link') },
   {

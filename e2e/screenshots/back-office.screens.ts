@@ -31,6 +31,8 @@ const signedInPages: ServerPage[] = [
     path: '/admin/disputes',
     linkSelectors: [FIRST_ROW_LINK, 'a[href$="/partial-refund"]'],
   },
+  { name: 'order-search', path: '/admin/orders/search?q=mar' },
+  { name: 'relay-point-form', path: '/admin/relay-points/new' },
   { name: 'no-match', path: '/admin/users?q=choucroute' },
   { name: 'audit', path: '/admin/audit' },
   { name: 'not-found', path: '/admin/orders/unknown' },

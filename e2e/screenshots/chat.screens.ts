@@ -7,7 +7,7 @@ import { captureScreens } from './support/capture';
 import { waitUntilSettled } from './support/launch';
 import type { Scenario } from './support/scenario';
 import { findOrder } from './support/seeded-data';
-import { layoutVariants, listVariants } from './support/variants';
+import { layoutVariants, listVariants, stateVariants } from './support/variants';
 
 // The seeded customer's conversation with the farm has one order in each status.
 const conversation = {
@@ -18,6 +18,7 @@ const conversation = {
 const statuses = [
   'requested',
   'accepted',
+  'partial',
   'paid',
   'refunded',
   'cancelled',
@@ -41,7 +42,7 @@ function createStatusScenario(status: OrderStatus): Scenario {
         element.parentElement?.parentElement?.parentElement?.scrollIntoView({ block: 'center' }),
       );
     },
-    variants: [],
+    variants: stateVariants,
   };
 }
 

@@ -1,11 +1,16 @@
-import { getFarmCatalog, listFarmOrders, type FarmOrderStage } from '@/services/api/generated';
+import {
+  getFarmCatalog,
+  listFarmOrders,
+  listRelayPoints,
+  type FarmOrderStage,
+} from '@/services/api/generated';
 
 import { createPartner } from '../support/accounts';
 import { getConversationPath } from '../support/farm-orders';
 import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
 import { findItem } from './support/scenario';
-import { layoutVariants, listVariants } from './support/variants';
+import { layoutVariants, listVariants, stateVariants } from './support/variants';
 
 const login = 'farm';
 
@@ -26,7 +31,7 @@ captureScreens([
     name: 'first-dashboard',
     login: () => createPartner('farm', { name: 'Abattis de Cacao' }),
     path: '/pro',
-    variants: [],
+    variants: stateVariants,
   },
   { name: 'orders', login, path: '/pro/orders', variants: listVariants },
   { name: 'request', login, path: findOrderCardPath('toAnswer'), variants: layoutVariants },
@@ -51,7 +56,15 @@ captureScreens([
     path: async (auth) =>
       `/pro/products/${findItem((await getFarmCatalog({ auth })).data.products).id}`,
   },
+  { name: 'new-product-form', login, path: '/pro/products/new', variants: stateVariants },
   { name: 'handover-settings', login, path: '/pro/handover', variants: listVariants },
+  { name: 'farm-pickup-form', login, path: '/pro/handover/farm' },
   { name: 'delivery-form', login, path: '/pro/handover/delivery' },
   { name: 'relay-points', login, path: '/pro/relay-points', variants: listVariants },
+  {
+    name: 'relay-form',
+    login,
+    path: async (auth) =>
+      `/pro/relay-points/${findItem((await listRelayPoints({ auth })).data.items).id}`,
+  },
 ]);

@@ -1,6 +1,6 @@
 import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
-import { layoutVariants, listVariants } from './support/variants';
+import { layoutVariants, listVariants, stateVariants } from './support/variants';
 
 const home = {
   login: 'customer',
@@ -21,7 +21,7 @@ captureScreens([
     ...home,
     name: 'long-municipality',
     preferences: { area: 'surplus', municipalityCode: '97311', sortOrder: 'pickupTime' },
-    variants: [],
+    variants: stateVariants,
   },
   { ...home, name: 'map', interact: pressButtons('maps.showMap') },
   { ...home, name: 'municipalities', interact: pressButtons('municipalities.label') },

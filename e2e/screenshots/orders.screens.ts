@@ -5,7 +5,7 @@ import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
 import type { Scenario } from './support/scenario';
 import { findBasket, findOrder } from './support/seeded-data';
-import { layoutVariants, listVariants } from './support/variants';
+import { layoutVariants, listVariants, stateVariants } from './support/variants';
 
 const login = 'customer';
 
@@ -43,7 +43,11 @@ captureScreens([
     interact: pressButtons('orders.cancellation.hold.action'),
     variants: layoutVariants,
   },
-  ...statusScenarios.map((scenario): Scenario => ({ login, variants: ['full'], ...scenario })),
+  ...statusScenarios.map((scenario): Scenario => ({
+    login,
+    variants: layoutVariants,
+    ...scenario,
+  })),
   { name: 'receipt', login, path: findOrderPath('farm', 'handedOver', '/receipt') },
   {
     name: 'surplus-list',
@@ -59,5 +63,5 @@ captureScreens([
     preferences: { area: 'farm' },
     variants: [...layoutVariants, 'empty'],
   },
-  { name: 'signed-out', path: '/orders', variants: [] },
+  { name: 'signed-out', path: '/orders', variants: stateVariants },
 ]);

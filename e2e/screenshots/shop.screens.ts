@@ -1,11 +1,12 @@
-import { listShopBaskets } from '@/services/api/generated';
+import { listRecurringBaskets, listShopBaskets } from '@/services/api/generated';
 
 import { createCustomer, createPartner } from '../support/accounts';
+import { publishBasket } from '../support/baskets';
 import { buyBasket } from '../support/orders';
 import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
-import { findItem, getSeededSession } from './support/scenario';
-import { layoutVariants, listVariants, screenVariants } from './support/variants';
+import { findItem, getSeededSession, type Scenario } from './support/scenario';
+import { layoutVariants, listVariants, screenVariants, stateVariants } from './support/variants';
 
 const shop = { login: 'shop', variants: layoutVariants };
 
@@ -15,13 +16,31 @@ async function findBasketOnSale() {
   return findItem(data.items, (basket) => basket.status === 'published');
 }
 
+/** Sells a basket of a new shop, so that the captures leave the seeded stock unchanged. */
+function createValidatedPickupScenario(): Scenario {
+  let pickupCode = '';
+  return {
+    name: 'pickup-validated',
+    login: async () => {
+      const owner = await createPartner('shop', { name: 'Au Bon Pain' });
+      const basket = await publishBasket(owner, { quantity: 1 });
+      pickupCode = String((await buyBasket(await createCustomer(), basket.id)).pickupCode);
+      return owner;
+    },
+    path: '/pro/pickups',
+    isSingleUse: true,
+    interact: (page) => page.getByRole('textbox').fill(pickupCode),
+    variants: stateVariants,
+  };
+}
+
 captureScreens([
   { ...shop, name: 'dashboard', path: '/pro', variants: screenVariants },
   {
     name: 'first-dashboard',
     login: () => createPartner('shop', { name: 'Au Bon Pain' }),
     path: '/pro',
-    variants: [],
+    variants: stateVariants,
   },
   { ...shop, name: 'republish', path: '/pro', interact: pressButtons('shop.actions.republish') },
   { ...shop, name: 'offers', path: '/pro/baskets', variants: listVariants },
@@ -48,8 +67,21 @@ captureScreens([
     path: async () => `/pro/baskets/${(await findBasketOnSale()).id}/edit`,
     variants: screenVariants,
   },
+  {
+    ...shop,
+    name: 'basket-copy',
+    path: async () => `/pro/baskets/${(await findBasketOnSale()).id}/copy`,
+    variants: stateVariants,
+  },
   { ...shop, name: 'recurring-baskets', path: '/pro/recurring-baskets', variants: listVariants },
   { ...shop, name: 'recurring-basket-form', path: '/pro/recurring-baskets/new' },
+  {
+    ...shop,
+    name: 'recurring-basket-edit',
+    path: async (auth) =>
+      `/pro/recurring-baskets/${findItem((await listRecurringBaskets({ auth })).data.items).id}/edit`,
+    variants: screenVariants,
+  },
   { name: 'closures', login: 'primeur', path: '/pro/closures', variants: listVariants },
   { ...shop, name: 'closure-form', path: '/pro/closures/new' },
   { ...shop, name: 'pickups', path: '/pro/pickups', variants: [...layoutVariants, 'offline'] },
@@ -59,15 +91,5 @@ captureScreens([
     path: '/pro/pickups',
     interact: (page) => page.getByRole('textbox').fill('000000'),
   },
-  {
-    ...shop,
-    name: 'pickup-validated',
-    path: '/pro/pickups',
-    interact: async (page) => {
-      const order = await buyBasket(await createCustomer(), (await findBasketOnSale()).id);
-      await page.getByRole('textbox').fill(String(order.pickupCode));
-    },
-    // Each capture buys one of the seeded baskets.
-    variants: ['dark'],
-  },
+  createValidatedPickupScenario(),
 ]);

@@ -4,11 +4,11 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createCustomer, PASSWORD } from '../support/accounts';
-import { APPROVED_CARD, DECLINED_CARD, holdBasket } from '../support/orders';
+import { APPROVED_CARD, DECLINED_CARD, holdBasket, TIMEOUT_CARD } from '../support/orders';
 import { captureScreens } from './support/capture';
 import { pressButtons } from './support/interactions';
 import { findBasket, getPartnerId, getPartnerPath } from './support/seeded-data';
-import { layoutVariants, listVariants } from './support/variants';
+import { layoutVariants, listVariants, stateVariants } from './support/variants';
 
 async function getBasketPath(): Promise<string> {
   const shopId = await getPartnerId('shop');
@@ -56,7 +56,18 @@ captureScreens([
     login: createCustomer,
     path: startCheckout,
     interact: (page, t) => submitCard(page, t, DECLINED_CARD),
-    variants: [],
+    variants: stateVariants,
+  },
+  {
+    name: 'pending-payment',
+    login: createCustomer,
+    path: startCheckout,
+    isSingleUse: true,
+    interact: async (page, t) => {
+      await submitCard(page, t, TIMEOUT_CARD);
+      await page.getByText(t('payment.checking.title')).first().waitFor();
+    },
+    variants: stateVariants,
   },
   { name: 'first-order', path: '/home', interact: signUpAndBuyBasket, variants: [] },
   {
@@ -65,5 +76,5 @@ captureScreens([
     path: async () => `/baskets/${(await findBasket(({ remaining }) => remaining === 0)).id}`,
     variants: layoutVariants,
   },
-  { name: 'not-found', path: `/baskets/${randomUUID()}`, variants: [] },
+  { name: 'not-found', path: `/baskets/${randomUUID()}`, variants: stateVariants },
 ]);

@@ -54,10 +54,13 @@ async function captureVariant(
 
 async function captureScenario(page: Page, scenario: Scenario): Promise<string[]> {
   const names = listSelectedVariants(scenario);
-  const resolvedScenario = await resolveScenario(scenario);
+  let resolvedScenario;
   const problems = [];
   for (const name of names) {
     if (name === names[0] || !inPlaceVariants.includes(name)) {
+      if (!resolvedScenario || scenario.isSingleUse) {
+        resolvedScenario = await resolveScenario(scenario);
+      }
       await launchApp(page, resolvedScenario, variants[name]);
     }
     problems.push(...(await captureVariant(page, scenario.name, name)));

@@ -34,7 +34,7 @@ export async function launchApp(
   scenario: ResolvedScenario,
   variant: Variant,
 ): Promise<void> {
-  const { language = 'fr', colorScheme = 'light', fontScale = 1 } = variant;
+  const { language = 'fr', colorScheme = 'light', fontScale = 1, isOnline = true } = variant;
   const { path, session } = scenario;
   const preferences = { isFirstLaunch: false, ...scenario.preferences, language };
 
@@ -45,7 +45,7 @@ export async function launchApp(
   await page.emulateMedia({ colorScheme });
   // The resize event, which resets the font scale, is dispatched with the next frame.
   await page.evaluate(() => new Promise(requestAnimationFrame));
-  const options = { path, session, preferences, fontScale };
+  const options = { path, session, preferences, fontScale, isOnline };
   await page.evaluate((launchOptions) => window.appControls.mountApp(launchOptions), options);
   await waitUntilSettled(page, variant !== variants.loading);
 

@@ -14,6 +14,8 @@ export type Scenario = {
   login?: string | (() => Promise<Session>);
   /** A function receives the account's token, runs once, and can create the data that it needs. */
   path: string | ((auth: string) => Promise<string>);
+  /** Runs `login` and `path` before each launch, where the state that they create does not last. */
+  isSingleUse?: boolean;
   preferences?: Partial<Preferences>;
   /** Runs after each launch, with the translations of the variant's language. */
   interact?: (page: Page, t: TFunction) => Promise<unknown>;

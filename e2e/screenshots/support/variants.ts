@@ -5,6 +5,7 @@ export type Variant = {
   colorScheme?: 'light' | 'dark';
   viewport?: ViewportSize;
   fontScale?: number;
+  isOnline?: boolean;
   /** Answers the app's API requests. */
   handleRequest?: (route: Route) => unknown;
 };
@@ -38,6 +39,8 @@ export const variants = {
   full: {},
   /** The content after the connection is lost. */
   offline: {},
+  /** A launch without a connection and with an empty cache. */
+  'offline-uncached': { isOnline: false },
   loading: { handleRequest: () => {} },
   error: {
     handleRequest: (route) =>
@@ -51,8 +54,16 @@ export const variants = {
 
 export type VariantName = keyof typeof variants;
 
-/** For a form, a sheet, or another state of a screen that already has a scenario. */
-export const layoutVariants: VariantName[] = ['full', 'dark', 'small', 'large-text'];
+/** For another state of a screen that already has a scenario. */
+export const stateVariants: VariantName[] = ['dark', 'small'];
+/** For a form or a sheet. */
+export const layoutVariants: VariantName[] = [...stateVariants, 'full', 'large-text'];
 /** For a screen that loads data. */
-export const screenVariants: VariantName[] = [...layoutVariants, 'offline', 'loading', 'error'];
+export const screenVariants: VariantName[] = [
+  ...layoutVariants,
+  'offline',
+  'offline-uncached',
+  'loading',
+  'error',
+];
 export const listVariants: VariantName[] = [...screenVariants, 'empty'];
