@@ -25,22 +25,23 @@ func sendSignInFrom(server *testserver.Server, forwardedAddress string) int {
 	return serveRequest(server, request).Code
 }
 
-func exhaustAddressLimit(t *testing.T, server *testserver.Server, forwardedAddress string) {
+// exhaustAddressLimit uses up the limit with requests forwarded for 203.0.113.1.
+func exhaustAddressLimit(t *testing.T, server *testserver.Server) {
 	for range 600 {
-		require.Equal(t, http.StatusBadRequest, sendSignInFrom(server, forwardedAddress))
+		require.Equal(t, http.StatusBadRequest, sendSignInFrom(server, "203.0.113.1"))
 	}
 }
 
 func TestAddressLimitIgnoresForwardedAddressByDefault(t *testing.T) {
 	server := testserver.New(t)
-	exhaustAddressLimit(t, server, "203.0.113.1")
+	exhaustAddressLimit(t, server)
 
 	assert.Equal(t, http.StatusTooManyRequests, sendSignInFrom(server, "203.0.113.2"))
 }
 
 func TestAddressLimitSeparatesClientsOfTrustedProxy(t *testing.T) {
 	server := testserver.New(t, "TRUSTED_PROXIES=192.0.2.0/24")
-	exhaustAddressLimit(t, server, "203.0.113.1")
+	exhaustAddressLimit(t, server)
 
 	assert.Equal(t, http.StatusTooManyRequests, sendSignInFrom(server, "203.0.113.1"))
 	assert.Equal(t, http.StatusBadRequest, sendSignInFrom(server, "203.0.113.2"))
@@ -48,14 +49,14 @@ func TestAddressLimitSeparatesClientsOfTrustedProxy(t *testing.T) {
 
 func TestAddressLimitIgnoresForwardedAddressOfUnlistedProxy(t *testing.T) {
 	server := testserver.New(t, "TRUSTED_PROXIES=198.51.100.1")
-	exhaustAddressLimit(t, server, "203.0.113.1")
+	exhaustAddressLimit(t, server)
 
 	assert.Equal(t, http.StatusTooManyRequests, sendSignInFrom(server, "203.0.113.2"))
 }
 
 func TestAddressLimitIgnoresAddressThatClientPrepends(t *testing.T) {
 	server := testserver.New(t, "TRUSTED_PROXIES=192.0.2.0/24")
-	exhaustAddressLimit(t, server, "203.0.113.1")
+	exhaustAddressLimit(t, server)
 
 	assert.Equal(t, http.StatusTooManyRequests, sendSignInFrom(server, "203.0.113.2, 203.0.113.1"))
 }
