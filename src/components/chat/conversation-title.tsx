@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScalePressable, Text } from '@/components/design-system';
 import { getMunicipality } from '@/constants/municipalities';
-import { spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import type { Correspondent } from '@/services/api/generated';
 
 import { CorrespondentPicture } from './correspondent-picture';
@@ -16,10 +16,20 @@ export function ConversationTitle({ correspondent }: { correspondent: Correspond
     <View style={styles.title}>
       <CorrespondentPicture correspondent={correspondent} size={40} />
       <View style={styles.lines}>
-        <Text role="heading" variant="bodyStrong" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {correspondent.name}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {getMunicipality(correspondent.municipalityCode).name}
         </Text>
       </View>

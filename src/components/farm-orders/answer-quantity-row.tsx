@@ -1,12 +1,15 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow, Notice, TextField } from '@/components/design-system';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { AnswerValues } from '@/lib/farm-answer-form';
 import type { FarmOrderLine } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
+
+/** At 100 % text. */
+const FIELD_WIDTH = 112;
 
 type AnswerQuantityRowProps = {
   control: Control<AnswerValues>;
@@ -17,6 +20,7 @@ type AnswerQuantityRowProps = {
 export function AnswerQuantityRow({ control, index, line }: AnswerQuantityRowProps) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -44,7 +48,7 @@ export function AnswerQuantityRow({ control, index, line }: AnswerQuantityRowPro
             selectTextOnFocus
             onChangeText={onChange}
             onBlur={onBlur}
-            style={styles.field}
+            style={{ width: FIELD_WIDTH * fontScale, maxWidth: '100%' }}
           />
         }
       />
@@ -52,7 +56,3 @@ export function AnswerQuantityRow({ control, index, line }: AnswerQuantityRowPro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { width: 112 },
-});

@@ -27,7 +27,7 @@ export function ProHeader({ partnerName, card }: ProHeaderProps) {
       <View style={[styles.panel, !!card && styles.overlapped]}>
         <View style={styles.toolbar}>
           <Text variant="caption" color="onPanel" style={styles.date}>
-            {t('pro.heading', { date: formatDatePattern(now, 'EEEE d MMMM') })}
+            {t('pro.heading', { date: formatDatePattern(now, 'EEEE d\u00a0MMMM') })}
           </Text>
           <MessagesButton />
         </View>
