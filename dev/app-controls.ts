@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import type { Session } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
 import { usePreferencesStore, type Preferences } from '@/stores/preferences-store';
-import { useSessionStore } from '@/stores/session-store';
+import { expireSession, useSessionStore } from '@/stores/session-store';
 import { clearAccountData } from '@/stores/store-lifecycle';
 
 export type LaunchOptions = {
@@ -41,6 +41,8 @@ const appControls = {
   },
 
   setOffline: () => onlineManager.setOnline(false),
+
+  expireSession,
 
   countPendingRequests: () => queryClient.isFetching() + queryClient.isMutating(),
 };

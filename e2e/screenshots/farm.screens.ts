@@ -5,7 +5,11 @@ import { layoutVariants } from './support/variants';
 const farmerPage = { login: 'customer', path: () => getPartnerPath('farm') };
 
 captureScreens([
-  { ...farmerPage, name: 'farmer-page', variants: ['offline', 'loading', 'error', 'empty'] },
+  {
+    ...farmerPage,
+    name: 'farmer-page',
+    variants: ['offline', 'offline-uncached', 'loading', 'error', 'empty'],
+  },
   {
     ...farmerPage,
     name: 'request',

@@ -63,5 +63,16 @@ captureScreens([
     preferences: { area: 'farm' },
     variants: [...layoutVariants, 'empty'],
   },
+  {
+    name: 'saved-codes',
+    login,
+    path: '/orders',
+    preferences: { area: 'farm' },
+    interact: async (page, t) => {
+      await page.evaluate(() => window.appControls.expireSession());
+      await pressButtons('auth.showPickupCodes')(page, t);
+    },
+    variants: stateVariants,
+  },
   { name: 'signed-out', path: '/orders', variants: stateVariants },
 ]);
