@@ -23,7 +23,7 @@ function createValidatedPickupScenario(): Scenario {
     name: 'pickup-validated',
     login: async () => {
       const owner = await createPartner('shop', { name: 'Au Bon Pain' });
-      const basket = await publishBasket(owner, { quantity: 1 });
+      const basket = await publishBasket(owner);
       pickupCode = String((await buyBasket(await createCustomer(), basket.id)).pickupCode);
       return owner;
     },
