@@ -1,12 +1,17 @@
 package database
 
 import (
+	"cmp"
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// completionTimeout bounds a commit or a rollback, neither of which the caller can cancel.
+const completionTimeout = 30 * time.Second
 
 // Tx is an open transaction. The function named after an operation owns it and passes it down.
 type Tx struct {
@@ -37,10 +42,14 @@ func RunTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx *
 	return nil
 }
 
+// commit waits for its result even if ctx ends meanwhile. PostgreSQL may commit anyway, and the
+// AfterCommit callbacks must then run.
 func (tx *Tx) commit(ctx context.Context) error {
-	if tx.queueErr != nil {
-		return tx.queueErr
+	if err := cmp.Or(tx.queueErr, ctx.Err()); err != nil {
+		return err
 	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), completionTimeout)
+	defer cancel()
 	result, err := tx.Exec(ctx, `COMMIT`)
 	if err == nil && result.String() != "COMMIT" {
 		return pgx.ErrTxCommitRollback
@@ -50,9 +59,12 @@ func (tx *Tx) commit(ctx context.Context) error {
 
 func (tx *Tx) rollBackIfOpen(ctx context.Context) {
 	const idleStatus = 'I'
-	if tx.connection.PgConn().TxStatus() != idleStatus {
-		_, _ = tx.connection.Exec(ctx, `ROLLBACK`) // The pool closes a connection that stays in a transaction.
+	if tx.connection.PgConn().TxStatus() == idleStatus {
+		return
 	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), completionTimeout)
+	defer cancel()
+	_, _ = tx.connection.Exec(ctx, `ROLLBACK`) // The pool closes a connection that stays in a transaction.
 }
 
 // AfterCommit defers callback until the transaction has committed. A rollback drops it.

@@ -1,8 +1,10 @@
 package database_test
 
 import (
+	"context"
 	"errors"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -85,4 +87,61 @@ func TestIgnoredErrorBeforeBeginCommitsNothing(t *testing.T) {
 
 	assert.ErrorContains(t, err, "missing_table")
 	assert.Empty(t, listKeys(t, pool))
+}
+
+func TestCancellationBeforeTheCommitRollsBack(t *testing.T) {
+	pool := testserver.New(t).Pool
+	ctx, cancel := context.WithCancel(t.Context())
+
+	err := database.RunTransaction(ctx, pool, func(tx *database.Tx) error {
+		_, err := tx.Exec(ctx, insertKey, "sent")
+		cancel()
+		return err
+	})
+
+	assert.ErrorIs(t, err, context.Canceled)
+	assert.Empty(t, listKeys(t, pool))
+}
+
+func TestCancellationDuringTheCommitStillRunsItsCallbacks(t *testing.T) {
+	pool, lockID := testserver.New(t).Pool, database.NewID()
+	ctx, cancel := context.WithCancel(t.Context())
+	result, hasCallbackRun := make(chan error, 1), false
+
+	err := database.RunTransaction(t.Context(), pool, func(blockingTx *database.Tx) error {
+		blockingTx.AcquireAdvisoryLock(lockID)
+		require.NoError(t, blockingTx.SendQueuedStatements(t.Context()))
+		go func() {
+			result <- database.RunTransaction(ctx, pool, func(tx *database.Tx) error {
+				tx.AcquireAdvisoryLock(lockID)
+				tx.AfterCommit(func() { hasCallbackRun = true })
+				return nil
+			})
+		}()
+		waitUntilLockIsAwaited(t, pool)
+		cancel()
+		return nil
+	})
+
+	require.NoError(t, err)
+	require.NoError(t, <-result)
+	assert.True(t, hasCallbackRun)
+}
+
+func waitUntilLockIsAwaited(t *testing.T, pool *pgxpool.Pool) {
+	require.Eventually(t, func() bool {
+		processIDs, err := database.QueryValues[int](t.Context(), pool,
+			`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`)
+		return err == nil && len(processIDs) > 0
+	}, 10*time.Second, time.Millisecond)
+}
+
+func TestReadingTheLastRowFreesTheConnection(t *testing.T) {
+	_, err := runWithQueuedKey(t, func(tx *database.Tx) error {
+		rows, err := tx.Query(t.Context(), `SELECT WHERE false`)
+		assert.False(t, rows.Next())
+		return err
+	})
+
+	assert.NoError(t, err)
 }
