@@ -34,16 +34,22 @@ CREATE TABLE payouts (
     CONSTRAINT payouts_outcome_requires_bank_file CHECK (status = 'pending' OR bank_file_id IS NOT NULL)
 );
 CREATE INDEX payouts_by_status ON payouts (status, period_start, id);
-CREATE INDEX payouts_by_bank_file ON payouts (bank_file_id, period_start, id) INCLUDE (status);
+CREATE INDEX payouts_by_bank_file ON payouts (bank_file_id, period_start, id);
+CREATE INDEX payouts_unsent_by_bank_file ON payouts (bank_file_id, status) WHERE status <> 'sent';
 
 CREATE TABLE payout_items (
-    id           uuid PRIMARY KEY,
-    payout_id    uuid NOT NULL REFERENCES payouts,
-    order_id     uuid NOT NULL REFERENCES orders,
-    kind         text NOT NULL CHECK (kind IN ('sale', 'deduction')),
-    sale_cents   integer NOT NULL CHECK (sale_cents >= 0),
-    refund_cents integer NOT NULL CHECK (refund_cents >= 0),
-    occurred_at  timestamptz NOT NULL
+    id                      uuid PRIMARY KEY,
+    payout_id               uuid NOT NULL REFERENCES payouts,
+    order_id                uuid NOT NULL REFERENCES orders,
+    kind                    text NOT NULL CHECK (kind IN ('sale', 'deduction')),
+    sale_cents              integer NOT NULL CHECK (sale_cents >= 0),
+    refund_cents            integer NOT NULL CHECK (refund_cents >= 0),
+    occurred_at             timestamptz NOT NULL,
+    -- Copies of what never changes in a completed order, so that a statement reads this table alone.
+    title                   text NOT NULL,
+    basket_count            integer,
+    paid_at                 timestamptz NOT NULL,
+    receipt_sequence_number bigint NOT NULL
 );
 CREATE UNIQUE INDEX payout_items_one_sale_per_order ON payout_items (order_id) WHERE kind = 'sale';
 CREATE INDEX payout_items_by_order ON payout_items (order_id);

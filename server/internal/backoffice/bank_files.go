@@ -63,7 +63,13 @@ func showBankFile(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.renderPage("bank-file", pageData{"File": file, "Payouts": page.Items, "Pagination": r.buildPagination(page.NextCursor)})
+	retriedCount, err := payouts.CountRetriedPayouts(r.Context, r.Pool, file)
+	if err != nil {
+		return err
+	}
+	return r.renderPage("bank-file", pageData{
+		"File": file, "RetriedCount": retriedCount, "Payouts": page.Items, "Pagination": r.buildPagination(page.NextCursor),
+	})
 }
 
 func downloadBankFile(r *request) error {

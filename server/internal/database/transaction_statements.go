@@ -28,14 +28,6 @@ func (tx *Tx) QueryRow(ctx context.Context, sql string, args ...any) pgx.Row {
 	return batchRow{tx.sendStatement(ctx, sql, args)}
 }
 
-// CopyFrom inserts rows with PostgreSQL's COPY.
-func (tx *Tx) CopyFrom(ctx context.Context, table pgx.Identifier, columnNames []string, rows pgx.CopyFromSource) (rowCount int64, err error) {
-	if err := tx.SendQueuedStatements(ctx); err != nil {
-		return 0, err
-	}
-	return tx.connection.CopyFrom(ctx, table, columnNames, rows)
-}
-
 // SendQueuedStatements runs the queued statements now.
 func (tx *Tx) SendQueuedStatements(ctx context.Context) error {
 	err := tx.connection.SendBatch(ctx, &tx.queued).Close()
@@ -61,7 +53,7 @@ func (tx *Tx) sendStatement(ctx context.Context, sql string, args []any) pgx.Bat
 func (tx *Tx) clearQueue(err error) {
 	tx.queued = pgx.Batch{}
 	if err != nil {
-		tx.queueErr = err
+		tx.queueErr = cmp.Or(tx.queueErr, err)
 		tx.QueueStatement(`BEGIN`)
 	}
 }
@@ -70,6 +62,14 @@ func (tx *Tx) clearQueue(err error) {
 type batchRows struct {
 	pgx.Rows
 	results pgx.BatchResults
+}
+
+func (r batchRows) Next() bool {
+	hasRow := r.Rows.Next()
+	if !hasRow {
+		r.Close()
+	}
+	return hasRow
 }
 
 func (r batchRows) Close() {

@@ -26,7 +26,6 @@ type BankFile struct {
 	PayoutCount  int
 	TotalCents   int
 	PendingCount int
-	SentCount    int
 	FailedCount  int
 	CreatedAt    time.Time
 }
@@ -35,9 +34,8 @@ const selectBankFiles = `
 	SELECT id, payout_count, total_cents, created_at, counts.*
 	FROM bank_files, LATERAL (
 		SELECT count(*) FILTER (WHERE status = 'pending') AS pending_count,
-			count(*) FILTER (WHERE status = 'sent') AS sent_count,
 			count(*) FILTER (WHERE status = 'failed') AS failed_count
-		FROM payouts WHERE bank_file_id = bank_files.id) AS counts `
+		FROM payouts WHERE bank_file_id = bank_files.id AND status <> 'sent') AS counts `
 
 // FormatName returns the file's name, such as "katouri-2027-01-20-9f3a.xml".
 func (f BankFile) FormatName() string {
@@ -50,8 +48,12 @@ func (f BankFile) FormatMessageID() string {
 }
 
 // CountRetriedPayouts counts the payouts that left the file to enter a later one.
-func (f BankFile) CountRetriedPayouts() int {
-	return f.PayoutCount - f.PendingCount - f.SentCount - f.FailedCount
+func CountRetriedPayouts(ctx context.Context, db database.Querier, file BankFile) (int, error) {
+	var remainingCount int
+	if err := db.QueryRow(ctx, `SELECT count(*) FROM payouts WHERE bank_file_id = $1`, file.ID).Scan(&remainingCount); err != nil {
+		return 0, fmt.Errorf("count payouts of bank file %s: %w", file.ID, err)
+	}
+	return file.PayoutCount - remainingCount, nil
 }
 
 // GetBankFile returns a bank file without its content.
@@ -83,8 +85,12 @@ func (s *Service) DownloadBankFile(ctx context.Context, administratorID, bankFil
 		if file, err = GetBankFile(ctx, tx, bankFileID); err != nil {
 			return err
 		}
-		if count := file.CountRetriedPayouts(); count > 0 {
-			return apperror.New(apperror.InvalidTransition, "%d of its payouts were retried", count)
+		retriedCount, err := CountRetriedPayouts(ctx, tx, file)
+		if err != nil {
+			return err
+		}
+		if retriedCount > 0 {
+			return apperror.New(apperror.InvalidTransition, "%d of its payouts were retried", retriedCount)
 		}
 		if content, err = s.decryptContent(ctx, tx, bankFileID); err != nil {
 			return err

@@ -7,7 +7,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"katouri/server/internal/audit"
 	"katouri/server/internal/clock"
@@ -17,8 +16,6 @@ import (
 
 // AuditActionRun is the audit action of RunPayoutJob.
 const AuditActionRun audit.Action = "payout.run"
-
-var itemColumns = []string{"id", "payout_id", "order_id", "kind", "sale_cents", "refund_cents", "occurred_at"}
 
 // CreateDuePayouts is the scheduled job.
 func (s *Service) CreateDuePayouts(ctx context.Context) error {
@@ -100,13 +97,9 @@ func (s *Service) storeDraft(ctx context.Context, tx *database.Tx, partnerID uui
 		return fmt.Errorf("insert payout of period %s: %w", draft.periodStart, err)
 	}
 	var orderIDs []uuid.UUID
-	var rows [][]any
 	for _, entry := range draft.entries {
 		orderIDs = append(orderIDs, entry.OrderID)
-		rows = append(rows, []any{database.NewID(), payout.ID, entry.OrderID, entry.Kind, entry.SaleCents, entry.RefundCents, entry.OccurredAt})
-	}
-	if _, err := tx.CopyFrom(ctx, pgx.Identifier{"payout_items"}, itemColumns, pgx.CopyFromRows(rows)); err != nil {
-		return fmt.Errorf("insert %d payout items: %w", len(rows), err)
+		insertItem(tx, payout.ID, entry)
 	}
 	if err := orders.MarkOrdersSettled(ctx, tx, orderIDs); err != nil {
 		return err

@@ -37,34 +37,46 @@ func (e Entry) CalculateAmountCents() int {
 	return e.SaleCents - e.RefundCents
 }
 
-// Item is an entry that a payout holds, with the description of its order.
-type Item struct {
+// StatementLine is an entry that a payout holds, with the description of its order.
+type StatementLine struct {
 	Entry
-	ID      uuid.UUID
-	Title   string
-	PhotoID uuid.UUID
+	Title string
 	// BasketCount is nil for a farm order.
 	BasketCount           *int
 	PaidAt                time.Time
 	ReceiptSequenceNumber int64
 }
 
-const selectItems = `
-	SELECT items.id, items.order_id, kind, sale_cents, refund_cents, occurred_at, title, photo_id,
-		nullif(quantity, 0) AS basket_count, paid_at, receipts.sequence_number AS receipt_sequence_number
-	FROM payout_items AS items
-	JOIN orders ON orders.id = items.order_id
-	JOIN receipts ON receipts.order_id = items.order_id `
+const statementLineColumns = `
+	order_id, kind, sale_cents, refund_cents, occurred_at, title, basket_count, paid_at, receipt_sequence_number`
+
+// Item is a statement line as a list shows it.
+type Item struct {
+	StatementLine
+	ID      uuid.UUID
+	PhotoID uuid.UUID
+}
+
+func insertItem(tx *database.Tx, payoutID uuid.UUID, entry Entry) {
+	tx.QueueStatement(`
+		INSERT INTO payout_items (id, payout_id, order_id, kind, sale_cents, refund_cents, occurred_at,
+			title, basket_count, paid_at, receipt_sequence_number)
+		SELECT $1, $2, id, $4, $5, $6, $7,
+			title, nullif(quantity, 0), paid_at, (SELECT sequence_number FROM receipts WHERE order_id = $3)
+		FROM orders WHERE id = $3`,
+		database.NewID(), payoutID, entry.OrderID, entry.Kind, entry.SaleCents, entry.RefundCents, entry.OccurredAt)
+}
 
 // FormatReceiptNumber returns the number of the customer's receipt.
-func (i Item) FormatReceiptNumber() string {
-	return orders.Receipt{SequenceNumber: i.ReceiptSequenceNumber, Order: orders.Order{PaidAt: &i.PaidAt}}.FormatNumber()
+func (l StatementLine) FormatReceiptNumber() string {
+	return orders.Receipt{SequenceNumber: l.ReceiptSequenceNumber, Order: orders.Order{PaidAt: &l.PaidAt}}.FormatNumber()
 }
 
 // ListItems returns a payout's items, oldest first.
 func (s *Service) ListItems(ctx context.Context, payout Payout, page database.PageRequest) (database.Page[Item], error) {
-	items, err := database.QueryAll[Item](ctx, s.Pool, selectItems+`
-		WHERE payout_id = $1 AND (occurred_at, items.id) > ($2, $3) ORDER BY occurred_at, items.id LIMIT $4`,
+	items, err := database.QueryAll[Item](ctx, s.Pool, `
+		SELECT id, (SELECT photo_id FROM orders WHERE orders.id = order_id), `+statementLineColumns+`
+		FROM payout_items WHERE payout_id = $1 AND (occurred_at, id) > ($2, $3) ORDER BY occurred_at, id LIMIT $4`,
 		payout.ID, page.After.Time, page.After.ID, page.RowLimit)
 	if err != nil {
 		return database.Page[Item]{}, fmt.Errorf("list items of payout %s: %w", payout.ID, err)

@@ -30,7 +30,8 @@ type Statement struct {
 
 // BuildStatement returns one row per item. The last column adds up to the payout's amount.
 func (s *Service) BuildStatement(ctx context.Context, payout Payout, localizer localization.Localizer) (Statement, error) {
-	items, err := database.QueryAll[Item](ctx, s.Pool, selectItems+`WHERE payout_id = $1 ORDER BY occurred_at, items.id`, payout.ID)
+	lines, err := database.QueryAll[StatementLine](ctx, s.Pool,
+		`SELECT `+statementLineColumns+` FROM payout_items WHERE payout_id = $1 ORDER BY occurred_at, id`, payout.ID)
 	if err != nil {
 		return Statement{}, fmt.Errorf("read items of payout %s: %w", payout.ID, err)
 	}
@@ -39,8 +40,12 @@ func (s *Service) BuildStatement(ctx context.Context, payout Payout, localizer l
 		header = append(header, localizer.Translate("payouts.column."+column, nil))
 	}
 	rows := [][]string{header}
-	for _, item := range items {
-		rows = append(rows, buildStatementRow(payout, item, localizer))
+	kindLabels := map[ItemKind]string{
+		KindSale:      localizer.Translate("payouts.kind.sale", nil),
+		KindDeduction: localizer.Translate("payouts.kind.deduction", nil),
+	}
+	for _, line := range lines {
+		rows = append(rows, buildStatementRow(payout, line, kindLabels[line.Kind]))
 	}
 	content := bytes.NewBufferString(byteOrderMark)
 	writer := csv.NewWriter(content)
@@ -52,21 +57,21 @@ func (s *Service) BuildStatement(ctx context.Context, payout Payout, localizer l
 	return Statement{FileName: fileName, Content: content.String()}, nil
 }
 
-func buildStatementRow(payout Payout, item Item, localizer localization.Localizer) []string {
+func buildStatementRow(payout Payout, line StatementLine, kindLabel string) []string {
 	basketCount := ""
-	if item.BasketCount != nil && item.Kind == KindSale {
-		basketCount = strconv.Itoa(*item.BasketCount)
+	if line.BasketCount != nil && line.Kind == KindSale {
+		basketCount = strconv.Itoa(*line.BasketCount)
 	}
 	return []string{
 		payout.FormatReference(),
-		formatNumericDate(item.OccurredAt),
-		localizer.Translate("payouts.kind."+string(item.Kind), nil),
-		item.FormatReceiptNumber(),
-		escapeFormula(item.Title),
+		formatNumericDate(line.OccurredAt),
+		kindLabel,
+		line.FormatReceiptNumber(),
+		escapeFormula(line.Title),
 		basketCount,
-		formatDecimal(item.SaleCents),
-		formatDecimal(-item.RefundCents),
-		formatDecimal(item.CalculateAmountCents()),
+		formatDecimal(line.SaleCents),
+		formatDecimal(-line.RefundCents),
+		formatDecimal(line.CalculateAmountCents()),
 	}
 }
 
