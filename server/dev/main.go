@@ -43,12 +43,12 @@ func runServer() error {
 	if err := prepareDatabase(ctx); err != nil {
 		return err
 	}
-	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return err
 	}
 	defer pool.Close()
-	if err := database.Migrate(ctx, pool); err != nil {
+	if err := database.Migrate(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
 

@@ -58,7 +58,7 @@ func runCommand(command command) error {
 		return err
 	}
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})))
-	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	pool, err := database.Connect(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return err
 	}
@@ -92,7 +92,7 @@ func createApplication(settings config.Config, pool *pgxpool.Pool) (*application
 }
 
 func migrateDatabase(ctx context.Context, app *application.Application) error {
-	return database.Migrate(ctx, app.Pool)
+	return database.Migrate(ctx, app.Config.DatabaseURL)
 }
 
 func serveRequests(ctx context.Context, app *application.Application) error {

@@ -10,9 +10,9 @@ import (
 	"katouri/server/internal/database"
 )
 
-// testConnectionOptions limits a test process to 5 connections, the maintenance one included, so
-// that 16 parallel packages stay below PostgreSQL's default max_connections of 100.
-var testConnectionOptions = []string{"pool_max_conns=4", "synchronous_commit=off"}
+// testPoolSize limits a test process to 5 connections, the maintenance one included, so that 16
+// parallel packages stay below PostgreSQL's default max_connections of 100.
+const testPoolSize = 4
 
 // Allocator gives each test of one process an empty, migrated database. It reuses databases,
 // because deleting the rows costs a small fraction of CREATE DATABASE and DROP DATABASE.
@@ -74,7 +74,7 @@ func (a *Allocator) createPool(ctx context.Context) (*pgxpool.Pool, error) {
 	if err := a.cluster.EnsureDatabase(ctx, name, a.templateName); err != nil {
 		return nil, err
 	}
-	return database.Connect(ctx, a.cluster.BuildURL(name, testConnectionOptions...))
+	return database.Connect(ctx, a.cluster.BuildURL(name, "synchronous_commit=off"), testPoolSize)
 }
 
 // lockUnusedName reserves a database name against the other test processes until this one exits.

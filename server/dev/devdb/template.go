@@ -34,7 +34,7 @@ func EnsureTemplate(ctx context.Context) (string, error) {
 	if err := cluster.EnsureDatabase(ctx, partialName, "template0"); err != nil {
 		return "", err
 	}
-	if err := migrateDatabase(ctx, cluster.BuildURL(partialName)); err != nil {
+	if err := database.Migrate(ctx, cluster.BuildURL(partialName)); err != nil {
 		return "", err
 	}
 	_, err = cluster.Exec(ctx, `ALTER DATABASE `+quoteName(partialName)+` RENAME TO `+quoteName(name))
@@ -55,13 +55,4 @@ func buildTemplateName() (string, error) {
 		hash.Write(content)
 	}
 	return fmt.Sprintf("katouri_template_%x", hash.Sum(nil)[:8]), nil
-}
-
-func migrateDatabase(ctx context.Context, databaseURL string) error {
-	pool, err := database.Connect(ctx, databaseURL)
-	if err != nil {
-		return err
-	}
-	defer pool.Close()
-	return database.Migrate(ctx, pool)
 }

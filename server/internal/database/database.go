@@ -5,23 +5,13 @@ import (
 	"context"
 	"fmt"
 	"maps"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
-	"github.com/pressly/goose/v3"
-	"github.com/pressly/goose/v3/lock"
-
-	"katouri/server/migrations"
 )
-
-// defaultPoolSize exceeds pgx's one connection per core, because a connection is idle while its
-// commit waits for the disk, and concurrent commits share one flush.
-const defaultPoolSize = 16
 
 var sessionSettings = map[string]string{
 	// By default PostgreSQL plans a statement with a LIMIT or an array parameter again on each run,
@@ -35,19 +25,17 @@ var sessionSettings = map[string]string{
 }
 
 // Connect opens a connection pool and checks that the database answers.
-func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Pool, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	if !strings.Contains(databaseURL, "pool_max_conns=") {
-		poolConfig.MaxConns = defaultPoolSize
-	}
+	poolConfig.MaxConns = poolSize
 	maps.Copy(poolConfig.ConnConfig.RuntimeParams, sessionSettings)
 	poolConfig.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
-		return nil, fmt.Errorf("create connection pool: %w", err)
+		return nil, fmt.Errorf("create connection pool of DATABASE_POOL_SIZE %d: %w", poolSize, err)
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
@@ -64,24 +52,6 @@ func registerTypes(_ context.Context, connection *pgx.Conn) error {
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
-	return nil
-}
-
-// Migrate applies the missing migrations. A lock serializes concurrent calls.
-func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
-	locker, err := lock.NewPostgresSessionLocker()
-	if err != nil {
-		return fmt.Errorf("create migration lock: %w", err)
-	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, stdlib.OpenDBFromPool(pool), migrations.Files,
-		goose.WithSessionLocker(locker))
-	if err != nil {
-		return fmt.Errorf("read migrations: %w", err)
-	}
-	defer provider.Close()
-	if _, err := provider.Up(ctx); err != nil {
-		return fmt.Errorf("apply migrations: %w", err)
-	}
 	return nil
 }
 
