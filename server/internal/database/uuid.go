@@ -33,5 +33,5 @@ func (uuidPlan) Encode(value any, buffer []byte) ([]byte, error) {
 }
 
 func (uuidPlan) Scan(source []byte, target any) error {
-	return target.(*uuid.UUID).Scan(source)
+	return target.(*uuid.UUID).UnmarshalBinary(source)
 }
