@@ -27,7 +27,6 @@ type pageData map[string]any
 type layout struct {
 	// AdministratorEmail is empty before sign-in.
 	AdministratorEmail string
-	Sections           []section
 	CurrentSectionPath string
 	Flash              string
 }
@@ -38,7 +37,7 @@ func (r *request) renderPage(name string, data pageData) error {
 }
 
 func (r *request) renderPageWithStatus(status int, name string, data pageData) error {
-	layout := layout{AdministratorEmail: r.Administrator.Email, Sections: r.sections, Flash: r.consumeFlash()}
+	layout := layout{AdministratorEmail: r.Administrator.Email, Flash: r.consumeFlash()}
 	for _, section := range r.sections {
 		if strings.HasPrefix(r.Gin.FullPath()+"/", section.Path+"/") {
 			layout.CurrentSectionPath = section.Path
@@ -56,9 +55,10 @@ func parseTemplates(sections []section) pages.Templates {
 		maps.Copy(badges, section.Badges)
 	}
 	return pages.MustParseTemplatesInLanguages(files, template.FuncMap{
-		"getLabel":   createLookup(labels),
-		"getBadge":   createLookup(badges),
-		"renderIcon": renderIcon,
+		"getLabel":     createLookup(labels),
+		"getBadge":     createLookup(badges),
+		"listSections": func() []section { return sections },
+		"renderIcon":   createLookup(loadIcons()),
 		"formatLineQuantity": func(thousandths int, unit catalog.Unit) string {
 			return french.FormatQuantity(thousandths, string(unit))
 		},
@@ -78,14 +78,19 @@ func createLookup[Description any](descriptions map[any]Description) func(consta
 		constant = reflect.Indirect(reflect.ValueOf(constant)).Interface()
 		description, exists := descriptions[constant]
 		if !exists {
-			return description, fmt.Errorf("no section describes %T %v", constant, constant)
+			return description, fmt.Errorf("no label, badge or icon exists for %T %v", constant, constant)
 		}
 		return description, nil
 	}
 }
 
-// renderIcon inlines icons/<name>.svg, so that it takes the colour of its text.
-func renderIcon(name string) (template.HTML, error) {
-	svg, err := files.ReadFile("icons/" + name + ".svg")
-	return template.HTML(`<span class="icon" aria-hidden="true">` + string(svg) + `</span>`), err
+// loadIcons returns the markup of each icons/<name>.svg by name. Inline, it takes the colour of its text.
+func loadIcons() map[any]template.HTML {
+	icons := map[any]template.HTML{}
+	entries, _ := files.ReadDir("icons") // Embedded files are always readable.
+	for _, entry := range entries {
+		svg, _ := files.ReadFile("icons/" + entry.Name())
+		icons[strings.TrimSuffix(entry.Name(), ".svg")] = template.HTML(`<span class="icon" aria-hidden="true">` + string(svg) + `</span>`)
+	}
+	return icons
 }

@@ -14,7 +14,7 @@ import (
 )
 
 // createFunctions returns the functions that every template can call.
-func createFunctions(localizer localization.Localizer) template.FuncMap {
+func createFunctions(localizer localization.Localizer, fragments *fragmentCache) template.FuncMap {
 	return template.FuncMap{
 		"getLanguage": func() string { return localizer.Language },
 		// {{translate "website.remaining" "Count" 2}}
@@ -25,6 +25,7 @@ func createFunctions(localizer localization.Localizer) template.FuncMap {
 			}
 			return localizer.Translate(messageID, data)
 		},
+		"renderCached":      fragments.renderCached,
 		"formatPrice":       localizer.FormatPrice,
 		"formatQuantity":    localizer.FormatQuantity,
 		"formatDate":        localizer.FormatDate,

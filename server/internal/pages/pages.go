@@ -48,9 +48,11 @@ func MustParseTemplatesInLanguages(files fs.FS, siteFunctions template.FuncMap, 
 	templates := Templates{}
 	pagePaths, _ := fs.Glob(files, "templates/*"+templateExtension) // Fails only for a malformed pattern.
 	for _, languageCode := range languageCodes {
-		base := template.New("").Funcs(createFunctions(localization.New(languageCode))).Funcs(siteFunctions)
+		fragments := &fragmentCache{}
+		base := template.New("").Funcs(createFunctions(localization.New(languageCode), fragments)).Funcs(siteFunctions)
 		template.Must(base.ParseFS(baseTemplateFiles, "templates/*"))
 		template.Must(base.ParseFS(files, "templates/shared/*"))
+		fragments.templates = template.Must(base.Clone())
 		for _, pagePath := range pagePaths {
 			name := strings.TrimSuffix(path.Base(pagePath), templateExtension)
 			templates[templateKey{name, languageCode}] = template.Must(template.Must(base.Clone()).ParseFS(files, pagePath))
