@@ -49,6 +49,9 @@ CREATE FUNCTION normalize_search_text(source text) RETURNS text LANGUAGE sql IMM
 ALTER TABLE users ADD COLUMN search_text text GENERATED ALWAYS AS (
     normalize_search_text(display_name || '|' || coalesce(email, '') || '|' || coalesce(phone_number, ''))) STORED;
 CREATE INDEX users_by_creation ON users (created_at, id) INCLUDE (search_text) WHERE deleted_at IS NULL;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX users_by_search_text ON users USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
 
 ALTER TABLE partners ADD COLUMN search_text text GENERATED ALWAYS AS (
     normalize_search_text(name || '|' || legal_name || '|' || siret)) STORED;
+CREATE INDEX partners_accepted_by_submission ON partners (submitted_at, id) WHERE status IN ('approved', 'suspended');

@@ -41,21 +41,37 @@ func (s *Service) ListRecords(ctx context.Context, filter RecordFilter, page dat
 	if e164, isPhoneNumber := phonenumber.Parse(filter.SearchText); isPhoneNumber {
 		filter.SearchText = e164
 	}
-	condition := `deleted_at IS NULL AND strpos(search_text, (SELECT normalize_search_text($1))) > 0`
-	if filter.IsSuspendedOnly {
-		condition += ` AND suspension_reason IS NOT NULL`
+	records, err := s.searchRecords(ctx, newestCandidates, filter, page)
+	if err == nil && len(records) < page.RowLimit && filter.SearchText != "" {
+		records, err = s.searchRecords(ctx, trigramCandidates, filter, page)
 	}
-	// The subquery searches the index users_by_creation without reading the table.
-	records, err := database.QueryAll[Record](ctx, s.Pool, selectRecords+`
-		WHERE id = ANY(ARRAY(
-			SELECT id FROM users WHERE `+condition+` AND (created_at, id) < ($2, $3)
-			ORDER BY created_at DESC, id DESC LIMIT $4))
-		ORDER BY created_at DESC, id DESC`,
-		filter.SearchText, page.Before.Time, page.Before.ID, page.RowLimit)
 	if err != nil {
 		return database.Page[Record]{}, fmt.Errorf("list users: %w", err)
 	}
 	return database.NewPage(records, page, func(record Record) database.Cursor {
 		return database.Cursor{Time: record.CreatedAt, ID: record.ID}
 	}), nil
+}
+
+// A common text fills its page from the newest users. The trigram index finds every match, but is
+// fast only for a rare text. It is not given the domain of an email, which many users share.
+const (
+	newestCandidates  = ` ORDER BY created_at DESC, id DESC LIMIT 1000`
+	trigramCandidates = ` AND search_text LIKE (
+		SELECT '%' || regexp_replace(normalize_search_text($1), '(?<=...)@.*', '') || '%') ESCAPE ''`
+)
+
+func (s *Service) searchRecords(ctx context.Context, candidateClause string, filter RecordFilter, page database.PageRequest) ([]Record, error) {
+	condition := `deleted_at IS NULL AND (created_at, id) < ($2, $3)`
+	if filter.IsSuspendedOnly {
+		condition += ` AND suspension_reason IS NOT NULL`
+	}
+	// OFFSET 0 keeps the planner from choosing the candidates' index by the outer ORDER BY.
+	return database.QueryAll[Record](ctx, s.Pool, selectRecords+`
+		WHERE id = ANY(ARRAY(
+			SELECT id FROM (SELECT id, created_at, search_text FROM users WHERE `+condition+candidateClause+` OFFSET 0) AS candidates
+			WHERE strpos(search_text, (SELECT normalize_search_text($1))) > 0
+			ORDER BY created_at DESC, id DESC LIMIT $4))
+		ORDER BY created_at DESC, id DESC`,
+		filter.SearchText, page.Before.Time, page.Before.ID, page.RowLimit)
 }

@@ -2,9 +2,12 @@ package backoffice_test
 
 import (
 	"net/url"
+	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"katouri/server/dev/devapp"
 	"katouri/server/dev/testserver"
@@ -74,4 +77,23 @@ func TestDeletedAccountIsNotListed(t *testing.T) {
 	page := server.CreateAdministrator().OpenPage("/admin/users").RequireSuccess()
 
 	assert.Empty(t, page.ListTexts("tbody a"))
+}
+
+func TestSearchFindsCustomerWhoIsNotAmongTheNewest(t *testing.T) {
+	server := testserver.New(t)
+	email := *server.CreateCustomer().User.Email
+	_, err := server.Pool.Exec(t.Context(), `
+		INSERT INTO users (id, email, display_name, municipality_code, language, terms_accepted_at, created_at)
+		SELECT gen_random_uuid(), 'later' || i || '@example.test', 'Later', '97302', 'fr', $1, $1
+		FROM generate_series(1, 1000) AS i`, server.Clock.Now().Add(time.Hour))
+	require.NoError(t, err)
+
+	assert.Equal(t, []string{email}, searchOrders(server, email).ListTexts("tbody p"))
+}
+
+func TestSearchComparesTheDomainOfAnEmail(t *testing.T) {
+	server := testserver.New(t)
+	localPart, _, _ := strings.Cut(*server.CreateCustomer().User.Email, "@")
+
+	assert.Empty(t, searchOrders(server, localPart+"@other.test").ListTexts("tbody a"))
 }

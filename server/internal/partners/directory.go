@@ -16,7 +16,7 @@ type BusinessFilter struct {
 // ListBusinesses returns the partners whose application was accepted, latest application first.
 func (s *Service) ListBusinesses(ctx context.Context, filter BusinessFilter, page database.PageRequest) (database.Page[Business], error) {
 	businesses, err := database.QueryAll[Business](ctx, s.Pool, selectBusinesses+`
-		WHERE (status = 'suspended' OR status = 'approved' AND NOT $2)
+		WHERE status IN ('approved', 'suspended') AND (status = 'suspended' OR NOT $2)
 			AND strpos(search_text, (SELECT normalize_search_text($1))) > 0
 			AND (submitted_at, id) < ($3, $4) ORDER BY submitted_at DESC, id DESC LIMIT $5`,
 		filter.SearchText, filter.IsSuspendedOnly, page.Before.Time, page.Before.ID, page.RowLimit)
