@@ -36,4 +36,3 @@ CREATE TABLE messages (
     UNIQUE (sender_id, conversation_id, client_id),
     CONSTRAINT messages_order_matches_kind CHECK ((kind = 'orderCard') = (order_id IS NOT NULL))
 );
-CREATE INDEX messages_by_order ON messages (order_id) WHERE order_id IS NOT NULL;

@@ -35,5 +35,5 @@ func (s *Service) announceTransition(ctx context.Context, tx *database.Tx, order
 	if actor == ActorCustomer {
 		senderID = order.CustomerID
 	}
-	return s.Chat.RepostOrderCard(ctx, tx, senderID, order.ID)
+	return s.Chat.AppendOrderCard(ctx, tx, order.Farm.ConversationID, senderID, order.ID)
 }

@@ -117,7 +117,7 @@ func (s *Service) acceptRequest(ctx context.Context, tx *database.Tx, farm partn
 	order.Farm.Offers = offers
 	saveAnswer(tx, *order)
 	if len(offers) == 1 && offers[0].Mode == catalog.HandoverFarm {
-		return saveHandover(ctx, tx, *order, offers[0], Delivery{})
+		saveHandover(tx, *order, offers[0], Delivery{})
 	}
 	return nil
 }

@@ -35,7 +35,7 @@ func (s *Service) ChooseHandover(ctx context.Context, customerID, orderID uuid.U
 		if err != nil {
 			return err
 		}
-		return s.applyHandoverChoice(ctx, tx, order, choice)
+		return s.applyHandoverChoice(tx, order, choice)
 	})
 	if err != nil {
 		return Order{}, fmt.Errorf("choose handover of order %s: %w", orderID, err)
@@ -43,7 +43,7 @@ func (s *Service) ChooseHandover(ctx context.Context, customerID, orderID uuid.U
 	return readOrder(ctx, s.Pool, orderID)
 }
 
-func (s *Service) applyHandoverChoice(ctx context.Context, tx *database.Tx, order Order, choice HandoverChoice) (err error) {
+func (s *Service) applyHandoverChoice(tx *database.Tx, order Order, choice HandoverChoice) (err error) {
 	now := s.Clock.Now()
 	if err := order.checkHandoverChangeable(now); err != nil {
 		return err
@@ -59,7 +59,8 @@ func (s *Service) applyHandoverChoice(ctx context.Context, tx *database.Tx, orde
 		}
 	}
 	s.PublishOrderUpdate(tx, order)
-	return saveHandover(ctx, tx, order, *offer, delivery)
+	saveHandover(tx, order, *offer, delivery)
+	return nil
 }
 
 func (o Order) checkHandoverChangeable(now time.Time) error {
@@ -111,9 +112,9 @@ func parseDelivery(input Delivery) (Delivery, error) {
 	return delivery, violations.Err()
 }
 
-func saveHandover(ctx context.Context, tx *database.Tx, order Order, offer HandoverOffer, delivery Delivery) error {
+func saveHandover(tx *database.Tx, order Order, offer HandoverOffer, delivery Delivery) {
 	quote := money.CalculateQuote(order.SubtotalCents, offer.FeeCents)
-	_, err := tx.Exec(ctx, `
+	tx.QueueStatement(`
 		UPDATE orders SET handover_option_id = $2, handover_mode = $3, window_start = $4, window_end = $5,
 			address = $6, municipality_code = $7, latitude = $8, longitude = $9,
 			delivery_phone_number = nullif($10, ''), delivery_landmark = nullif($11, ''),
@@ -123,5 +124,4 @@ func saveHandover(ctx context.Context, tx *database.Tx, order Order, offer Hando
 		cmp.Or(delivery.Address, offer.Location.Address), offer.Location.MunicipalityCode, offer.Location.Latitude, offer.Location.Longitude,
 		delivery.PhoneNumber, delivery.Landmark,
 		quote.HandoverFeeCents, quote.ServiceFeeCents, quote.TotalCents)
-	return err
 }

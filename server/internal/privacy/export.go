@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"katouri/server/internal/database"
 	"katouri/server/internal/photos"
@@ -41,19 +42,23 @@ func (s *Service) readTables(ctx context.Context, userID uuid.UUID) (map[string]
 		return nil, err
 	}
 	tables, arguments := map[string]any{}, subject.buildArguments(s.Clock.Now())
+	var batch pgx.Batch
 	for _, rule := range TableRules {
 		if rule.Export == "" {
 			continue
 		}
-		var rows []byte
-		if err := s.Pool.QueryRow(ctx, `SELECT json_agg(exported) FROM (`+rule.Export+`) AS exported`, arguments).Scan(&rows); err != nil {
-			return nil, fmt.Errorf("read %s: %w", rule.Table, err)
-		}
-		if rows != nil {
-			tables[rule.Table] = json.RawMessage(rows)
-		}
+		batch.Queue(`SELECT json_agg(exported) FROM (`+rule.Export+`) AS exported`, arguments).QueryRow(func(row pgx.Row) error {
+			var rows []byte
+			if err := row.Scan(&rows); err != nil {
+				return fmt.Errorf("read %s: %w", rule.Table, err)
+			}
+			if rows != nil {
+				tables[rule.Table] = json.RawMessage(rows)
+			}
+			return nil
+		})
 	}
-	return tables, nil
+	return tables, s.Pool.SendBatch(ctx, &batch).Close()
 }
 
 func (s *Service) listPhotoURLs(ctx context.Context, userID uuid.UUID) ([]string, error) {
