@@ -13,6 +13,8 @@ CREATE TABLE verification_codes (
     id            bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     purpose       text NOT NULL,
     recipient     text NOT NULL,
+    -- The requester, or the nil UUID for a code requested without a session.
+    user_id       uuid NOT NULL,
     is_sms        boolean NOT NULL,
     code_hash     bytea NOT NULL,
     failure_count integer NOT NULL DEFAULT 0,

@@ -74,9 +74,9 @@ func (s *Service) issueCode(ctx context.Context, scope codeScope) (code issuedCo
 		}
 		code = issuedCode{isNew: true, digits: digitcode.Generate(), resendAt: now.Add(codeResendDelay)}
 		return tx.QueryRow(ctx, `
-			INSERT INTO verification_codes (purpose, recipient, is_sms, code_hash, created_at)
-			VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-			scope.purpose, scope.recipient, scope.isSMS(), s.hashCode(scope, code.digits), now).Scan(&code.id)
+			INSERT INTO verification_codes (purpose, recipient, user_id, is_sms, code_hash, created_at)
+			VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+			scope.purpose, scope.recipient, scope.userID, scope.isSMS(), s.hashCode(scope, code.digits), now).Scan(&code.id)
 	})
 	if err != nil {
 		return issuedCode{}, fmt.Errorf("issue %s code: %w", scope.purpose, err)

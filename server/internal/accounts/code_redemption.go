@@ -35,10 +35,10 @@ func (s *Service) hashCode(scope codeScope, digits string) []byte {
 func (s *Service) lockUsableCode(ctx context.Context, tx *database.Tx, scope codeScope) (storedCode, error) {
 	code, err := database.QueryOne[storedCode](ctx, tx, `
 		SELECT id, code_hash, created_at FROM verification_codes
-		WHERE id = (SELECT max(id) FROM verification_codes WHERE recipient = $1 AND purpose = $2)
-			AND NOT is_used AND failure_count < $3 AND created_at > $4
+		WHERE id = (SELECT max(id) FROM verification_codes WHERE recipient = $1 AND purpose = $2 AND user_id = $3)
+			AND NOT is_used AND failure_count < $4 AND created_at > $5
 		FOR UPDATE`,
-		scope.recipient, scope.purpose, maxCodeAttempts, s.Clock.Now().Add(-codeLifetime))
+		scope.recipient, scope.purpose, scope.userID, maxCodeAttempts, s.Clock.Now().Add(-codeLifetime))
 	if apperror.HasCode(err, apperror.NotFound) {
 		return storedCode{}, apperror.New(codeExpired,
 			"code is used, older than %s or past its limit of %d attempts", codeLifetime, maxCodeAttempts)

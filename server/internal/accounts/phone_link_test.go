@@ -3,6 +3,7 @@ package accounts_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -45,7 +46,31 @@ func TestLinkCodeIsValidForRequestingAccountOnly(t *testing.T) {
 	server := testserver.New(t)
 	requestLinkCode(server.CreateCustomer(), phoneNumber, testserver.PasswordProof).RequireSuccess()
 
-	submitLinkCode(server, server.CreateCustomer(), phoneNumber).RequireError(http.StatusForbidden, api.ErrorCodeCodeIncorrect)
+	submitLinkCode(server, server.CreateCustomer(), phoneNumber).RequireError(http.StatusForbidden, api.ErrorCodeCodeExpired)
+}
+
+func TestOtherAccountCannotExhaustAttemptsOfLinkCode(t *testing.T) {
+	server := testserver.New(t)
+	customer, otherCustomer := server.CreateCustomer(), server.CreateCustomer()
+	requestLinkCode(customer, phoneNumber, testserver.PasswordProof).RequireSuccess()
+
+	for range 5 {
+		submitLinkCode(server, otherCustomer, phoneNumber)
+	}
+
+	submitLinkCode(server, customer, phoneNumber).RequireSuccess()
+}
+
+func TestOtherAccountCannotReplaceLinkCode(t *testing.T) {
+	server := testserver.New(t)
+	customer := server.CreateCustomer()
+	requestLinkCode(customer, phoneNumber, testserver.PasswordProof).RequireSuccess()
+	code := server.ReadSMSCode(phoneNumber)
+	server.Clock.Advance(time.Minute)
+
+	requestLinkCode(server.CreateCustomer(), phoneNumber, testserver.PasswordProof).RequireSuccess()
+
+	customer.Put("/me/phone", api.PhoneLinkInput{PhoneNumber: phoneNumber, Code: code}).RequireSuccess()
 }
 
 func TestTakenNumberIsRevealedOnlyWithItsCode(t *testing.T) {
