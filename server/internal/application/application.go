@@ -129,7 +129,8 @@ func (a *Application) createServices() (err error) {
 	a.Reviews = &reviews.Service{Pool: a.Pool, Clock: a.Clock, Notifications: a.Notifications}
 	a.Moderation = &moderation.Service{
 		Pool: a.Pool, Clock: a.Clock, Accounts: a.Accounts, Catalog: a.Catalog, Chat: a.Chat, Orders: a.Orders,
-		Notifications: a.Notifications, Partners: a.Partners, Reviews: a.Reviews, ReportLimiter: moderation.NewReportLimiter(),
+		Notifications: a.Notifications, Partners: a.Partners, Photos: a.Photos, Reviews: a.Reviews,
+		ReportLimiter: moderation.NewReportLimiter(),
 	}
 	return nil
 }

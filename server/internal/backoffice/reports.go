@@ -1,8 +1,12 @@
 package backoffice
 
 import (
+	"net/http"
+
+	"katouri/server/internal/apperror"
 	"katouri/server/internal/chat"
 	"katouri/server/internal/moderation"
+	"katouri/server/internal/photos"
 )
 
 const reportsPath = "/admin/reports"
@@ -12,6 +16,8 @@ var reportSection = section{
 	Routes: []route{
 		newPageRoute("", listReports),
 		newPageRoute("/:id", showReport),
+		newReportPhotoRoute("/:id/photo", photos.SizeFull),
+		newReportPhotoRoute("/:id/thumbnail", photos.SizeCard),
 		newFormRoute("/:id/remove", buildContentRemovalForm),
 		newFormRoute("/:id/dismiss", buildReportDismissalForm),
 	},
@@ -68,6 +74,25 @@ func showReport(r *request) error {
 	return r.renderPage("report", pageData{"Report": report, "Messages": messages})
 }
 
+// newReportPhotoRoute also serves a photo that a removal has unpublished.
+func newReportPhotoRoute(path string, size photos.Size) route {
+	return newPageRoute(path, func(r *request) error {
+		report, err := r.Moderation.GetReport(r.Context, r.ID)
+		if err != nil {
+			return err
+		}
+		if report.ContentPhotoID == nil {
+			return apperror.New(apperror.NotFound, "report %s has no photo", r.ID)
+		}
+		content, err := r.Photos.ReadPhoto(*report.ContentPhotoID, size)
+		if err != nil {
+			return err
+		}
+		r.Gin.Data(http.StatusOK, "image/jpeg", content)
+		return nil
+	})
+}
+
 func buildContentRemovalForm(r *request) (*form, error) {
 	report, err := r.Moderation.GetReport(r.Context, r.ID)
 	decision := newDecision(r)
@@ -75,6 +100,9 @@ func buildContentRemovalForm(r *request) (*form, error) {
 	if report.TargetType == moderation.TargetBasket {
 		message += " Les réservations non payées sont annulées\u00a0; les commandes payées sont conservées." +
 			" S’il vient d’un panier récurrent, celui-ci est mis en pause et ses copies en vente sont retirées."
+	}
+	if report.ContentPhotoID != nil {
+		message += " Sa photo disparaît partout où l’auteur l’a utilisée, et reste visible sur ce signalement."
 	}
 	return &form{
 		Title:          "Retirer ce contenu\u00a0?",

@@ -18,6 +18,7 @@ import (
 	"katouri/server/internal/notifications"
 	"katouri/server/internal/orders"
 	"katouri/server/internal/partners"
+	"katouri/server/internal/photos"
 	"katouri/server/internal/ratelimit"
 	"katouri/server/internal/reviews"
 )
@@ -32,6 +33,7 @@ type Service struct {
 	Notifications *notifications.Service
 	Orders        *orders.Service
 	Partners      *partners.Service
+	Photos        *photos.Service
 	Reviews       *reviews.Service
 
 	ReportLimiter *ratelimit.Limiter

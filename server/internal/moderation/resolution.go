@@ -30,7 +30,8 @@ func (s *Service) DismissReport(ctx context.Context, decision Decision) error {
 	})
 }
 
-// RemoveReportedContent removes the content, closes every open report of it, and tells its author why.
+// RemoveReportedContent removes the content with its photo, closes every open report of it, and
+// tells its author why.
 func (s *Service) RemoveReportedContent(ctx context.Context, decision Decision) error {
 	report, err := s.GetReport(ctx, decision.SubjectID)
 	if err != nil {
@@ -43,7 +44,10 @@ func (s *Service) RemoveReportedContent(ctx context.Context, decision Decision) 
 		if err := s.removeTarget(ctx, tx, report); err != nil {
 			return "", err
 		}
-		return "", s.notifyAuthor(ctx, tx, report, decision.Reason)
+		if err := s.notifyAuthor(ctx, tx, report, decision.Reason); err != nil {
+			return "", err
+		}
+		return "", s.unpublishPhotos(ctx, tx, report)
 	})
 }
 
@@ -78,7 +82,7 @@ func (s *Service) removeTarget(ctx context.Context, tx *database.Tx, report Repo
 }
 
 func (s *Service) notifyAuthor(ctx context.Context, tx *database.Tx, report Report, reason string) error {
-	return s.Notifications.NotifyUsers(ctx, tx, notifications.Draft{
+	drafts := []notifications.Draft{{
 		RecipientIDs: []uuid.UUID{report.AuthorID},
 		Kind:         notifications.KindModeration,
 		MessageID:    "moderation.removed",
@@ -86,5 +90,15 @@ func (s *Service) notifyAuthor(ctx context.Context, tx *database.Tx, report Repo
 		BuildData: func(localizer localization.Localizer) localization.Data {
 			return localization.Data{"Content": localizer.Translate("moderation."+string(report.TargetType), nil), "Reason": reason}
 		},
-	})
+	}}
+	if report.TargetType == TargetBasket || report.TargetType == TargetProduct {
+		drafts = append(drafts, notifications.Draft{
+			RecipientIDs: []uuid.UUID{report.AuthorID},
+			Kind:         notifications.KindModeration,
+			MessageID:    "moderation.photoRemoved",
+			Target:       notifications.Target{Path: "/pro"},
+			BuildData:    func(localization.Localizer) localization.Data { return nil },
+		})
+	}
+	return s.Notifications.NotifyUsers(ctx, tx, drafts...)
 }

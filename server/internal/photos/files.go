@@ -29,6 +29,8 @@ var (
 	// Home loads four cards at once, within 250 kB.
 	SizeCard = Size{name: "card", maxEdgePixels: 800, jpegQuality: 75, maxFileBytes: 60_000}
 	SizeFull = Size{name: "full", maxEdgePixels: 1600, jpegQuality: 85, maxFileBytes: 500_000}
+
+	storedSizes = []Size{SizeCard, SizeFull}
 )
 
 // BuildURL returns a photo's URL, relative to the server's origin.
@@ -44,7 +46,7 @@ func writeFiles(directory string, photoID uuid.UUID, fullImage image.Image) erro
 	if err := os.MkdirAll(directory, 0o750); err != nil {
 		return err
 	}
-	for _, size := range []Size{SizeCard, SizeFull} {
+	for _, size := range storedSizes {
 		filePath := filepath.Join(directory, buildFileName(photoID, size))
 		if err := writeJPEG(filePath, fullImage, size); err != nil {
 			return err

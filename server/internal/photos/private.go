@@ -28,6 +28,10 @@ func (s *Service) getDirectory(visibility visibility) string {
 	return s.directory
 }
 
+func (s *Service) buildFilePath(visibility visibility, photoID uuid.UUID, size Size) string {
+	return filepath.Join(s.getDirectory(visibility), buildFileName(photoID, size))
+}
+
 // StorePrivatePhoto is StorePhoto for an image that only ReadPrivatePhoto returns.
 func (s *Service) StorePrivatePhoto(ctx context.Context, ownerID uuid.UUID, file io.Reader) (uuid.UUID, error) {
 	return s.storePhoto(ctx, ownerID, visibilityPrivate, file)
@@ -40,7 +44,7 @@ func RequirePrivateOwner(ctx context.Context, db database.Querier, photoID, user
 
 // ReadPrivatePhoto returns the JPEG content. The caller has checked that the reader may see it.
 func (s *Service) ReadPrivatePhoto(photoID uuid.UUID, size Size) ([]byte, error) {
-	content, err := os.ReadFile(filepath.Join(s.getDirectory(visibilityPrivate), buildFileName(photoID, size)))
+	content, err := os.ReadFile(s.buildFilePath(visibilityPrivate, photoID, size))
 	if err != nil {
 		return nil, fmt.Errorf("read private photo %s: %w", photoID, err)
 	}

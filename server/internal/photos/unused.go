@@ -50,11 +50,11 @@ func (s *Service) deleteUnusedPhoto(ctx context.Context, photoID uuid.UUID, unus
 		if _, err := tx.Exec(ctx, `SELECT FROM photos WHERE id = $1 FOR UPDATE`, photoID); err != nil {
 			return err
 		}
-		erasures, err := database.QueryAll[erasure](ctx, tx,
-			`DELETE FROM photos WHERE id = $1 AND `+unusedCondition+` RETURNING id, visibility`, photoID)
+		deletedIDs, err := database.QueryValues[uuid.UUID](ctx, tx,
+			`DELETE FROM photos WHERE id = $1 AND `+unusedCondition+` RETURNING id`, photoID)
 		if err != nil {
 			return err
 		}
-		return s.removeFiles(ctx, tx, erasures)
+		return s.removeFiles(ctx, tx, deletedIDs)
 	})
 }
