@@ -9,7 +9,10 @@ import (
 	"katouri/server/internal/payouts"
 )
 
-const payoutsPath = "/admin/payouts"
+const (
+	payoutsPath       = "/admin/payouts"
+	maxIBANTextLength = 50
+)
 
 var payoutSection = section{
 	Path: payoutsPath, Label: "Versements", Icon: "wallet-outline",
@@ -20,12 +23,14 @@ var payoutSection = section{
 		newPayoutStatusRoute("/:id/mark-sent", payouts.StatusSent),
 		newPayoutStatusRoute("/:id/mark-failed", payouts.StatusFailed),
 		newPayoutStatusRoute("/:id/retry", payouts.StatusPending),
+		newFormRoute("/:id/manual-transfer", buildManualTransferForm),
 	},
 	AuditLabels: auditLabels{
 		payouts.AuditActionRun:                            "Calcul des versements lancé",
 		payouts.PayoutAuditActions[payouts.StatusSent]:    "Versement marqué comme envoyé",
 		payouts.PayoutAuditActions[payouts.StatusFailed]:  "Versement marqué comme échoué",
 		payouts.PayoutAuditActions[payouts.StatusPending]: "Versement relancé",
+		payouts.AuditActionRecordManualTransfer:           "Virement manuel enregistré",
 	},
 	Labels: map[any]string{payouts.KindSale: "Vente", payouts.KindDeduction: "Retenue sur une vente déjà versée"},
 	Badges: map[any]badge{
@@ -61,6 +66,9 @@ var statusChangeForms = map[payouts.Status]form{
 		Message:        "La somme entrera dans le prochain fichier SEPA, avec l’IBAN actuel du partenaire. L’ancien fichier ne sera plus téléchargeable.",
 		SubmitLabel:    "Relancer",
 		SuccessMessage: "La relance est enregistrée. Créez un nouveau fichier SEPA.",
+		ErrorMessages: map[string]string{
+			"invalid_transition": "Aucun versement à relancer. Celui d’un partenaire qui a supprimé son compte se règle par un virement manuel.",
+		},
 	},
 }
 
@@ -82,7 +90,38 @@ func showPayout(r *request) error {
 	if err != nil {
 		return err
 	}
-	return r.renderPage("payout", pageData{"Payout": payout, "Items": page.Items, "Pagination": r.buildPagination(page.NextCursor)})
+	var payee payouts.Payee
+	if payout.IsPartnerDeleted {
+		if payee, err = r.Payouts.GetPayee(r.Context, r.ID); err != nil {
+			return err
+		}
+	}
+	return r.renderPage("payout", pageData{
+		"Payout": payout, "Payee": payee, "Items": page.Items, "Pagination": r.buildPagination(page.NextCursor),
+	})
+}
+
+func buildManualTransferForm(r *request) (*form, error) {
+	payout, err := r.Payouts.GetPayout(r.Context, r.ID)
+	if err != nil {
+		return nil, err
+	}
+	payee, err := r.Payouts.GetPayee(r.Context, r.ID)
+	var creditedIBAN string
+	return &form{
+		Title:   "Enregistrer un virement manuel\u00a0?",
+		Message: "Confirmez une fois le virement fait depuis le site de la banque. Le versement sera marqué comme envoyé.",
+		Facts: []fact{
+			{"Versement", payout.FormatReference()},
+			{"Bénéficiaire", payee.LegalName},
+			{"Montant", french.FormatPrice(payout.AmountCents)},
+		},
+		Fields:         []*field{newTextField("iban", "IBAN crédité", &creditedIBAN, maxIBANTextLength)},
+		SubmitLabel:    "Enregistrer le virement",
+		ReturnPath:     payoutsPath + "/" + r.ID.String(),
+		SuccessMessage: "Le virement est enregistré.",
+		Submit:         func() error { return r.Payouts.RecordManualTransfer(r.Context, r.Administrator.ID, r.ID, creditedIBAN) },
+	}, err
 }
 
 func buildPayoutJobForm(r *request) (*form, error) {

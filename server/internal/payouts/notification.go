@@ -14,6 +14,9 @@ import (
 func (s *Service) notifyPartners(ctx context.Context, tx *database.Tx, payouts ...Payout) error {
 	var drafts []notifications.Draft
 	for _, payout := range payouts {
+		if payout.IsPartnerDeleted {
+			continue
+		}
 		drafts = append(drafts, notifications.Draft{
 			RecipientIDs: []uuid.UUID{payout.PartnerUserID},
 			Kind:         notifications.KindPayout,

@@ -29,6 +29,7 @@ type Payout struct {
 	PartnerUserID      uuid.UUID
 	PartnerName        string
 	IsPartnerSuspended bool
+	IsPartnerDeleted   bool
 	PeriodStart        time.Time
 	OrderCount         int
 	SaleCents          int
@@ -45,8 +46,9 @@ type Payout struct {
 
 const selectPayouts = `
 	SELECT payouts.id, sequence_number, partner_id, partners.user_id AS partner_user_id, partners.name AS partner_name,
-		partners.status = 'suspended' AS is_partner_suspended, period_start, order_count, sale_cents, refund_cents,
-		amount_cents, payouts.status, failure_reason, bank_file_id, masked_iban, status_changed_at, payouts.created_at
+		partners.status = 'suspended' AS is_partner_suspended, partners.status = 'deleted' AS is_partner_deleted,
+		period_start, order_count, sale_cents, refund_cents, amount_cents,
+		payouts.status, failure_reason, bank_file_id, masked_iban, status_changed_at, payouts.created_at
 	FROM payouts JOIN partners ON partners.id = partner_id `
 
 // FormatReference returns the reference that the partner and the bank see, such as "KAT-000042".

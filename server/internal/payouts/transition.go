@@ -18,6 +18,10 @@ var previousStatuses = map[Status][]Status{
 	StatusPending: {StatusFailed},
 }
 
+// allowedChangeCondition takes the previous statuses as $2. It excludes the failed payouts of deleted
+// partners: no bank file would take one after a retry, so it waits for RecordManualTransfer.
+const allowedChangeCondition = `payouts.status = ANY($2) AND NOT (` + manualTransferCondition + `)`
+
 // The audit actions of a change to each status, for one payout and for those of a bank file.
 var (
 	PayoutAuditActions   = map[Status]audit.Action{StatusSent: "payout.markSent", StatusFailed: "payout.markFailed", StatusPending: "payout.retry"}
@@ -35,18 +39,13 @@ type StatusChange struct {
 // ChangePayoutStatus applies change to one payout, which must be in a bank file.
 func (s *Service) ChangePayoutStatus(ctx context.Context, payoutID uuid.UUID, change StatusChange) error {
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
-		payouts, err := lockPayouts(ctx, tx, `WHERE payouts.id = $1 AND bank_file_id IS NOT NULL AND payouts.status = ANY($2)`,
+		payouts, err := lockPayouts(ctx, tx, `WHERE payouts.id = $1 AND bank_file_id IS NOT NULL AND `+allowedChangeCondition,
 			payoutID, previousStatuses[change.Status])
 		if err != nil {
 			return err
 		}
-		return s.applyStatusChange(ctx, tx, payouts, change, audit.Entry{
-			AdministratorID: change.AdministratorID,
-			Action:          PayoutAuditActions[change.Status],
-			SubjectID:       payoutID,
-			SubjectName:     payouts[0].FormatReference() + " · " + payouts[0].PartnerName,
-			CreatedAt:       s.Clock.Now(),
-		})
+		entry := s.buildPayoutAuditEntry(change.AdministratorID, PayoutAuditActions[change.Status], payouts[0])
+		return s.applyStatusChange(ctx, tx, payouts, change, entry)
 	})
 	if err != nil {
 		return fmt.Errorf("change payout %s to status %s: %w", payoutID, change.Status, err)
@@ -61,7 +60,7 @@ func (s *Service) ChangeBankFileStatus(ctx context.Context, bankFileID uuid.UUID
 		if err != nil {
 			return err
 		}
-		payouts, err := lockPayouts(ctx, tx, `WHERE bank_file_id = $1 AND payouts.status <> 'sent' AND payouts.status = ANY($2)`,
+		payouts, err := lockPayouts(ctx, tx, `WHERE bank_file_id = $1 AND payouts.status <> 'sent' AND `+allowedChangeCondition,
 			bankFileID, previousStatuses[change.Status])
 		if err != nil {
 			return err
@@ -102,6 +101,16 @@ func (s *Service) applyStatusChange(ctx context.Context, tx *database.Tx, payout
 	}
 	entry.Detail = change.FailureReason
 	return audit.Record(ctx, tx, entry)
+}
+
+func (s *Service) buildPayoutAuditEntry(administratorID uuid.UUID, action audit.Action, payout Payout) audit.Entry {
+	return audit.Entry{
+		AdministratorID: administratorID,
+		Action:          action,
+		SubjectID:       payout.ID,
+		SubjectName:     payout.FormatReference() + " · " + payout.PartnerName,
+		CreatedAt:       s.Clock.Now(),
+	}
 }
 
 func listPayoutIDs(payouts []Payout) (payoutIDs []uuid.UUID) {
