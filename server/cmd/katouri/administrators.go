@@ -4,11 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"os"
-	"strings"
-
-	"golang.org/x/term"
 
 	"katouri/server/internal/application"
 )
@@ -48,26 +44,14 @@ func getEmailArgument() (string, error) {
 	return os.Args[2], nil
 }
 
-// readPassword uses standard input, because arguments show in the process list and the shell's history.
 func readPassword() (string, error) {
-	if !term.IsTerminal(int(os.Stdin.Fd())) {
-		input, err := io.ReadAll(os.Stdin)
-		return strings.TrimRight(string(input), "\r\n"), err
+	password, err := readSecret("Password: ")
+	if err != nil || !isInteractive() {
+		return password, err
 	}
-	password, err := promptForSecret("Password: ")
-	if err != nil {
-		return "", err
-	}
-	repetition, err := promptForSecret("Repeat the password: ")
+	repetition, err := readSecret("Repeat the password: ")
 	if err == nil && repetition != password {
 		return "", errors.New("the two passwords differ")
 	}
 	return password, err
-}
-
-func promptForSecret(prompt string) (string, error) {
-	fmt.Fprint(os.Stderr, prompt)
-	secret, err := term.ReadPassword(int(os.Stdin.Fd()))
-	fmt.Fprintln(os.Stderr)
-	return string(secret), err
 }

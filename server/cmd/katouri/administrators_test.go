@@ -15,17 +15,26 @@ const (
 	administratorPassword = "correct horse battery"
 )
 
-func runCreateAdmin(t *testing.T, server *testserver.Server, standardInput string, arguments ...string) error {
+func setStandardInput(t *testing.T, text string) {
 	reader, writer, err := os.Pipe()
 	require.NoError(t, err)
-	defer reader.Close()
-	_, err = writer.WriteString(standardInput)
+	_, err = writer.WriteString(text)
 	require.NoError(t, err)
 	require.NoError(t, writer.Close())
 
-	originalArguments, originalInput := os.Args, os.Stdin
-	defer func() { os.Args, os.Stdin = originalArguments, originalInput }()
-	os.Args, os.Stdin = append([]string{"katouri", "create-admin"}, arguments...), reader
+	originalInput := os.Stdin
+	os.Stdin = reader
+	t.Cleanup(func() {
+		os.Stdin = originalInput
+		reader.Close()
+	})
+}
+
+func runCreateAdmin(t *testing.T, server *testserver.Server, standardInput string, arguments ...string) error {
+	setStandardInput(t, standardInput)
+	originalArguments := os.Args
+	defer func() { os.Args = originalArguments }()
+	os.Args = append([]string{"katouri", "create-admin"}, arguments...)
 	return createAdministrator(t.Context(), server.Application)
 }
 

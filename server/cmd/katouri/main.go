@@ -28,15 +28,17 @@ const usage = `Usage: katouri <command>
   serve                 Apply the missing migrations, then answer requests and run the jobs.
   create-admin <email>  Add a back office administrator. Reads the password from standard input.
   remove-admin <email>  End an administrator's access.
+  rotate-iban-key       Re-encrypt under IBAN_ENCRYPTION_KEY. Reads the previous key from standard input.
 `
 
 type command func(ctx context.Context, app *application.Application) error
 
 var commands = map[string]command{
-	"migrate":      migrateDatabase,
-	"serve":        serveRequests,
-	"create-admin": createAdministrator,
-	"remove-admin": removeAdministrator,
+	"migrate":         migrateDatabase,
+	"serve":           serveRequests,
+	"create-admin":    createAdministrator,
+	"remove-admin":    removeAdministrator,
+	"rotate-iban-key": rotateIBANKey,
 }
 
 func main() {
