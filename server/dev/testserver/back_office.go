@@ -63,6 +63,13 @@ func (s *Server) CreateAdministrator() *Browser {
 	return browser
 }
 
+// WithTest returns a copy of the browser that reports its failures to the subtest t.
+func (b *Browser) WithTest(t testing.TB) *Browser {
+	browser := *b
+	browser.t = t
+	return &browser
+}
+
 // SignIn opens a session, which lasts 12 hours on the server's clock.
 func (b *Browser) SignIn() {
 	b.t.Helper()
@@ -71,20 +78,21 @@ func (b *Browser) SignIn() {
 
 // OpenPage requests path.
 func (b *Browser) OpenPage(path string) *Page {
-	return b.sendRequest(http.MethodGet, path, nil)
+	return b.SendRequest(http.MethodGet, path, nil)
 }
 
 // SubmitForm posts form to path.
 func (b *Browser) SubmitForm(path string, form Form) *Page {
+	return b.SendRequest(http.MethodPost, path, form)
+}
+
+// SendRequest sends form, which may be nil, as the body.
+func (b *Browser) SendRequest(method, path string, form Form) *Page {
 	values := url.Values{}
 	for name, value := range form {
 		values.Set(name, value)
 	}
-	return b.sendRequest(http.MethodPost, path, strings.NewReader(values.Encode()))
-}
-
-func (b *Browser) sendRequest(method, path string, body io.Reader) *Page {
-	request, err := http.NewRequestWithContext(b.t.Context(), method, browserOrigin+path, body)
+	request, err := http.NewRequestWithContext(b.t.Context(), method, browserOrigin+path, strings.NewReader(values.Encode()))
 	require.NoError(b.t, err)
 	request.Header = b.Header.Clone()
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")

@@ -45,10 +45,17 @@ func TestEveryOperationStopsReadingAtItsBodyLimit(t *testing.T) {
 	})
 }
 
-func TestPublicRoutesOutsideContractStopReadingAtTheirBodyLimit(t *testing.T) {
+func TestRoutesOutsideContractStopReadingAtTheirBodyLimit(t *testing.T) {
 	server := testserver.New(t)
 
-	for path, maxByteCount := range map[string]int{"/admin/sign-in": 65 << 10, "/delete-account": 65 << 10, "/webhooks/whatsapp": 4 << 20} {
+	for _, route := range server.Router.Routes() {
+		path, maxByteCount := route.Path, 65<<10
+		if route.Method != http.MethodPost || strings.HasPrefix(path, api.BasePath) {
+			continue
+		}
+		if path == api.WhatsAppWebhookPath {
+			maxByteCount = 4 << 20
+		}
 		var body endlessReader
 		request, response := httptest.NewRequest(http.MethodPost, path, &body), httptest.NewRecorder()
 		request.Header.Set("Content-Type", "application/x-www-form-urlencoded")

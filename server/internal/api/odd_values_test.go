@@ -5,35 +5,20 @@ import (
 	"maps"
 	"slices"
 	"strconv"
-	"strings"
-	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/google/uuid"
 
-	"katouri/server/internal/database"
+	"katouri/server/dev/oddvalues"
 )
 
-// illTypedValues are sent to every field, whatever its type.
-var illTypedValues = []any{
-	nil, true, "text", "a\x00b", -1, 0.5, []any{}, []any{nil}, object{},
-	json.RawMessage(`1e400`), json.RawMessage(`99999999999999999999`), json.RawMessage("\"\xff\""),
-	strings.Repeat("🥭", 3000),
-}
-
 var oddValuesByFormat = map[string][]any{
-	"uuid": {uuid.Nil, uuid.Max, "urn:uuid:$unusedId", "{$unusedId}", strings.Repeat("A", 32), "$paidOrderId", "$requestedOrderId"},
+	"uuid": append([]any{"urn:uuid:$unusedId", "{$unusedId}", "$paidOrderId", "$requestedOrderId"}, oddvalues.UUIDs...),
 	"date": {"0000-01-01", "0001-01-01", "9999-12-31", "2027-02-30", "2027-01-12T00:00:00Z"},
 	"date-time": {
 		"0000-01-01T00:00:00+23:59", "0001-01-01T00:00:00Z", "9999-12-31T23:59:59-23:59", "2027-02-30T10:00:00Z",
 		"2027-01-12T23:59:60Z", "2027-01-12T21:30:00.123456789123Z", "2027-01-12T21:30:00+99:99", "2027-01-12T21:30:00",
 		"2027-01-12T21:00:00.000000001Z", "2027-01-16T17:00:00.000000001Z", // A nanosecond after the examples' starts.
 	},
-}
-
-var oddTexts = []any{
-	"", " ", "\u00a0\u200b", "\u202eab", "a\r\nBcc: b", "'; --", "%_\\", "{{.}}%s<b>", "=1+1", "٠١٢٣٤٥", json.RawMessage(`"\ud800"`),
-	database.Cursor{}.String(), database.Cursor{Time: time.Date(9999, 12, 31, 23, 59, 59, 0, time.UTC)}.String(),
 }
 
 // listBoundaryValues returns values of the schema's own type, most of which pass its validation.
@@ -45,8 +30,10 @@ func listBoundaryValues(schema *openapi3.Schema, example any) []any {
 		return []any{true, false}
 	case oddValuesByFormat[schema.Format] != nil:
 		return oddValuesByFormat[schema.Format]
+	case schema.MaxLength != nil:
+		return oddvalues.ListBoundaryTexts(int(*schema.MaxLength))
 	case schema.Type.Is("string"):
-		return listBoundaryTexts(schema)
+		return oddvalues.ListBoundaryTexts(72)
 	case schema.Type.Is("array"):
 		items, _ := example.([]any)
 		return []any{[]any{}, slices.Repeat(items, 2), slices.Repeat(items, 51)}
@@ -55,19 +42,6 @@ func listBoundaryValues(schema *openapi3.Schema, example any) []any {
 	default:
 		return []any{0, 1 << 31, -1e308, 5e-324}
 	}
-}
-
-// listBoundaryTexts includes characters that grow when their case changes or they are normalized.
-func listBoundaryTexts(schema *openapi3.Schema) []any {
-	length := 72
-	if schema.MaxLength != nil {
-		length = int(*schema.MaxLength)
-	}
-	texts := append(slices.Clone(oddTexts), "97399")
-	for _, character := range []string{"9", "<", "🥭", "Ⱥ", "\ufdfa", "\u0301", "\x01"} {
-		texts = append(texts, strings.Repeat(character, length))
-	}
-	return texts
 }
 
 // bodyField is a property or an array's first item. example is nil if the example omits it.

@@ -58,6 +58,16 @@ func TestEveryRouteRequiresSession(t *testing.T) {
 	})
 }
 
+func TestEveryRouteRefusesBearerTokenOfAppUser(t *testing.T) {
+	server := testserver.New(t)
+	browser := server.NewBrowser()
+	browser.Header.Set("Authorization", "Bearer "+server.CreateCustomer().Token)
+
+	requestEveryRoute(server, browser, func(_ string, page *testserver.Page) {
+		assert.Contains(t, page.URL, "/admin/sign-in?next=")
+	})
+}
+
 func TestEveryFormRefusesRequestFromAnotherOrigin(t *testing.T) {
 	for header, value := range map[string]string{"Sec-Fetch-Site": "same-site", "Origin": "https://other.test"} {
 		server := testserver.New(t)
