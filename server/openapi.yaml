@@ -2946,22 +2946,16 @@ components:
           minimum: 5
           maximum: 1440
     RecurringBasketInput:
-      type: object
-      required: [title, description, category, allergens, photoId, originalValueCents, priceCents, quantity, schedule]
-      properties:
-        title: { type: string, minLength: 1, maxLength: 80 }
-        description: { type: string, maxLength: 500 }
-        category: { $ref: '#/components/schemas/BasketCategory' }
-        allergens: { $ref: '#/components/schemas/Allergens' }
-        photoId: { type: string, format: uuid }
-        originalValueCents: { type: integer, minimum: 1, maximum: 100000 }
-        priceCents: { type: integer, minimum: 1, maximum: 100000 }
-        quantity: { type: integer, minimum: 1, maximum: 1000000 }
-        schedule: { $ref: '#/components/schemas/BasketSchedule' }
-        clientId:
-          type: string
-          format: uuid
-          description: The same for every retry of a creation, which then updates the first one.
+      allOf:
+        - $ref: '#/components/schemas/BasketContentInput'
+        - type: object
+          required: [schedule]
+          properties:
+            schedule: { $ref: '#/components/schemas/BasketSchedule' }
+            clientId:
+              type: string
+              format: uuid
+              description: The same for every retry of a creation, which then updates the first one.
     CreatedRecurringBasket:
       type: object
       required: [id]
@@ -3030,20 +3024,10 @@ components:
         slot: { $ref: '#/components/schemas/TimeWindow' }
 
     # Shop management
-    BasketInput:
+    BasketContentInput:
       type: object
-      required:
-        - title
-        - description
-        - category
-        - allergens
-        - photoId
-        - originalValueCents
-        - priceCents
-        - quantity
-        - slotStart
-        - slotEnd
-        - status
+      description: The fields that a basket and a recurring basket share.
+      required: [title, description, category, allergens, photoId, originalValueCents, priceCents, quantity]
       properties:
         title: { type: string, minLength: 1, maxLength: 80 }
         description: { type: string, maxLength: 500 }
@@ -3053,13 +3037,22 @@ components:
         originalValueCents: { type: integer, minimum: 1, maximum: 100000 }
         priceCents: { type: integer, minimum: 1, maximum: 100000 }
         quantity: { type: integer, minimum: 1, maximum: 1000000 }
-        slotStart: { type: string, format: date-time }
-        slotEnd: { type: string, format: date-time, description: At most 24 hours after the start. }
-        status: { type: string, enum: [draft, published] }
-        clientId:
-          type: string
-          format: uuid
-          description: The same for every retry of a creation, which then updates the first basket.
+    BasketInputStatus:
+      type: string
+      enum: [draft, published]
+    BasketInput:
+      allOf:
+        - $ref: '#/components/schemas/BasketContentInput'
+        - type: object
+          required: [slotStart, slotEnd, status]
+          properties:
+            slotStart: { type: string, format: date-time }
+            slotEnd: { type: string, format: date-time, description: At most 24 hours after the start. }
+            status: { $ref: '#/components/schemas/BasketInputStatus' }
+            clientId:
+              type: string
+              format: uuid
+              description: The same for every retry of a creation, which then updates the first basket.
     BasketQuantityInput:
       type: object
       required: [quantity]

@@ -1,6 +1,12 @@
 import type { z } from 'zod';
 
-import type { BasketInput, Language, ShopBasket, TimeWindow } from '@/services/api/generated';
+import type {
+  BasketContentInput,
+  BasketInput,
+  Language,
+  ShopBasket,
+  TimeWindow,
+} from '@/services/api/generated';
 
 import type { basketContentSchema, BasketContentValues } from './basket-schema';
 import { getBasketSlot } from './basket-slot';
@@ -9,7 +15,7 @@ import { formatPriceInput } from './money';
 /** A valid form or a `ShopBasket`. */
 type BasketContent = z.output<typeof basketContentSchema>;
 
-export function toContentInput(content: BasketContent) {
+export function toContentInput(content: BasketContent): BasketContentInput {
   return {
     title: content.title,
     description: content.description,

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"katouri/server/dev/devapp"
+	"katouri/server/internal/catalog"
 	"katouri/server/internal/clock"
 	"katouri/server/internal/recurring"
 )
@@ -19,14 +20,16 @@ func createRecurringBasket(ctx context.Context, app *devapp.App) error {
 		return err
 	}
 	_, err = app.Recurring.CreateBasket(ctx, *shop, nil, recurring.Template{
-		Title:              "Douceurs de la veille",
-		Description:        "Viennoiseries et pâtisseries de la veille, pour le petit-déjeuner.",
-		Category:           "bakery",
-		Allergens:          []string{"gluten", "milk", "eggs"},
-		PhotoID:            photoID,
-		OriginalValueCents: 900,
-		PriceCents:         350,
-		Quantity:           4,
+		BasketContent: catalog.BasketContent{
+			Title:              "Douceurs de la veille",
+			Description:        "Viennoiseries et pâtisseries de la veille, pour le petit-déjeuner.",
+			Category:           "bakery",
+			Allergens:          []string{"gluten", "milk", "eggs"},
+			PhotoID:            photoID,
+			OriginalValueCents: 900,
+			PriceCents:         350,
+			Quantity:           4,
+		},
 		Schedule: recurring.Schedule{
 			Weekdays: []int{1, 2, 3, 4, 5, 6}, StartMinute: 7 * 60, DurationMinutes: 90, LeadMinutes: 12 * 60,
 		},

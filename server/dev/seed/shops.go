@@ -90,16 +90,18 @@ func ensureBasketPhoto(ctx context.Context, app *devapp.App, shop partners.Partn
 
 func publishOffer(ctx context.Context, app *devapp.App, offer offer, slotStart time.Time) (catalog.ShopBasket, error) {
 	return app.Catalog.CreateBasket(ctx, offer.shop, catalog.BasketInput{
-		Title:              offer.title,
-		Description:        offer.description,
-		Category:           offer.category,
-		Allergens:          append([]string{}, offer.allergens...),
-		PhotoID:            offer.photoID,
-		OriginalValueCents: offer.originalValueCents,
-		PriceCents:         offer.priceCents,
-		Quantity:           offer.quantity,
-		SlotStart:          slotStart,
-		SlotEnd:            slotStart.Add(slotDuration),
-		IsPublished:        true,
+		BasketContent: catalog.BasketContent{
+			Title:              offer.title,
+			Description:        offer.description,
+			Category:           offer.category,
+			Allergens:          append([]string{}, offer.allergens...),
+			PhotoID:            offer.photoID,
+			OriginalValueCents: offer.originalValueCents,
+			PriceCents:         offer.priceCents,
+			Quantity:           offer.quantity,
+		},
+		SlotStart:   slotStart,
+		SlotEnd:     slotStart.Add(slotDuration),
+		IsPublished: true,
 	})
 }

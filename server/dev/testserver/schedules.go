@@ -40,13 +40,15 @@ func (c *Client) GetOwnPublicProfile() api.PartnerProfile {
 // NewRecurringBasketInput returns four baskets every day, published at 15:00 for 18:00 to 19:00.
 func (c *Client) NewRecurringBasketInput(overrides ...func(*api.RecurringBasketInput)) api.RecurringBasketInput {
 	return applyOverrides(api.RecurringBasketInput{
-		Title:              "Panier du soir",
-		Category:           api.BasketCategoryBakery,
-		Allergens:          api.Allergens{api.AllergenGluten},
-		PhotoID:            c.PhotoID,
-		OriginalValueCents: 1000,
-		PriceCents:         600,
-		Quantity:           4,
+		BasketContentInput: api.BasketContentInput{
+			Title:              "Panier du soir",
+			Category:           api.BasketCategoryBakery,
+			Allergens:          api.Allergens{api.AllergenGluten},
+			PhotoID:            c.PhotoID,
+			OriginalValueCents: 1000,
+			PriceCents:         600,
+			Quantity:           4,
+		},
 		Schedule: api.BasketSchedule{
 			Weekdays: []int{1, 2, 3, 4, 5, 6, 7}, StartMinute: 18 * 60, DurationMinutes: 60, LeadMinutes: 3 * 60,
 		},

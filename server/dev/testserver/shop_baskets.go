@@ -22,17 +22,19 @@ func (c *Client) GetShopBasket(basketID uuid.UUID) api.ShopBasket {
 // UpdateBasket sends the basket's own fields with the status published, changed by overrides.
 func (c *Client) UpdateBasket(basket api.ShopBasket, overrides ...func(*api.BasketInput)) *Response {
 	return c.Put("/pro/baskets/"+basket.ID.String(), applyOverrides(api.BasketInput{
-		Title:              basket.Title,
-		Description:        basket.Description,
-		Category:           basket.Category,
-		Allergens:          basket.Allergens,
-		PhotoID:            basket.Photo.ID,
-		OriginalValueCents: basket.OriginalValueCents,
-		PriceCents:         basket.PriceCents,
-		Quantity:           basket.Quantity,
-		SlotStart:          basket.SlotStart,
-		SlotEnd:            basket.SlotEnd,
-		Status:             api.BasketInputStatusPublished,
+		BasketContentInput: api.BasketContentInput{
+			Title:              basket.Title,
+			Description:        basket.Description,
+			Category:           basket.Category,
+			Allergens:          basket.Allergens,
+			PhotoID:            basket.Photo.ID,
+			OriginalValueCents: basket.OriginalValueCents,
+			PriceCents:         basket.PriceCents,
+			Quantity:           basket.Quantity,
+		},
+		SlotStart: basket.SlotStart,
+		SlotEnd:   basket.SlotEnd,
+		Status:    api.BasketInputStatusPublished,
 	}, overrides))
 }
 

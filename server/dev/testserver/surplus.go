@@ -20,16 +20,18 @@ const (
 func (c *Client) NewBasketInput(overrides ...func(*api.BasketInput)) api.BasketInput {
 	now := c.server.Clock.Now()
 	return applyOverrides(api.BasketInput{
-		Title:              "Panier boulangerie",
-		Category:           api.BasketCategoryBakery,
-		Allergens:          api.Allergens{api.AllergenGluten},
-		PhotoID:            c.PhotoID,
-		OriginalValueCents: 1000,
-		PriceCents:         600,
-		Quantity:           2,
-		SlotStart:          now.Add(6 * time.Hour),
-		SlotEnd:            now.Add(7 * time.Hour),
-		Status:             api.BasketInputStatusPublished,
+		BasketContentInput: api.BasketContentInput{
+			Title:              "Panier boulangerie",
+			Category:           api.BasketCategoryBakery,
+			Allergens:          api.Allergens{api.AllergenGluten},
+			PhotoID:            c.PhotoID,
+			OriginalValueCents: 1000,
+			PriceCents:         600,
+			Quantity:           2,
+		},
+		SlotStart: now.Add(6 * time.Hour),
+		SlotEnd:   now.Add(7 * time.Hour),
+		Status:    api.BasketInputStatusPublished,
 	}, overrides)
 }
 

@@ -43,14 +43,7 @@ func (h *Handlers) ChangeOccurrence(ctx context.Context, request ChangeOccurrenc
 
 func fromRecurringBasketInput(input RecurringBasketInput) recurring.Template {
 	return recurring.Template{
-		Title:              input.Title,
-		Description:        input.Description,
-		Category:           string(input.Category),
-		Allergens:          convertStrings[string](input.Allergens),
-		PhotoID:            input.PhotoID,
-		OriginalValueCents: input.OriginalValueCents,
-		PriceCents:         input.PriceCents,
-		Quantity:           input.Quantity,
+		BasketContent: fromBasketContentInput(input.BasketContentInput),
 		Schedule: recurring.Schedule{
 			Weekdays:        input.Schedule.Weekdays,
 			StartMinute:     input.Schedule.StartMinute,

@@ -79,8 +79,8 @@ func (h *Handlers) CancelBasketOrders(ctx context.Context, request CancelBasketO
 	return CancelBasketOrders200JSONResponse(h.toShopBasket(basket)), nil
 }
 
-func fromBasketInput(input BasketInput) catalog.BasketInput {
-	return catalog.BasketInput{
+func fromBasketContentInput(input BasketContentInput) catalog.BasketContent {
+	return catalog.BasketContent{
 		Title:              input.Title,
 		Description:        input.Description,
 		Category:           string(input.Category),
@@ -89,10 +89,16 @@ func fromBasketInput(input BasketInput) catalog.BasketInput {
 		OriginalValueCents: input.OriginalValueCents,
 		PriceCents:         input.PriceCents,
 		Quantity:           input.Quantity,
-		SlotStart:          input.SlotStart,
-		SlotEnd:            input.SlotEnd,
-		IsPublished:        input.Status == BasketInputStatusPublished,
-		ClientID:           input.ClientID,
+	}
+}
+
+func fromBasketInput(input BasketInput) catalog.BasketInput {
+	return catalog.BasketInput{
+		BasketContent: fromBasketContentInput(input.BasketContentInput),
+		SlotStart:     input.SlotStart,
+		SlotEnd:       input.SlotEnd,
+		IsPublished:   input.Status == BasketInputStatusPublished,
+		ClientID:      input.ClientID,
 	}
 }
 

@@ -20,8 +20,8 @@ const (
 	maxSlotDaysAhead = 30
 )
 
-// BasketInput holds the fields that a shop edits.
-type BasketInput struct {
+// BasketContent holds the fields that a basket and a recurring basket share.
+type BasketContent struct {
 	Title              string
 	Description        string
 	Category           string
@@ -30,26 +30,33 @@ type BasketInput struct {
 	OriginalValueCents int
 	PriceCents         int
 	Quantity           int
-	SlotStart          time.Time
-	SlotEnd            time.Time
-	IsPublished        bool
+}
+
+// BasketInput holds the fields that a shop edits.
+type BasketInput struct {
+	BasketContent
+	SlotStart   time.Time
+	SlotEnd     time.Time
+	IsPublished bool
 	// ClientID is optional, and identifies a creation across retries.
 	ClientID *uuid.UUID
 }
 
 func (b ShopBasket) toInput() BasketInput {
 	return BasketInput{
-		Title:              b.Title,
-		Description:        b.Description,
-		Category:           b.Category,
-		Allergens:          b.Allergens,
-		PhotoID:            b.PhotoID,
-		OriginalValueCents: b.OriginalValueCents,
-		PriceCents:         b.PriceCents,
-		Quantity:           b.Quantity,
-		SlotStart:          b.SlotStart,
-		SlotEnd:            b.SlotEnd,
-		IsPublished:        b.Status != BasketDraft,
+		BasketContent: BasketContent{
+			Title:              b.Title,
+			Description:        b.Description,
+			Category:           b.Category,
+			Allergens:          b.Allergens,
+			PhotoID:            b.PhotoID,
+			OriginalValueCents: b.OriginalValueCents,
+			PriceCents:         b.PriceCents,
+			Quantity:           b.Quantity,
+		},
+		SlotStart:   b.SlotStart,
+		SlotEnd:     b.SlotEnd,
+		IsPublished: b.Status != BasketDraft,
 	}
 }
 

@@ -27,14 +27,7 @@ type Service struct {
 
 // Template holds the fields that a shop edits.
 type Template struct {
-	Title              string
-	Description        string
-	Category           string
-	Allergens          []string
-	PhotoID            uuid.UUID
-	OriginalValueCents int
-	PriceCents         int
-	Quantity           int
+	catalog.BasketContent
 	Schedule
 }
 
@@ -69,19 +62,9 @@ const selectBaskets = `
 	FROM recurring_baskets `
 
 func (t Template) buildBasketInput(slot catalog.TimeWindow, quantity int) catalog.BasketInput {
-	return catalog.BasketInput{
-		Title:              t.Title,
-		Description:        t.Description,
-		Category:           t.Category,
-		Allergens:          t.Allergens,
-		PhotoID:            t.PhotoID,
-		OriginalValueCents: t.OriginalValueCents,
-		PriceCents:         t.PriceCents,
-		Quantity:           quantity,
-		SlotStart:          slot.Start,
-		SlotEnd:            slot.End,
-		IsPublished:        true,
-	}
+	input := catalog.BasketInput{BasketContent: t.BasketContent, SlotStart: slot.Start, SlotEnd: slot.End, IsPublished: true}
+	input.Quantity = quantity
+	return input
 }
 
 // lockBasket reads in a second statement, whose snapshot includes a day that was published while
