@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
-import { getOrder, listShopBaskets } from '@/services/api/generated';
+import { getOrder, listShopBaskets, setBasketQuantity } from '@/services/api/generated';
 
 import { createCustomer, createPartner } from './support/accounts';
 import { publishBasket, submitBasketForm } from './support/baskets';
@@ -63,6 +63,25 @@ test('the title of a basket with a paid order can be edited', async ({ openApp }
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: /1 of 2 reserved/ })).toContainText(
+    'Panier du soir',
+  );
+});
+
+test('an open form keeps a quantity that was lowered on another phone', async ({ openApp }) => {
+  const shop = await createPartner('shop');
+  const { id: basketId } = await publishBasket(shop, { quantity: 5 });
+  const page = await openApp('/pro/baskets', shop);
+  await page.getByRole('button', { name: /0 of 5 reserved/ }).click();
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Panier du soir');
+  await setBasketQuantity({ auth: shop.token, path: { basketId }, body: { quantity: 3 } });
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Quantity: 3')).toBeVisible();
+  await page.getByRole('button', { name: 'Check the form' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /0 of 3 reserved/ })).toContainText(
     'Panier du soir',
   );
 });

@@ -1350,7 +1350,7 @@ paths:
       x-partner-types: [shop]
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/BasketInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/BasketUpdateInput' } } }
       responses:
         '200':
           description: The basket.
@@ -1503,6 +1503,7 @@ components:
         - already_published
         - already_replied
         - already_reviewed
+        - basket_changed
         - basket_locked
         - basket_unavailable
         - body_too_large
@@ -3053,6 +3054,16 @@ components:
               type: string
               format: uuid
               description: The same for every retry of a creation, which then updates the first basket.
+    BasketUpdateInput:
+      allOf:
+        - $ref: '#/components/schemas/BasketInput'
+        - type: object
+          required: [expectedVersion]
+          properties:
+            expectedVersion:
+              type: integer
+              minimum: 1
+              description: The `version` that the edit started from. An outdated one answers 409 `basket_changed`.
     BasketQuantityInput:
       type: object
       required: [quantity]
@@ -3071,8 +3082,9 @@ components:
       allOf:
         - $ref: '#/components/schemas/Basket'
         - type: object
-          required: [quantity, activeOrderCount, allowedActions, republishSlot]
+          required: [version, quantity, activeOrderCount, allowedActions, republishSlot]
           properties:
+            version: { type: integer, description: Increases with each edit by the shop. Orders do not change it. }
             quantity: { type: integer, description: Held plus sold plus `remaining`. }
             activeOrderCount:
               type: integer

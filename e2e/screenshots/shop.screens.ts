@@ -1,4 +1,4 @@
-import { listRecurringBaskets, listShopBaskets } from '@/services/api/generated';
+import { listRecurringBaskets, listShopBaskets, setBasketQuantity } from '@/services/api/generated';
 
 import { createCustomer, createPartner } from '../support/accounts';
 import { publishBasket } from '../support/baskets';
@@ -31,6 +31,35 @@ function createValidatedPickupScenario(): Scenario {
     isSingleUse: true,
     interact: (page) => page.getByRole('textbox').fill(pickupCode),
     variants: stateVariants,
+  };
+}
+
+/** Lowers the quantity through the API after the form has loaded, then saves the form. */
+function createEditConflictScenario(): Scenario {
+  let lowerQuantity: () => Promise<unknown>;
+  return {
+    name: 'basket-edit-conflict',
+    login: async () => {
+      const owner = await createPartner('shop', { name: 'Au Bon Pain' });
+      await publishBasket(owner, { quantity: 5 });
+      return owner;
+    },
+    path: async (auth) => {
+      const { data } = await listShopBaskets({ auth, query: { scope: 'active' } });
+      const basketId = findItem(data.items).id;
+      lowerQuantity = () => setBasketQuantity({ auth, path: { basketId }, body: { quantity: 3 } });
+      return `/pro/baskets/${basketId}/edit`;
+    },
+    isSingleUse: true,
+    interact: async (page, t) => {
+      await page
+        .getByRole('textbox', { name: t('basketForm.labels.title') })
+        .fill('Panier du soir');
+      await lowerQuantity();
+      await page.getByRole('button', { name: t('basketForm.save') }).click();
+      await page.getByRole('heading', { name: t('basketForm.conflict.title') }).waitFor();
+    },
+    variants: [...stateVariants, 'large-text'],
   };
 }
 
@@ -67,6 +96,7 @@ captureScreens([
     path: async () => `/pro/baskets/${(await findBasketOnSale()).id}/edit`,
     variants: screenVariants,
   },
+  createEditConflictScenario(),
   {
     ...shop,
     name: 'basket-copy',

@@ -19,6 +19,8 @@ CREATE TABLE baskets (
     slot_end             timestamptz NOT NULL,
     created_at           timestamptz NOT NULL,
     client_id            uuid,
+    -- Incremented by each edit of the shop, and not by orders.
+    version              integer NOT NULL DEFAULT 1,
     CONSTRAINT baskets_minimum_discount CHECK (price_cents * 100 <= original_value_cents * 70),
     CONSTRAINT baskets_remaining_in_range CHECK (remaining BETWEEN 0 AND quantity),
     CONSTRAINT baskets_slot_order CHECK (slot_end > slot_start)

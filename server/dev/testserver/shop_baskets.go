@@ -19,9 +19,9 @@ func (c *Client) GetShopBasket(basketID uuid.UUID) api.ShopBasket {
 	return Decode[api.ShopBasket](c.Get("/pro/baskets/" + basketID.String()))
 }
 
-// UpdateBasket sends the basket's own fields with the status published, changed by overrides.
+// UpdateBasket sends the basket's own version and fields with the status published, changed by overrides.
 func (c *Client) UpdateBasket(basket api.ShopBasket, overrides ...func(*api.BasketInput)) *Response {
-	return c.Put("/pro/baskets/"+basket.ID.String(), applyOverrides(api.BasketInput{
+	input := applyOverrides(api.BasketInput{
 		BasketContentInput: api.BasketContentInput{
 			Title:              basket.Title,
 			Description:        basket.Description,
@@ -35,7 +35,8 @@ func (c *Client) UpdateBasket(basket api.ShopBasket, overrides ...func(*api.Bask
 		SlotStart: basket.SlotStart,
 		SlotEnd:   basket.SlotEnd,
 		Status:    api.BasketInputStatusPublished,
-	}, overrides))
+	}, overrides)
+	return c.Put("/pro/baskets/"+basket.ID.String(), api.BasketUpdateInput{BasketInput: input, ExpectedVersion: basket.Version})
 }
 
 // SetBasketQuantity requests "Change the quantity".

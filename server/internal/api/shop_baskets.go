@@ -35,7 +35,7 @@ func (h *Handlers) CreateBasket(ctx context.Context, request CreateBasketRequest
 }
 
 func (h *Handlers) UpdateBasket(ctx context.Context, request UpdateBasketRequestObject) (UpdateBasketResponseObject, error) {
-	basket, err := h.Catalog.UpdateBasket(ctx, getPartner(ctx), request.BasketID, fromBasketInput(*request.Body))
+	basket, err := h.Catalog.UpdateBasket(ctx, getPartner(ctx), request.BasketID, request.Body.ExpectedVersion, fromBasketInput(request.Body.BasketInput))
 	if err != nil {
 		return nil, err
 	}
@@ -107,6 +107,7 @@ func (h *Handlers) toShopBasket(basket catalog.ShopBasket) ShopBasket {
 	republishStart, republishEnd := basket.SuggestRepublishSlot(now)
 	return ShopBasket{
 		Basket:           h.toBasket(basket.Basket),
+		Version:          basket.Version,
 		Quantity:         basket.Quantity,
 		ActiveOrderCount: basket.ActiveOrderCount,
 		AllowedActions:   convertStrings[ShopBasketAction](basket.ListAllowedActions(now)),

@@ -10,8 +10,11 @@ import (
 	"katouri/server/internal/partners"
 )
 
+const initialBasketVersion = 1
+
 // CreateBasket saves a new draft, and publishes it if the input says so. A repeated ClientID updates
-// the basket that it created, because the shop can edit the form before it retries.
+// the basket that it created, because the shop can edit the form before it retries. That update
+// expects initialBasketVersion, so it overwrites no later edit.
 func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input BasketInput) (ShopBasket, error) {
 	basketID := database.NewID()
 	var existingID *uuid.UUID
@@ -25,7 +28,7 @@ func (s *Service) CreateBasket(ctx context.Context, shop partners.Partner, input
 		return ShopBasket{}, fmt.Errorf("create basket: %w", err)
 	}
 	if existingID != nil {
-		return s.UpdateBasket(ctx, shop, *existingID, input)
+		return s.UpdateBasket(ctx, shop, *existingID, initialBasketVersion, input)
 	}
 	return s.GetShopBasket(ctx, shop.ID, basketID)
 }

@@ -1,6 +1,7 @@
 package catalog_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -30,6 +31,13 @@ func TestRetriedCreationSavesEditedFields(t *testing.T) {
 	shop.CreateBasket(withSameClientID, withTitle("Panier du soir"))
 
 	assert.Equal(t, "Panier du soir", shop.GetBasket(basket.ID).Title)
+}
+
+func TestRetriedCreationDoesNotOverwriteLaterEdit(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	shop.SetBasketQuantity(shop.CreateBasket(withSameClientID).ID, 1).RequireSuccess()
+
+	shop.Post("/pro/baskets", shop.NewBasketInput(withSameClientID)).RequireError(http.StatusConflict, "basket_changed")
 }
 
 func TestCreationsWithoutClientIDAreDistinct(t *testing.T) {

@@ -12,32 +12,46 @@ import (
 	"katouri/server/internal/partners"
 )
 
-// UpdateBasket replaces a basket's fields, and publishes a draft if the input says so.
-func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, input BasketInput) (ShopBasket, error) {
-	return s.changeBasket(ctx, shop, basketID, ActionEdit, func(fields *BasketInput) { *fields = input })
+// UpdateBasket replaces a basket's fields, and publishes a draft if the input says so. An outdated
+// expectedVersion is accepted only if input changes nothing, as in a retry after a lost response.
+func (s *Service) UpdateBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, expectedVersion int, input BasketInput) (ShopBasket, error) {
+	return s.changeBasket(ctx, shop, basketID, ActionEdit, func(basket ShopBasket) (BasketInput, error) {
+		if basket.Version != expectedVersion && !basket.hasFields(input) {
+			return BasketInput{}, apperror.New(codeBasketChanged, "basket has version %d, expected %d", basket.Version, expectedVersion)
+		}
+		return input, nil
+	})
 }
 
 // SetBasketQuantity changes no other field of a live basket.
 func (s *Service) SetBasketQuantity(ctx context.Context, shop partners.Partner, basketID uuid.UUID, quantity int) (ShopBasket, error) {
-	return s.changeBasket(ctx, shop, basketID, ActionChangeQuantity, func(fields *BasketInput) { fields.Quantity = quantity })
+	return s.changeBasket(ctx, shop, basketID, ActionChangeQuantity, func(basket ShopBasket) (BasketInput, error) {
+		input := basket.toInput()
+		input.Quantity = quantity
+		return input, nil
+	})
 }
 
 // PublishDraftBasket publishes a draft as it is stored, in the given slot.
 func (s *Service) PublishDraftBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, slot TimeWindow) (ShopBasket, error) {
-	return s.changeBasket(ctx, shop, basketID, ActionPublish, func(fields *BasketInput) {
-		fields.SlotStart, fields.SlotEnd, fields.IsPublished = slot.Start, slot.End, true
+	return s.changeBasket(ctx, shop, basketID, ActionPublish, func(basket ShopBasket) (BasketInput, error) {
+		input := basket.toInput()
+		input.SlotStart, input.SlotEnd, input.IsPublished = slot.Start, slot.End, true
+		return input, nil
 	})
 }
 
-// changeBasket applies change to the fields as they are under the basket's lock, then saves them.
-func (s *Service) changeBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, action BasketAction, change func(*BasketInput)) (ShopBasket, error) {
+// changeBasket passes the basket, as it is under its lock, to buildInput, then saves the result.
+func (s *Service) changeBasket(ctx context.Context, shop partners.Partner, basketID uuid.UUID, action BasketAction, buildInput func(ShopBasket) (BasketInput, error)) (ShopBasket, error) {
 	err := database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
 		basket, err := s.lockShopBasket(ctx, tx, shop.ID, basketID, action)
 		if err != nil {
 			return err
 		}
-		input := basket.toInput()
-		change(&input)
+		input, err := buildInput(basket)
+		if err != nil {
+			return err
+		}
 		isPublication := basket.Status == BasketDraft && input.IsPublished
 		input, err = s.ParseBasketInput(ctx, tx, shop, input, isPublication || !input.SlotStart.Equal(basket.SlotStart))
 		if err != nil {
@@ -85,7 +99,7 @@ func writeBasketFields(ctx context.Context, tx *database.Tx, basketID uuid.UUID,
 		UPDATE baskets SET
 			title = $2, description = $3, category = $4, allergens = $5, photo_id = $6,
 			original_value_cents = $7, price_cents = $8, slot_start = $9, slot_end = $10,
-			quantity = $11, remaining = remaining + $11 - quantity,
+			quantity = $11, remaining = remaining + $11 - quantity, version = version + 1,
 			status = CASE
 				WHEN status = 'draft' THEN status
 				WHEN remaining + $11 = quantity THEN 'soldOut'

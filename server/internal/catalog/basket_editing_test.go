@@ -150,6 +150,62 @@ func TestConcurrentQuantityChangeLosesNoReservation(t *testing.T) {
 	assert.Equal(t, 14, shop.GetBasket(basket.ID).Remaining)
 }
 
+func TestUpdateRejectsVersionFromBeforeAnotherEdit(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	basket := shop.CreateBasket()
+	shop.UpdateBasket(basket, withTitle("Panier du soir")).RequireSuccess()
+
+	shop.UpdateBasket(basket, withBasketQuantity(5)).RequireError(http.StatusConflict, "basket_changed")
+}
+
+func TestOutdatedUpdateDoesNotRestoreLoweredQuantity(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	basket := shop.CreateBasket(withBasketQuantity(5))
+	shop.SetBasketQuantity(basket.ID, 1).RequireSuccess()
+
+	shop.UpdateBasket(basket, withTitle("Panier du soir")).RequireError(http.StatusConflict, "basket_changed")
+
+	assert.Equal(t, 1, shop.GetBasket(basket.ID).Remaining)
+}
+
+func TestUpdateRejectsVersionFromBeforePublication(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	draft := shop.CreateBasket(asDraft)
+	shop.PublishDraft(draft.ID, draft.SlotStart, draft.SlotEnd).RequireSuccess()
+
+	shop.UpdateBasket(draft, asDraft).RequireError(http.StatusConflict, "basket_changed")
+}
+
+func TestOneOfTwoConcurrentUpdatesIsSaved(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	basket := shop.CreateBasket()
+	statuses := make([]int, 2)
+
+	testserver.RunConcurrently(
+		func() { statuses[0] = shop.UpdateBasket(basket, withTitle("Panier du soir")).Status },
+		func() { statuses[1] = shop.UpdateBasket(basket, withBasketQuantity(5)).Status },
+	)
+
+	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
+}
+
+func TestReservationCausesNoVersionConflict(t *testing.T) {
+	server := testserver.New(t)
+	shop := server.CreatePartner()
+	basket := shop.CreateBasket()
+	server.CreateCustomer().ReserveBasket(basket.ID, 2).RequireSuccess()
+
+	shop.UpdateBasket(basket, withTitle("Panier du soir")).RequireSuccess()
+}
+
+func TestRepeatedUpdateCausesNoVersionConflict(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	basket := shop.CreateBasket()
+	shop.UpdateBasket(basket, withTitle("Panier du soir")).RequireSuccess()
+
+	shop.UpdateBasket(basket, withTitle("Panier du soir")).RequireSuccess()
+}
+
 func TestSetBasketQuantityKeepsEditFromAnotherPhone(t *testing.T) {
 	shop := testserver.New(t).CreatePartner()
 	basket := shop.CreateBasket()

@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"context"
+	"reflect"
 	"strings"
 	"time"
 
@@ -58,6 +59,13 @@ func (b ShopBasket) toInput() BasketInput {
 		SlotEnd:     b.SlotEnd,
 		IsPublished: b.Status != BasketDraft,
 	}
+}
+
+// hasFields reports whether saving input would leave the basket as it is.
+func (b ShopBasket) hasFields(input BasketInput) bool {
+	stored := b.toInput()
+	return reflect.DeepEqual(stored.BasketContent, input.BasketContent) && stored.IsPublished == input.IsPublished &&
+		stored.SlotStart.Equal(input.SlotStart) && stored.SlotEnd.Equal(input.SlotEnd)
 }
 
 // ParseBasketInput checks the rules that the contract's schema cannot express, and trims the texts.

@@ -33,11 +33,12 @@ const minRepublishLeadTime = 5 * time.Minute
 // ShopBasket is a basket as its own shop sees it.
 type ShopBasket struct {
 	Basket
+	Version          int
 	Quantity         int
 	ActiveOrderCount int
 }
 
-const selectShopBaskets = `SELECT ` + basketColumns + `, baskets.quantity,
+const selectShopBaskets = `SELECT ` + basketColumns + `, baskets.version, baskets.quantity,
 	(SELECT count(*) FROM orders WHERE basket_id = baskets.id AND orders.status IN ('held', 'paid'))
 		AS active_order_count` + fromBaskets
 

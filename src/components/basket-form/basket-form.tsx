@@ -11,6 +11,7 @@ import { getReservedQuantity } from '@/lib/shop-baskets';
 
 import { AllergenField } from './allergen-field';
 import { CategoryField } from './category-field';
+import { ConflictSheet } from './conflict-sheet';
 import { DescriptionField, PhotoAndTitleFields } from './description-fields';
 import { ErrorSummary } from './error-summary';
 import { PriceFields } from './price-fields';
@@ -21,10 +22,18 @@ export function BasketForm({ basket, template }: BasketFormOptions) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { form, isLocked, saveBasket, submitForm } = useBasketForm({ basket, template });
+  const {
+    form,
+    isLocked,
+    isPending,
+    concurrentChanges,
+    dismissConcurrentChanges,
+    saveBasket,
+    submitForm,
+  } = useBasketForm({ basket, template });
   const [isUploading, setIsUploading] = useState(false);
   const { isDirty } = form.formState;
-  const { isPending, isSuccess } = saveBasket;
+  const { isSuccess } = saveBasket;
   const isPublished = basket !== undefined && basket.status !== 'draft';
   const isDraftSave = saveBasket.variables?.status === 'draft';
 
@@ -80,6 +89,9 @@ export function BasketForm({ basket, template }: BasketFormOptions) {
           />
         )}
       </ScrollScreen>
+      {concurrentChanges && (
+        <ConflictSheet changes={concurrentChanges} onClose={dismissConcurrentChanges} />
+      )}
       <DiscardChangesSheet hasChanges={(isDirty || isUploading) && !isSuccess} />
     </FormProvider>
   );

@@ -13,6 +13,7 @@ import {
   updateBasket,
   withdrawBasket,
   type BasketInput,
+  type ShopBasket,
   type TimeWindow,
 } from '@/services/api/generated';
 import { queryClient } from '@/services/api/query-client';
@@ -26,14 +27,17 @@ function invalidateShopQueries(): void {
   invalidateOrders();
 }
 
-/** Updates the basket `basketId`. Without it, it creates at most one basket per mount. */
-export function useSaveBasket(basketId?: string) {
+/** Updates `basket` if its version is current. Without it, creates at most one basket per mount. */
+export function useSaveBasket(basket?: ShopBasket) {
   const [clientId] = useState(randomUUID);
 
   return useMutation({
     mutationFn: async (body: BasketInput) => {
-      const request = basketId
-        ? updateBasket({ path: { basketId }, body })
+      const request = basket
+        ? updateBasket({
+            path: { basketId: basket.id },
+            body: { ...body, expectedVersion: basket.version },
+          })
         : createBasket({ body: { ...body, clientId } });
       return (await request).data;
     },

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { orderKeys } from '@/hooks/orders/order-cache';
 import {
@@ -8,6 +8,7 @@ import {
   listShopBaskets,
   type ListScope,
 } from '@/services/api/generated';
+import { queryClient } from '@/services/api/query-client';
 import { createPagedQueryOptions, createQueryKeys } from '@/services/api/query-options';
 
 // Slots end and days change without any event from the server.
@@ -33,12 +34,20 @@ export function useShopBaskets(scope: ListScope) {
   );
 }
 
-/** Never served from the cache: a form that starts from stale values would save them back. */
-export function useShopBasket(basketId: string) {
-  return useQuery({
+/** Never served from the cache: a form that starts from stale values could not be saved. */
+function createShopBasketQueryOptions(basketId: string) {
+  return queryOptions({
     queryKey: shopBasketKeys.detail(basketId),
     queryFn: async () => (await getShopBasket({ path: { basketId } })).data,
     gcTime: 0,
     meta: { isMemoryOnly: true },
   });
+}
+
+export function useShopBasket(basketId: string) {
+  return useQuery(createShopBasketQueryOptions(basketId));
+}
+
+export function fetchShopBasket(basketId: string) {
+  return queryClient.fetchQuery(createShopBasketQueryOptions(basketId));
 }

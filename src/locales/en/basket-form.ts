@@ -40,6 +40,15 @@ export const basketForm: typeof fr.basketForm = {
     grocery: 'Grocery',
     other: 'Other',
   },
+  conflict: {
+    title: 'This basket has changed',
+    message: 'Your changes are not saved yet, because the basket was edited in the meantime.',
+    field: '{{label}}: {{value}}',
+    photo: 'Photo replaced',
+    description: 'Description changed',
+    hint: 'The form now has these values, except in the fields that you edited. Check it, then save again.',
+    review: 'Check the form',
+  },
   errors: {
     title: 'Give the basket a title.',
     category: 'Choose a category.',

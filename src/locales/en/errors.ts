@@ -7,6 +7,7 @@ const codes: typeof fr.errors.codes = {
   already_replied: 'You have already replied.',
   already_reviewed: 'You have already reviewed this order.',
   already_published: 'This basket has just gone on sale. Change it from your offers.',
+  basket_changed: 'This basket is already saved and has changed since. Edit it from your offers.',
   basket_locked: 'The price and the slot cannot change while orders are active.',
   basket_unavailable: 'This basket is no longer on sale.',
   body_too_large: 'This file or text is too large.',

@@ -40,6 +40,15 @@ export const basketForm = {
     grocery: 'Épicerie',
     other: 'Autre',
   },
+  conflict: {
+    title: 'Ce panier a changé',
+    message: 'Votre saisie n’est pas encore enregistrée, car le panier a été modifié entre-temps.',
+    field: '{{label}} : {{value}}',
+    photo: 'Photo remplacée',
+    description: 'Description modifiée',
+    hint: 'Le formulaire reprend ces valeurs, sauf dans les champs que vous avez modifiés. Vérifiez-le, puis enregistrez à nouveau.',
+    review: 'Vérifier le formulaire',
+  },
   errors: {
     title: 'Donnez un titre au panier.',
     category: 'Choisissez une catégorie.',

@@ -9,6 +9,7 @@ const codes: Record<ApiErrorCode, string> = {
   already_replied: 'Vous avez déjà répondu.',
   already_reviewed: 'Vous avez déjà donné votre avis sur cette commande.',
   already_published: 'Ce panier vient d’être mis en vente. Modifiez-le depuis vos offres.',
+  basket_changed: 'Ce panier est déjà enregistré et a changé depuis. Modifiez-le dans vos offres.',
   basket_locked: 'Le prix et le créneau ne changent pas tant que des commandes sont en cours.',
   basket_unavailable: 'Ce panier n’est plus en vente.',
   body_too_large: 'Ce fichier ou ce texte est trop volumineux.',

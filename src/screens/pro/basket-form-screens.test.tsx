@@ -162,6 +162,81 @@ it('restores the price when an order locks it during the edit', async () => {
   expect(await screen.findByDisplayValue('6.00')).toBeOnTheScreen();
 });
 
+describe('after an edit on another phone', () => {
+  const storedBasket = createShopBasket({
+    version: 2,
+    title: 'Panier du matin',
+    quantity: 1,
+    remaining: 1,
+  });
+
+  async function submitOutdatedForm() {
+    mockApi('GET /pro/baskets/basket-1', storedBasket);
+    mockApiError('PUT /pro/baskets/basket-1', 409, { code: 'basket_changed' });
+    await pressControl('button', 'Save');
+    await screen.findByText('This basket has changed');
+  }
+
+  /** Returns the body of the request. */
+  async function submitUpdate() {
+    const updateBasket = mockApi('PUT /pro/baskets/basket-1', storedBasket);
+    await pressControl('button', 'Save');
+    await screen.findByText('Changes saved');
+    return updateBasket.mock.lastCall?.[0].body;
+  }
+
+  beforeEach(async () => {
+    await renderFilledForm(EditBasketScreen);
+    await typeText('Title', 'Panier du soir');
+  });
+
+  it('lists the changes', async () => {
+    await submitOutdatedForm();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Quantity: 1 Title: Panier du matin');
+  });
+
+  it.each([
+    ['the typed value of an edited field', { title: 'Panier du soir' }],
+    ['the stored value of an unedited field', { quantity: 1 }],
+    ['the stored version', { expectedVersion: 2 }],
+  ])('sends %s on the second save', async (_description, expectedFields) => {
+    await submitOutdatedForm();
+
+    await pressControl('button', 'Check the form');
+
+    expect(await submitUpdate()).toMatchObject(expectedFields);
+  });
+
+  it('still asks before typed text is lost', async () => {
+    await submitOutdatedForm();
+    await pressControl('button', 'Check the form');
+
+    await pressControl('button', 'Back');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  it('does not take the version of a background refetch', async () => {
+    mockApi('GET /pro/baskets/basket-1', { ...storedBasket, remaining: 0 });
+    setOnline(false);
+
+    setOnline(true);
+    await screen.findByText('Including 1 already reserved.');
+
+    expect(await submitUpdate()).toMatchObject({ expectedVersion: 1 });
+  });
+
+  it('reports a failure to load the changes', async () => {
+    mockApiError('PUT /pro/baskets/basket-1', 409, { code: 'basket_changed' });
+    mockNetworkError('GET /pro/baskets/basket-1');
+
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText(/^Could not connect/)).toBeOnTheScreen();
+  });
+});
+
 it('asks before typed text is lost', async () => {
   await renderScreen(NewBasketScreen);
   await typeText('Title', 'Panier du soir');

@@ -58,6 +58,7 @@ updateBasket:
     slotStart: '2027-01-12T21:00:00Z'
     slotEnd: '2027-01-12T22:00:00Z'
     status: draft
+    expectedVersion: 1
   access: [401, 403, 404, 404, 403]
 
 deleteDraftBasket:
