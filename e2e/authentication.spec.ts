@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { getCurrentUser, signOut } from '@/services/api/generated';
 
 import { createCustomer, PASSWORD } from './support/accounts';
+import { disconnectServer, reconnectServer } from './support/network';
 import { expect, test } from './support/test';
+
+async function getTokenStatus(token: string): Promise<number> {
+  return (await getCurrentUser({ auth: token, validateStatus: null })).status;
+}
 
 test('a new customer signs up and reaches Home in their municipality', async ({ openApp }) => {
   const page = await openApp('/');
@@ -38,7 +43,22 @@ test('sign-out revokes the token', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Yes, sign me out' }).click();
 
-  const getStatus = async () =>
-    (await getCurrentUser({ auth: customer.token, validateStatus: null })).status;
-  await expect.poll(getStatus).toBe(401);
+  await expect.poll(() => getTokenStatus(customer.token)).toBe(401);
+});
+
+test('an offline sign-out revokes the token at the next launch', async ({ openApp }) => {
+  const customer = await createCustomer();
+  const page = await openApp('/account', customer);
+  await disconnectServer(page);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  const failedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/sign-out'),
+  );
+  await page.getByRole('button', { name: 'Yes, sign me out' }).click();
+  await failedRequest;
+
+  await reconnectServer(page);
+  await page.reload();
+
+  await expect.poll(() => getTokenStatus(customer.token)).toBe(401);
 });

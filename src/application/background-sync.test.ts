@@ -7,6 +7,7 @@ import { mockApi } from '@/dev/test-utilities/mock-api';
 import { mockMissedNotifications } from '@/dev/test-utilities/mock-installation';
 import { createReminder, type ReminderOrder } from '@/hooks/reminders/reminders';
 import { updatePickupCode } from '@/stores/pickup-code-store';
+import { addPendingRevocation } from '@/stores/revocation-store';
 import { clearAccountData, startSession } from '@/stores/store-lifecycle';
 
 import { runBackgroundSync } from './background-sync';
@@ -70,7 +71,17 @@ describe('after sign-out', () => {
     expect([...systemNotifications.shown, ...systemNotifications.scheduled]).toEqual([]);
   });
 
-  it('sends no request', async () => {
+  it('sends a pending revocation', async () => {
+    const revokeSession = mockApi('POST /auth/sign-out');
+    addPendingRevocation('test-token');
+    await clearAccountData();
+
+    await runBackgroundSync();
+
+    expect(revokeSession).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not register the installation', async () => {
     const registerInstallation = mockMissedNotifications([createNotification()]);
     await clearAccountData();
 

@@ -14,6 +14,7 @@ import { useOutboxStore } from './outbox-store';
 import { usePickupCodeStore } from './pickup-code-store';
 import { setPreferences, usePreferencesStore } from './preferences-store';
 import { useRequestDraftStore } from './request-draft-store';
+import { useRevocationStore } from './revocation-store';
 import { useSessionStore } from './session-store';
 
 type PersistedStore = Pick<StoreApi<object>, 'getInitialState' | 'setState'> & {
@@ -35,6 +36,7 @@ const accountStores: Record<string, PersistedStore> = {
 export const persistedStores: PersistedStore[] = [
   usePreferencesStore,
   useInstallationStore,
+  useRevocationStore,
   ...Object.values(accountStores),
 ];
 

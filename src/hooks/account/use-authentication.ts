@@ -1,15 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { getLanguage } from '@/lib/i18n';
-import {
-  signIn,
-  signOut,
-  signUp,
-  type SignInInput,
-  type SignUpInput,
-} from '@/services/api/generated';
+import { signIn, signUp, type SignInInput, type SignUpInput } from '@/services/api/generated';
+import { addPendingRevocation } from '@/stores/revocation-store';
 import { getSessionToken } from '@/stores/session-store';
 import { clearAccountData, startSession } from '@/stores/store-lifecycle';
+
+import { revokePendingSessions } from './use-session-revocation';
 
 export function useSignIn() {
   return useMutation({
@@ -31,8 +28,9 @@ export function useSignOut() {
   return useMutation({
     mutationFn: async () => {
       const token = getSessionToken();
+      if (token) addPendingRevocation(token);
       await clearAccountData();
-      if (token) await signOut({ auth: token });
+      await revokePendingSessions();
     },
   });
 }

@@ -3,6 +3,7 @@ import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/rea
 import { createUser } from '@/dev/test-utilities/fixtures/common';
 import { mockApi, mockNetworkError } from '@/dev/test-utilities/mock-api';
 import { renderScreen } from '@/dev/test-utilities/render-screen';
+import { getAppServices } from '@/services/app-services';
 import { usePreferencesStore } from '@/stores/preferences-store';
 
 import { AccountScreen } from './account-screen';
@@ -41,6 +42,16 @@ it('signs out when the server is unreachable', async () => {
   await signOut();
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('keeps an unrevoked token in the secure storage', async () => {
+  mockNetworkError('POST /auth/sign-out');
+
+  await signOut();
+
+  expect(await getAppServices().secureStorage.getItem('pending-revocations')).toContain(
+    'test-token',
+  );
 });
 
 it('applies the chosen theme', async () => {
