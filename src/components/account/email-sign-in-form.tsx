@@ -12,8 +12,9 @@ import { signInSchema } from '@/lib/account-schemas';
 import { setFormErrors } from '@/services/api/error-messages';
 import { useCurrentUser } from '@/stores/session-store';
 
+import { EmailField } from './email-field';
 import { FormFooter } from './form-footer';
-import { currentPasswordInputProps, emailInputProps } from './input-props';
+import { currentPasswordInputProps } from './input-props';
 
 export function EmailSignInForm() {
   const { t } = useTranslation();
@@ -32,11 +33,9 @@ export function EmailSignInForm() {
 
   return (
     <>
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...emailInputProps}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

@@ -1,12 +1,5 @@
 import type { TextInputProps } from 'react-native';
 
-export const emailInputProps = {
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} satisfies TextInputProps;
-
 export const phoneInputProps = {
   inputMode: 'tel',
   autoComplete: 'tel',

@@ -1,7 +1,7 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { emailInputProps } from '@/components/account/input-props';
+import { EmailField } from '@/components/account/email-field';
 import { FormTextField } from '@/components/design-system';
 import { LocationPinField } from '@/components/maps/location-pin-field';
 import { MunicipalityField } from '@/components/municipalities/municipality-field';
@@ -28,12 +28,11 @@ export function AlertEmailField() {
   const { control } = useFormContext<BusinessProfileValues>();
 
   return (
-    <FormTextField
+    <EmailField
       control={control}
       name="alertEmail"
       label={t('business.fields.alertEmail')}
       hint={t('business.fields.alertEmailHint')}
-      {...emailInputProps}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Controller, type Control, type FieldPath, type FieldValues } from 'reac
 
 import { TextField, type TextFieldProps } from './text-field';
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+export type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
   'ref' | 'value' | 'error' | 'onChangeText' | 'onBlur'
 > & {

@@ -7,7 +7,7 @@ export { ConfirmSheet } from './confirm-sheet';
 export { DetailScreen } from './detail-screen';
 export { EmptyState, ErrorState } from './empty-state';
 export { Field } from './field';
-export { FormTextField } from './form-text-field';
+export { FormTextField, type FormTextFieldProps } from './form-text-field';
 export { playHaptic } from './haptics';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';

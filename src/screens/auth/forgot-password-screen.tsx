@@ -3,10 +3,10 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EmailField } from '@/components/account/email-field';
 import { FormFooter } from '@/components/account/form-footer';
 import { FormHeading } from '@/components/account/form-heading';
-import { emailInputProps } from '@/components/account/input-props';
-import { FormTextField, ScrollScreen } from '@/components/design-system';
+import { ScrollScreen } from '@/components/design-system';
 import { useRequestPasswordReset } from '@/hooks/account/use-credentials';
 import { forgotPasswordSchema } from '@/lib/account-schemas';
 import { setFormErrors } from '@/services/api/error-messages';
@@ -42,11 +42,9 @@ export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: strin
         title={t('auth.reset.requestTitle')}
         message={t('auth.reset.requestMessage')}
       />
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...emailInputProps}
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EmailField } from '@/components/account/email-field';
 import { FormFooter } from '@/components/account/form-footer';
-import { emailInputProps, newPasswordInputProps } from '@/components/account/input-props';
+import { newPasswordInputProps } from '@/components/account/input-props';
 import { PhoneSignInForm } from '@/components/account/phone-sign-in-form';
 import { SignInMethodToggle, type SignInMethod } from '@/components/account/sign-in-method-toggle';
 import { TermsNotice } from '@/components/account/terms-notice';
@@ -75,11 +76,9 @@ export function SignUpScreen() {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        {...emailInputProps}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
