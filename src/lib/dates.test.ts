@@ -1,8 +1,11 @@
+import { normalizeSpaces } from '@/dev/test-utilities/normalize-spaces';
+
 import {
   addCalendarDays,
   formatDate,
   formatDateTime,
   formatDay,
+  formatTimeRange,
   formatTimeWindow,
   parseLocalDateTime,
 } from './dates';
@@ -41,11 +44,21 @@ describe('formatDate', () => {
   });
 });
 
+describe('formatTimeRange', () => {
+  it('allows no line break between the two times', () => {
+    const window = { start: '2027-01-09T21:00:00Z', end: '2027-01-09T22:00:00Z' };
+
+    expect(formatTimeRange(window)).toBe('18:00\u00a0–\ufeff\u00a019:00');
+  });
+});
+
 describe('formatTimeWindow', () => {
   it('names the day once for a window within one day', () => {
     const window = { start: '2027-01-09T21:00:00Z', end: '2027-01-09T22:00:00Z' };
 
-    expect(formatTimeWindow(window, SATURDAY_NOON, 'fr')).toBe('Aujourd’hui, 18:00 – 19:00');
+    expect(normalizeSpaces(formatTimeWindow(window, SATURDAY_NOON, 'fr'))).toBe(
+      'Aujourd’hui, 18:00 – 19:00',
+    );
   });
 
   it('names both days of a window that crosses midnight', () => {

@@ -13,6 +13,9 @@ export const TIME_ZONE = 'America/Cayenne';
 /** A `Date`, an RFC 3339 string or epoch milliseconds. */
 export type Instant = Date | string | number;
 
+// A line can break between a dash and a no-break space, so a zero-width one joins the two.
+const NO_BREAK_DASH = '\u00a0–\ufeff\u00a0';
+
 const dateLocales = { fr, en: enGB };
 const relativeDayLabels: Record<Language, Record<number, string>> = {
   fr: { [-1]: 'hier', 0: 'aujourd’hui', 1: 'demain' },
@@ -90,14 +93,27 @@ export function formatDateTime(instant: Instant, now: Instant, language: Languag
   return `${formatDay(instant, now, language)}, ${formatTime(instant)}`;
 }
 
-/** Returns "18:00 – 19:00". */
+/** Joins two times such as "18:00" into a range that does not wrap. */
+export function joinTimes(startTime: string, endTime: string): string {
+  return `${startTime}${NO_BREAK_DASH}${endTime}`;
+}
+
+/** Returns "18:00 – 19:00", which does not wrap. */
 export function formatTimeRange({ start, end }: TimeWindow): string {
+  return joinTimes(formatTime(start), formatTime(end));
+}
+
+/** Returns "18:00 – 19:00" with ordinary spaces, for text that the system or another app shows. */
+export function formatPlainTimeRange({ start, end }: TimeWindow): string {
   return `${formatTime(start)} – ${formatTime(end)}`;
 }
 
 /** Returns "Aujourd’hui, 18:00 – 19:00", or "Aujourd’hui, 23:00 – demain, 01:00" across midnight. */
 export function formatTimeWindow(window: TimeWindow, now: Instant, language: Language): string {
   const { start, end } = window;
-  const endDay = getDayOffset(end, start) === 0 ? '' : `${formatInlineDay(end, now, language)}, `;
-  return `${formatDateTime(start, now, language)} – ${endDay}${formatTime(end)}`;
+  if (getDayOffset(end, start) === 0) {
+    return `${formatDay(start, now, language)}, ${formatTimeRange(window)}`;
+  }
+  const endDay = formatInlineDay(end, now, language);
+  return `${formatDateTime(start, now, language)} – ${endDay}, ${formatTime(end)}`;
 }

@@ -1,3 +1,5 @@
+import { normalizeSpaces } from '@/dev/test-utilities/normalize-spaces';
+
 import { formatHandoverWindow } from './farm-orders';
 
 const TUESDAY = '2027-01-12T18:00:00Z';
@@ -10,5 +12,5 @@ it.each([
 ])('formats a handover window on %s January as %j', (day, expectedText) => {
   const window = { start: `2027-01-${day}T11:00:00Z`, end: `2027-01-${day}T15:00:00Z` };
 
-  expect(formatHandoverWindow(window, TUESDAY, 'fr')).toBe(expectedText);
+  expect(normalizeSpaces(formatHandoverWindow(window, TUESDAY, 'fr'))).toBe(expectedText);
 });

@@ -1,5 +1,5 @@
 import { formatAddress } from './addresses';
-import { formatAbsoluteDay, formatTimeRange, parseLocalDateTime } from './dates';
+import { formatAbsoluteDay, formatPlainTimeRange, parseLocalDateTime } from './dates';
 import {
   sumProducts,
   type HarvestDay,
@@ -31,7 +31,7 @@ function formatProductLine({ name, quantityThousandths, unit }: ProductTotal): s
 
 function formatOrder(order: ScheduledOrder): string {
   return joinLines([
-    `${order.customerName}, ${formatTimeRange(order.window)}`,
+    `${order.customerName}, ${formatPlainTimeRange(order.window)}`,
     formatDeliveryDetails(order),
     ...sumProducts([order]).map(formatProductLine),
   ]);

@@ -2,7 +2,7 @@ import type { Order } from '@/services/api/generated';
 
 import { formatPickupAddress } from './addresses';
 import { formatPickupCode } from './codes';
-import { formatAbsoluteDay, formatTimeRange } from './dates';
+import { formatAbsoluteDay, formatPlainTimeRange } from './dates';
 import { getLanguage, i18n } from './i18n';
 import { formatOrderTitle } from './orders';
 
@@ -16,7 +16,7 @@ export function formatPickupMessage(order: Order): string | undefined {
     partnerName,
     code: formatPickupCode(pickupCode),
     day: formatAbsoluteDay(window.start, getLanguage()),
-    times: formatTimeRange(window),
+    times: formatPlainTimeRange(window),
     address: formatPickupAddress(location, handover),
   });
 }

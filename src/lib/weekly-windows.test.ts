@@ -1,3 +1,5 @@
+import { normalizeSpaces } from '@/dev/test-utilities/normalize-spaces';
+
 import { flattenWindowGroups, formatUpcomingDay, formatWeeklyWindows } from './weekly-windows';
 
 const createMorningWindow = (weekday: number) => ({ weekday, startMinute: 450, endMinute: 720 });
@@ -5,19 +7,21 @@ const createMorningWindow = (weekday: number) => ({ weekday, startMinute: 450, e
 it('puts the days that share a time range on one line', () => {
   const windows = [3, 7].map(createMorningWindow);
 
-  expect(formatWeeklyWindows(windows, 'fr')).toBe('Mercredi, dimanche · 07:30 – 12:00');
+  expect(normalizeSpaces(formatWeeklyWindows(windows, 'fr'))).toBe(
+    'Mercredi, dimanche · 07:30 – 12:00',
+  );
 });
 
 it('abbreviates three days or more', () => {
   const windows = [1, 2, 3].map(createMorningWindow);
 
-  expect(formatWeeklyWindows(windows, 'en')).toBe('Mon, Tue, Wed · 07:30 – 12:00');
+  expect(normalizeSpaces(formatWeeklyWindows(windows, 'en'))).toBe('Mon, Tue, Wed · 07:30 – 12:00');
 });
 
 it('gives each time range its own line', () => {
   const windows = [createMorningWindow(6), { weekday: 6, startMinute: 840, endMinute: 1080 }];
 
-  expect(formatWeeklyWindows(windows, 'en')).toBe(
+  expect(normalizeSpaces(formatWeeklyWindows(windows, 'en'))).toBe(
     'Saturday · 07:30 – 12:00\nSaturday · 14:00 – 18:00',
   );
 });

@@ -9,6 +9,7 @@ import {
   formatDatePattern,
   formatInlineDay,
   getDayOffset,
+  joinTimes,
   type Instant,
 } from './dates';
 
@@ -74,7 +75,7 @@ export function formatWeeklyWindows(windows: WeeklyWindow[], language: Language)
   return groupWeeklyWindows(windows)
     .map(
       ({ weekdays, startTime, endTime }) =>
-        `${formatWeekdays(weekdays, language)} · ${startTime} – ${endTime}`,
+        `${formatWeekdays(weekdays, language)} · ${joinTimes(startTime, endTime)}`,
     )
     .join('\n');
 }

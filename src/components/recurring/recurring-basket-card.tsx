@@ -7,6 +7,7 @@ import { Button, Card, Divider, ListRow, showToast, Switch } from '@/components/
 import { useSetPaused } from '@/hooks/schedules/use-recurring-baskets';
 import { useFormatters } from '@/hooks/use-formatters';
 import { formatScheduleDays, toScheduleValues } from '@/lib/basket-schedule';
+import { joinTimes } from '@/lib/dates';
 import { getErrorMessage } from '@/services/api/error-messages';
 import type { RecurringBasket } from '@/services/api/generated';
 import { resolveServerUrl } from '@/services/api/server-url';
@@ -30,7 +31,7 @@ export function RecurringBasketCard({ recurringBasket }: { recurringBasket: Recu
         photoUri={resolveServerUrl(photo.cardUrl)}
         title={title}
         subtitle={formatScheduleDays(schedule, language)}
-        detail={`${startTime} – ${endTime} · ${formatPrice(priceCents)}`}
+        detail={`${joinTimes(startTime, endTime)} · ${formatPrice(priceCents)}`}
         accessory={<PauseSwitch recurringBasket={recurringBasket} />}
       />
       {(isExpanded ? occurrences : occurrences.slice(0, 1)).map((occurrence) => (

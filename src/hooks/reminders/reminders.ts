@@ -1,6 +1,6 @@
 import { requestPermission } from '@/hooks/use-permission';
 import { formatPickupAddress } from '@/lib/addresses';
-import { formatTimeRange } from '@/lib/dates';
+import { formatPlainTimeRange } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import { formatOrderTitle } from '@/lib/orders';
 import type { Location, Order, TimeWindow } from '@/services/api/generated';
@@ -39,7 +39,7 @@ async function scheduleNotification(order: ReminderOrder): Promise<void> {
     {
       key: getNotificationKey(order.id),
       title,
-      body: [formatTimeRange(order.window), items, address].join(' · '),
+      body: [formatPlainTimeRange(order.window), items, address].join(' · '),
       target: { path: `/orders/${order.id}` },
     },
     new Date(timeMs - serverClock.getState().offsetMs),
