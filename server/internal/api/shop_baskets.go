@@ -35,7 +35,7 @@ func (h *Handlers) CreateBasket(ctx context.Context, request CreateBasketRequest
 }
 
 func (h *Handlers) UpdateBasket(ctx context.Context, request UpdateBasketRequestObject) (UpdateBasketResponseObject, error) {
-	basket, err := h.Catalog.UpdateBasket(ctx, getPartner(ctx), request.BasketID, fromBasketInput(*request.Body))
+	basket, err := h.Catalog.UpdateBasket(ctx, getPartner(ctx), request.BasketID, request.Body.ExpectedVersion, fromBasketInput(request.Body.BasketInput))
 	if err != nil {
 		return nil, err
 	}
@@ -79,8 +79,8 @@ func (h *Handlers) CancelBasketOrders(ctx context.Context, request CancelBasketO
 	return CancelBasketOrders200JSONResponse(h.toShopBasket(basket)), nil
 }
 
-func fromBasketInput(input BasketInput) catalog.BasketInput {
-	return catalog.BasketInput{
+func fromBasketContentInput(input BasketContentInput) catalog.BasketContent {
+	return catalog.BasketContent{
 		Title:              input.Title,
 		Description:        input.Description,
 		Category:           string(input.Category),
@@ -89,10 +89,16 @@ func fromBasketInput(input BasketInput) catalog.BasketInput {
 		OriginalValueCents: input.OriginalValueCents,
 		PriceCents:         input.PriceCents,
 		Quantity:           input.Quantity,
-		SlotStart:          input.SlotStart,
-		SlotEnd:            input.SlotEnd,
-		IsPublished:        input.Status == BasketInputStatusPublished,
-		ClientID:           input.ClientID,
+	}
+}
+
+func fromBasketInput(input BasketInput) catalog.BasketInput {
+	return catalog.BasketInput{
+		BasketContent: fromBasketContentInput(input.BasketContentInput),
+		SlotStart:     input.SlotStart,
+		SlotEnd:       input.SlotEnd,
+		IsPublished:   input.Status == BasketInputStatusPublished,
+		ClientID:      input.ClientID,
 	}
 }
 
@@ -101,6 +107,7 @@ func (h *Handlers) toShopBasket(basket catalog.ShopBasket) ShopBasket {
 	republishStart, republishEnd := basket.SuggestRepublishSlot(now)
 	return ShopBasket{
 		Basket:           h.toBasket(basket.Basket),
+		Version:          basket.Version,
 		Quantity:         basket.Quantity,
 		ActiveOrderCount: basket.ActiveOrderCount,
 		AllowedActions:   convertStrings[ShopBasketAction](basket.ListAllowedActions(now)),
