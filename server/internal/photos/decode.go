@@ -3,6 +3,7 @@ package photos
 import (
 	"bytes"
 	"context"
+	"fmt"
 	"image"
 	"image/color"
 	"net/http"
@@ -29,6 +30,11 @@ var (
 		Message: "file is not a valid JPEG, PNG or WebP image",
 		Fields:  apperror.Violations{"file": {Reason: apperror.Invalid}},
 	}
+	errTooManyScans = &apperror.Error{
+		Code:    errUnsupportedFormat.Code,
+		Message: fmt.Sprintf("file is a JPEG of more than %d scans", maxJPEGScanCount),
+		Fields:  errUnsupportedFormat.Fields,
+	}
 )
 
 // decodeImage returns the image upright, opaque and no larger than the full size.
@@ -44,6 +50,9 @@ func (s *Service) decodeImage(ctx context.Context, content []byte) (image.Image,
 	}
 	if max(header.Width, header.Height) > maxSourceEdgePixels {
 		return nil, apperror.Violations{"file": {Reason: apperror.TooLarge, Limit: new(maxSourceEdgePixels)}}.Err()
+	}
+	if format == "jpeg" && countJPEGScans(content) > maxJPEGScanCount {
+		return nil, errTooManyScans
 	}
 
 	if err := s.pixelSemaphore.Acquire(ctx, pixelCount); err != nil {

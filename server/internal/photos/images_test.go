@@ -10,6 +10,7 @@ import (
 	"image/png"
 	"math/rand/v2"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -61,4 +62,15 @@ func encodeCameraJPEG(t *testing.T) []byte {
 	require.NoError(t, jpeg.Encode(&content, source, nil))
 	header := binary.BigEndian.AppendUint16([]byte("\xff\xd8\xff\xe1"), uint16(len(exifPayload)+2))
 	return slices.Concat(header, []byte(exifPayload), content.Bytes()[2:])
+}
+
+// encodeProgressiveJPEG returns 8 x 8 grey pixels, in scans that hold no coefficient.
+func encodeProgressiveJPEG(scanCount int) []byte {
+	const (
+		frame = "\xff\xc2\x00\x0b\x08\x00\x08\x00\x08\x01\x01\x11\x00"
+		scan  = "\xff\xda\x00\x08\x01\x01\x00\x01\x3f\x00\x7f"
+	)
+	quantizationTable := "\xff\xdb\x00\x43\x00" + strings.Repeat("\x01", 64)
+	huffmanTable := "\xff\xc4\x00\x14\x10\x01" + strings.Repeat("\x00", 16)
+	return []byte("\xff\xd8" + quantizationTable + frame + huffmanTable + strings.Repeat(scan, scanCount) + "\xff\xd9")
 }

@@ -18,16 +18,14 @@ import (
 	"katouri/server/internal/ratelimit"
 )
 
-// MaxFileBytes is the size limit of an uploaded file.
-const MaxFileBytes = 15 << 20
-
 // Service provides the photo operations.
 type Service struct {
 	pool          *pgxpool.Pool
 	clock         clock.Clock
 	directory     string
 	uploadLimiter *ratelimit.Limiter
-	// pixelSemaphore bounds the memory of concurrent uploads to that of one largest image.
+	fileSemaphore *semaphore.Weighted
+	// pixelSemaphore bounds the decoded pixels of concurrent uploads to those of one largest image.
 	pixelSemaphore *semaphore.Weighted
 }
 
@@ -41,6 +39,7 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, directory string) (*Servi
 		clock:          clock,
 		directory:      directory,
 		uploadLimiter:  ratelimit.New("photo upload", 60, time.Hour),
+		fileSemaphore:  semaphore.NewWeighted(maxLoadedFileCount),
 		pixelSemaphore: semaphore.NewWeighted(maxPixelCount),
 	}, nil
 }
@@ -55,14 +54,7 @@ func (s *Service) storePhoto(ctx context.Context, ownerID uuid.UUID, visibility 
 	if err := s.uploadLimiter.Consume(ownerID.String(), now); err != nil {
 		return uuid.Nil, err
 	}
-	content, err := io.ReadAll(io.LimitReader(file, MaxFileBytes+1))
-	if err != nil {
-		return uuid.Nil, apperror.NewFieldError("file", apperror.Invalid)
-	}
-	if len(content) > MaxFileBytes {
-		return uuid.Nil, apperror.NewSizeError("file", MaxFileBytes)
-	}
-	fullImage, err := s.decodeImage(ctx, content)
+	fullImage, err := s.readUpload(ctx, file)
 	if err != nil {
 		return uuid.Nil, err
 	}
