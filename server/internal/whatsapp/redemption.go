@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"regexp"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -27,7 +28,8 @@ var codePattern = regexp.MustCompile(`\b([0-9]{3})[\p{Zs}-]?([0-9]{3})\b`)
 func (s *Service) handleMessage(ctx context.Context, message message) error {
 	senderID := cmp.Or(message.FromUserID, message.From)
 	groups := codePattern.FindStringSubmatch(message.Text.Body)
-	if message.Type != "text" || senderID == "" || groups == nil {
+	hasValidSender := senderID != "" && !strings.ContainsRune(senderID+message.From, 0)
+	if message.Type != "text" || !hasValidSender || groups == nil {
 		return nil
 	}
 	return database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
