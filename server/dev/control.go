@@ -20,6 +20,7 @@ func registerControlRoutes(app *devapp.App) {
 		routes.Handle(method, path, func(c *gin.Context) {
 			response, err := handle(c, app)
 			if err != nil {
+				_ = c.Error(err) // Puts it in the log, which the fault test reads.
 				c.String(http.StatusBadRequest, err.Error())
 				return
 			}

@@ -106,8 +106,16 @@ invariants:
       WHERE (SELECT count(paid_at) FROM orders WHERE partner_id = partners.id) <>
         (SELECT count(*) FROM notifications WHERE user_id = partners.user_id AND kind = 'payment')
 
-  # The path /pro names no order, so the previous invariant counts those notifications.
-  - name: no notification about a basket, an order or a message is doubled
+  - name: every refund that a shop did not cause is notified to it once
+    query: |
+      SELECT id FROM partners
+      WHERE type = 'shop' AND (
+        SELECT count(*) FROM orders JOIN order_history AS history ON order_id = orders.id
+        WHERE partner_id = partners.id AND paid_at IS NOT NULL AND history.status = 'refunded' AND actor <> 'partner'
+      ) <> (SELECT count(*) FROM notifications WHERE user_id = partners.user_id AND kind = 'cancellation')
+
+  # The path /pro names no order, so the two previous invariants count those notifications.
+  - name: no notification about a basket or an order is doubled
     query: |
       SELECT user_id, kind, path FROM notifications WHERE path <> '/pro'
       GROUP BY user_id, kind, path HAVING count(*) > 1
