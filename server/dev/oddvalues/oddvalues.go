@@ -22,11 +22,12 @@ var (
 	valueCount = flag.Int("input-count", 1, "how many ill-typed values, and how many boundary values, each field receives")
 )
 
-// IllTyped values are sent to every field, whatever its type.
+// Unstorable values are sent to every field, with any seed.
+var Unstorable = []any{"a\x00b", json.RawMessage(`99999999999999999999`), strings.Repeat("🥭", 3000)}
+
+// IllTyped values are drawn for every field, whatever its type.
 var IllTyped = []any{
-	nil, true, "text", "a\x00b", -1, 0.5, []any{}, []any{nil}, map[string]any{},
-	json.RawMessage(`1e400`), json.RawMessage(`99999999999999999999`), json.RawMessage("\"\xff\""),
-	strings.Repeat("🥭", 3000),
+	nil, true, "text", -1, 0.5, []any{}, []any{nil}, map[string]any{}, json.RawMessage(`1e400`), json.RawMessage("\"\xff\""),
 }
 
 // UUIDs are well-formed, and no row has them.
@@ -47,8 +48,8 @@ func ListBoundaryTexts(maxLength int) []any {
 	return texts
 }
 
-// SelectValues draws from IllTyped and boundaryValues. It depends only on the seed, the test's name
-// and the field, so a subtest can be repeated alone.
+// SelectValues returns Unstorable and a draw from IllTyped and boundaryValues. The draw depends only on
+// the seed, the test's name and the field, so a subtest can be repeated alone.
 func SelectValues(t testing.TB, field string, boundaryValues []any) (selected []any) {
 	random := rand.New(rand.NewPCG(*inputSeed, uint64(crc32.ChecksumIEEE([]byte(t.Name()+field)))))
 	for _, values := range [][]any{IllTyped, boundaryValues} {
@@ -56,7 +57,7 @@ func SelectValues(t testing.TB, field string, boundaryValues []any) (selected []
 			selected = append(selected, values[index])
 		}
 	}
-	return selected
+	return append(selected, Unstorable...)
 }
 
 // FormatValue returns value as the text of a parameter or a form field.

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"net/http"
+	"regexp"
 	"slices"
 	"strings"
 	"testing"
@@ -20,11 +21,11 @@ var privateVariables = []string{
 	"heldOrderId", "paidOrderId", "collectedOrderId", "reviewedOrderId", "disputedOrderId", "disputePhotoId",
 	"requestedOrderId", "acceptedOrderId", "paidFarmOrderId", "conversationId", "messageText", "notificationId",
 	"draftId", "recurringBasketId", "payoutId", "email", "iban",
+	"pickupCode", "whatsAppCode", "closureId", "blockedConversationId", "phoneNumber",
 }
 
-// sharedOperations rightly touch another user's rows: a reservation takes a shop's stock, and the
-// others carry that user's credentials.
-var sharedOperations = []string{"reserveBasket", "signInByPhone", "resetPassword"}
+// credentialOperations carry another user's credentials, so they rightly act as that user.
+var credentialOperations = []string{"signIn", "signInByPhone", "resetPassword"}
 
 // listStrangers returns the names of the clients of an example's first four expected statuses.
 func listStrangers(request exampleRequest) []string {
@@ -52,8 +53,12 @@ func TestEveryOperationIsolatesStrangers(t *testing.T) {
 				outcome := marketplace.sendExample(t, stranger, request)
 
 				require.Equal(t, request.Access[index], outcome.Status, "%s", outcome.Body)
-				if !slices.Contains(sharedOperations, request.operation.OperationID) {
-					marketplace.assertNothingDisclosed(t, request, outcome)
+				if slices.Contains(credentialOperations, request.operation.OperationID) {
+					return
+				}
+				marketplace.assertNothingDisclosed(t, request, outcome)
+				// A reservation takes a shop's stock.
+				if request.operation.OperationID != "reserveBasket" {
 					marketplace.assertOnlyOwnRowsChanged(t, marketplace.clients[stranger], outcome)
 				}
 			})
@@ -65,7 +70,8 @@ func TestEveryOperationIsolatesStrangers(t *testing.T) {
 func (m *marketplace) assertNothingDisclosed(t *testing.T, request exampleRequest, outcome outcome) {
 	for _, name := range privateVariables {
 		if !strings.Contains(fmt.Sprint(request.Parameters, request.Body), "$"+name) {
-			assert.NotContains(t, string(outcome.Body), m.expandText(t, "$"+name), name)
+			// The word boundaries keep a six-digit code from matching inside a UUID.
+			assert.NotRegexp(t, `\b`+regexp.QuoteMeta(strings.Trim(m.expandText(t, "$"+name), "+."))+`\b`, string(outcome.Body), name)
 		}
 	}
 }

@@ -83,6 +83,10 @@ func (m *marketplace) createShopResources(customer, shop *testserver.Client) {
 	shop.AddClosure(25, 26)
 	m.variables["closureId"] = shop.ListClosures()[0].ID
 	m.variables["whatsAppCode"] = readField(shop.Post("/pro/whatsapp/code", nil), "pendingCode.code")
+
+	conversationID := customer.OpenConversation(m.CreatePartner()).ID
+	customer.Put(fmt.Sprintf("/conversations/%s/block", conversationID), nil).RequireSuccess()
+	m.variables["blockedConversationId"] = conversationID
 }
 
 func (m *marketplace) createFarmResources(customer, farm *testserver.Client) {
@@ -108,6 +112,7 @@ func (m *marketplace) createAccountResources(customer *testserver.Client) {
 		return m.ReadSMSCode(phoneNumber)
 	}
 	customer.Put("/me/phone", object{"phoneNumber": testserver.PhoneNumber, "code": requestLinkCode(testserver.PhoneNumber)}).RequireSuccess()
+	m.variables["phoneNumber"] = readField(customer.Get("/me"), "phoneNumber")
 	m.variables["unlinkedPhoneNumber"], m.variables["linkCode"] = unlinkedPhoneNumber, requestLinkCode(unlinkedPhoneNumber)
 	m.variables["signInPhoneNumber"], m.variables["signInCode"] = signInPhoneNumber, m.CreateSignInCode(signInPhoneNumber)
 	m.variables["email"], m.variables["resetCode"] = *customer.User.Email, m.CreateResetCode(*customer.User.Email)

@@ -105,7 +105,7 @@ func TestOddMessageIsStoredOrRejected(t *testing.T) {
 	socket := server.OpenSocket(customer)
 	oddBodies := oddvalues.ListBoundaryTexts(1000)
 
-	for _, body := range slices.Concat(oddBodies, oddvalues.IllTyped) {
+	for _, body := range slices.Concat(oddBodies, oddvalues.IllTyped, oddvalues.Unstorable) {
 		socket.SendEvent("message.send", object{"conversationId": conversationID, "clientId": uuid.NewString(), "body": body})
 
 		assert.Contains(t, []string{"message.new", "message.rejected"}, socket.ReadEvent().Type)
