@@ -69,6 +69,7 @@ func buildOrderCompletionForm(r *request) (*form, error) {
 		SubmitLabel:    "Confirmer la remise",
 		ReturnPath:     ordersPath + "/" + r.ID.String(),
 		SuccessMessage: "La commande est marquée comme remise.",
+		ErrorMessages:  map[string]string{"partner_deleted": "Ce partenaire a supprimé son compte et ne peut plus être payé."},
 		Submit:         func() error { return r.Orders.CompleteOverdueOrder(r.Context, r.Administrator.ID, r.ID, reason) },
 	}, err
 }

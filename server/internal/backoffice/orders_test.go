@@ -91,6 +91,17 @@ func TestAdministratorMarksNoShowAsCollected(t *testing.T) {
 	assert.Equal(t, api.OrderStatusCollected, sale.customer.GetOrder(sale.order.ID).Status)
 }
 
+func TestAdministratorCannotCompleteNoShowOfDeletedPartner(t *testing.T) {
+	server := testserver.New(t)
+	sale := createNoShow(server)
+	sale.partner.Post("/me/deletion", api.IdentityProofInput{Proof: testserver.PasswordProof}).RequireSuccess()
+
+	page := server.CreateAdministrator().SubmitForm(sale.path+"/complete", reasonForm)
+
+	assert.Equal(t, []string{"Ce partenaire a supprimé son compte et ne peut plus être payé."}, page.ListTexts("[role=alert]"))
+	assert.Equal(t, api.OrderStatusNoShow, sale.customer.GetOrder(sale.order.ID).Status)
+}
+
 func TestAdministratorRefundsNoShowOnce(t *testing.T) {
 	server := testserver.New(t)
 	sale := createNoShow(server)

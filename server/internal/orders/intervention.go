@@ -21,6 +21,8 @@ const (
 	AuditActionRefund   audit.Action = "order.refund"
 )
 
+var codePartnerDeleted = apperror.NewConflictCode("partner_deleted")
+
 // IsUncollected reports whether the order is paid and no handover is recorded.
 func (o Order) IsUncollected() bool {
 	return o.Status == StatusPaid || o.Status == StatusNoShow
@@ -39,8 +41,22 @@ func (s *Service) CompleteOverdueOrder(ctx context.Context, administratorID, ord
 		if !order.IsOverdue(s.Clock.Now()) {
 			return apperror.New(apperror.InvalidTransition, "order with status %s is not overdue", order.Status)
 		}
+		if err := requireExistingPartner(ctx, tx, order.PartnerID); err != nil {
+			return err
+		}
 		return s.applyTransition(ctx, tx, order, transition{status: completedStatuses[order.Area], actor: ActorAdministrator})
 	})
+}
+
+// requireExistingPartner refuses a deleted partner, who would never be paid. Its lock makes a concurrent
+// deletion wait, and then see the money that is owed.
+func requireExistingPartner(ctx context.Context, tx *database.Tx, partnerID uuid.UUID) error {
+	var isDeleted bool
+	err := tx.QueryRow(ctx, `SELECT status = 'deleted' FROM partners WHERE id = $1 FOR SHARE`, partnerID).Scan(&isDeleted)
+	if isDeleted {
+		return apperror.New(codePartnerDeleted, "partner %s has deleted their account", partnerID)
+	}
+	return err
 }
 
 // RefundUncollectedOrder returns all that the customer paid. The customer reads reason.
