@@ -57,9 +57,7 @@ type issuedCode struct {
 func (s *Service) issueCode(ctx context.Context, scope codeScope) (code issuedCode, err error) {
 	err = database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
 		// The lock makes counting and inserting atomic across servers.
-		if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('verification_codes'))`); err != nil {
-			return err
-		}
+		tx.QueueStatement(`SELECT pg_advisory_xact_lock(hashtext('verification_codes'))`)
 		now := s.Clock.Now()
 		previous, err := s.lockUsableCode(ctx, tx, scope)
 		if err != nil && !apperror.HasCode(err, codeExpired) {

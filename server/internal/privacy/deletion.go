@@ -26,9 +26,7 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		if len(blockers) > 0 {
 			return BlockedError{blockers}
 		}
-		if err := s.eraseTables(ctx, tx, subject); err != nil {
-			return err
-		}
+		s.eraseTables(tx, subject)
 		tx.AfterCommit(func() { s.Publisher.DisconnectUser(userID) })
 		return s.Mail.Enqueue(ctx, tx, buildConfirmation(subject))
 	})
@@ -46,23 +44,18 @@ func lockSubject(ctx context.Context, tx *database.Tx, userID uuid.UUID) (subjec
 		`partners WHERE user_id = $1`,
 		`baskets WHERE partner_id = (SELECT id FROM partners WHERE user_id = $1) AND status IN ('draft', 'published', 'soldOut')`,
 	} {
-		if _, err := tx.Exec(ctx, `SELECT FROM `+rows+` ORDER BY id FOR NO KEY UPDATE`, userID); err != nil {
-			return subject{}, err
-		}
+		tx.QueueStatement(`SELECT FROM `+rows+` ORDER BY id FOR NO KEY UPDATE`, userID)
 	}
 	return readSubject(ctx, tx, userID)
 }
 
-func (s *Service) eraseTables(ctx context.Context, tx *database.Tx, subject subject) error {
+func (s *Service) eraseTables(tx *database.Tx, subject subject) {
 	arguments := subject.buildArguments(s.Clock.Now())
 	for _, rule := range TableRules {
 		for _, statement := range rule.Erasures {
-			if _, err := tx.Exec(ctx, statement, arguments); err != nil {
-				return fmt.Errorf("erase %s: %w", rule.Table, err)
-			}
+			tx.QueueStatement(statement, arguments)
 		}
 	}
-	return nil
 }
 
 func buildConfirmation(subject subject) mail.Message {
