@@ -28,6 +28,8 @@ it.each([
   ['a code', 'cannot draw 042 917', 'cannot draw [redacted]'],
   ['an IBAN', 'bad value FR14 2004 1010 0505 0001 3M02 606', 'bad value [redacted]'],
   ['a message', 'cannot render "Je passe à 18 h"', 'cannot render [redacted]'],
+  ['a message in single quotes', "can't render 'J'arrive' here", "can't render [redacted] here"],
+  ['a password in backticks', 'bad value `secret`', 'bad value [redacted]'],
   ['an email address', 'cannot open mailto:aline@example.com', 'cannot open mailto:[redacted]'],
 ])('redacts %s in an error message', (_name, message, expectedMessage) => {
   expect(captureReport(new Error(message))).toContain(`"errorMessage":"${expectedMessage}"`);

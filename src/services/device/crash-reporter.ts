@@ -17,7 +17,8 @@ function ignoreFailure(operation: () => void): void {
 // Libraries and native modules quote their input in error messages.
 const sensitivePatterns = [
   /\{[\s\S]*/g, // A serialized object, which may be truncated.
-  /"[^"]*"/g,
+  /"[^"]*"|`[^`]*`/g,
+  /(?<!\w)'[\s\S]*?'(?!\w)/g, // Single quotes, around text that may hold apostrophes.
   /eyJ[\w.-]+/g, // A session token.
   /\b[a-z]{2}\d{2}(?: ?[a-z\d]){11,30}/gi, // An IBAN.
   /(?<![\w-])\d(?: ?\d){5,}(?![\w-])/g, // A code, or a card or phone number, but no part of a UUID.
