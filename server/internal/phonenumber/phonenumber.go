@@ -1,7 +1,7 @@
 // Package phonenumber reads mobile numbers as the residents of French Guiana type them.
 package phonenumber
 
-import "github.com/nyaruka/phonenumbers"
+import "github.com/nyaruka/phonenumbers/v2"
 
 const mainlandCountryCode = 33
 
