@@ -1,8 +1,7 @@
 package backoffice
 
 import (
-	"context"
-
+	"katouri/server/internal/database"
 	"katouri/server/internal/orders"
 )
 
@@ -15,10 +14,10 @@ var overviewSection = section{
 
 // queue is one kind of work that waits for an administrator.
 type queue struct {
-	Label      string
-	Icon       string
-	URL        string
-	countItems func(ctx context.Context) (int, error)
+	Label string
+	Icon  string
+	URL   string
+	rows  database.RowSet
 }
 
 type queueTile struct {
@@ -33,13 +32,9 @@ type salesBar struct {
 }
 
 func showOverview(r *request) error {
-	var tiles []queueTile
-	for _, queue := range listQueues(r) {
-		count, err := queue.countItems(r.Context)
-		if err != nil {
-			return err
-		}
-		tiles = append(tiles, queueTile{queue, count})
+	tiles, err := buildQueueTiles(r)
+	if err != nil {
+		return err
 	}
 	weeks, err := r.Orders.ListWeeklySales(r.Context, chartWeekCount)
 	if err != nil {
@@ -48,6 +43,19 @@ func showOverview(r *request) error {
 	return r.renderPage("overview", pageData{
 		"Now": r.Clock.Now(), "Tiles": tiles, "Bars": buildSalesBars(weeks), "CurrentWeek": weeks[len(weeks)-1],
 	})
+}
+
+func buildQueueTiles(r *request) (tiles []queueTile, err error) {
+	queues := listQueues(r)
+	var sets []database.RowSet
+	for _, queue := range queues {
+		sets = append(sets, queue.rows)
+	}
+	rowCounts, err := database.CountRows(r.Context, r.Pool, sets)
+	for index, rowCount := range rowCounts {
+		tiles = append(tiles, queueTile{queues[index], rowCount})
+	}
+	return tiles, err
 }
 
 func buildSalesBars(weeks []orders.SalesSummary) (bars []salesBar) {

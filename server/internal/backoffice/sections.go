@@ -1,5 +1,13 @@
 package backoffice
 
+import (
+	"katouri/server/internal/catalog"
+	"katouri/server/internal/disputes"
+	"katouri/server/internal/moderation"
+	"katouri/server/internal/partners"
+	"katouri/server/internal/payouts"
+)
+
 // sections is the navigation, in order.
 var sections = []section{
 	overviewSection,
@@ -18,13 +26,13 @@ var sections = []section{
 // listQueues returns the overview's tiles, in order.
 func listQueues(r *request) []queue {
 	return []queue{
-		{"Candidatures à examiner", "document-text-outline", applicationsPath, r.Partners.CountPendingApplications},
-		{"Litiges à trancher", "alert-circle-outline", disputesPath, r.Disputes.CountOpenDisputes},
-		{"Signalements à examiner", "flag-outline", reportsPath, r.Moderation.CountOpenReports},
-		{"Points relais à approuver", "location-outline", relayPointsPath, r.Catalog.CountPendingRelayPoints},
-		{"Versements à traiter", "wallet-outline", payoutsPath, r.Payouts.CountUnsentPayouts},
-		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.CountUnresolvedOrders},
-		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.CountOverdueFarmOrders},
-		{"Paniers non retirés en 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.CountRecentNoShows},
+		{"Candidatures à examiner", "document-text-outline", applicationsPath, partners.PendingApplications},
+		{"Litiges à trancher", "alert-circle-outline", disputesPath, disputes.OpenDisputes},
+		{"Signalements à examiner", "flag-outline", reportsPath, moderation.OpenReports},
+		{"Points relais à approuver", "location-outline", relayPointsPath, catalog.PendingRelayPoints},
+		{"Versements à traiter", "wallet-outline", payoutsPath, payouts.UnsentPayouts},
+		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.SelectUnresolvedOrders()},
+		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.SelectOverdueFarmOrders()},
+		{"Paniers non retirés en 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.SelectRecentNoShows()},
 	}
 }

@@ -57,12 +57,5 @@ func (s *Service) ListRelayPointRecords(ctx context.Context, page database.PageR
 	}), nil
 }
 
-// CountPendingRelayPoints counts the relay points that await an administrator's decision.
-func (s *Service) CountPendingRelayPoints(ctx context.Context) (relayPointCount int, err error) {
-	err = s.Pool.QueryRow(ctx, `SELECT count(*) FROM relay_points WHERE NOT is_approved AND deactivated_at IS NULL`).
-		Scan(&relayPointCount)
-	if err != nil {
-		return 0, fmt.Errorf("count pending relay points: %w", err)
-	}
-	return relayPointCount, nil
-}
+// PendingRelayPoints await an administrator's decision.
+var PendingRelayPoints = database.RowSet{Table: "relay_points", Condition: `NOT is_approved AND deactivated_at IS NULL`}

@@ -50,10 +50,5 @@ func (s *Service) ListDecidedDisputes(ctx context.Context, page database.PageReq
 	return database.NewPage(disputes, page, Dispute.getDecisionCursor), nil
 }
 
-// CountOpenDisputes counts the disputes that await a decision.
-func (s *Service) CountOpenDisputes(ctx context.Context) (disputeCount int, err error) {
-	if err := s.Pool.QueryRow(ctx, `SELECT count(*) FROM disputes WHERE status = 'open'`).Scan(&disputeCount); err != nil {
-		return 0, fmt.Errorf("count open disputes: %w", err)
-	}
-	return disputeCount, nil
-}
+// OpenDisputes await a decision.
+var OpenDisputes = database.RowSet{Table: "disputes", Condition: `status = 'open'`}

@@ -74,10 +74,5 @@ func (s *Service) ListReports(ctx context.Context, status Status, page database.
 	}), nil
 }
 
-// CountOpenReports counts the reports that await a decision.
-func (s *Service) CountOpenReports(ctx context.Context) (reportCount int, err error) {
-	if err := s.Pool.QueryRow(ctx, `SELECT count(*) FROM reports WHERE status = 'open'`).Scan(&reportCount); err != nil {
-		return 0, fmt.Errorf("count open reports: %w", err)
-	}
-	return reportCount, nil
-}
+// OpenReports await a decision.
+var OpenReports = database.RowSet{Table: "reports", Condition: `status = 'open'`}

@@ -91,25 +91,21 @@ func (s *Service) queryListing(ctx context.Context, listing listing, arguments p
 	}), nil
 }
 
-// CountUnresolvedOrders counts the orders whose charge or refund the gateway has left unconfirmed.
-func (s *Service) CountUnresolvedOrders(ctx context.Context) (int, error) {
-	return s.countOrders(ctx, viewListings[ViewUnresolved].condition)
+// SelectUnresolvedOrders selects the orders whose charge or refund the gateway has left unconfirmed.
+func (s *Service) SelectUnresolvedOrders() database.RowSet {
+	return s.buildRowSet(viewListings[ViewUnresolved].condition)
 }
 
-// CountOverdueFarmOrders counts the paid farm orders that are still open 72 hours after their window.
-func (s *Service) CountOverdueFarmOrders(ctx context.Context) (int, error) {
-	return s.countOrders(ctx, viewListings[ViewOverdue].condition)
+// SelectOverdueFarmOrders selects the paid farm orders that are still open 72 hours after their window.
+func (s *Service) SelectOverdueFarmOrders() database.RowSet {
+	return s.buildRowSet(viewListings[ViewOverdue].condition)
 }
 
-// CountRecentNoShows counts the no-shows of the last 7 days.
-func (s *Service) CountRecentNoShows(ctx context.Context) (int, error) {
-	return s.countOrders(ctx, viewListings[ViewNoShow].condition+` AND window_end > @recentAfter`)
+// SelectRecentNoShows selects the no-shows of the last 7 days.
+func (s *Service) SelectRecentNoShows() database.RowSet {
+	return s.buildRowSet(viewListings[ViewNoShow].condition + ` AND window_end > @recentAfter`)
 }
 
-func (s *Service) countOrders(ctx context.Context, condition string) (orderCount int, err error) {
-	err = s.Pool.QueryRow(ctx, `SELECT count(*) FROM orders WHERE `+condition, s.buildListingArguments()).Scan(&orderCount)
-	if err != nil {
-		return 0, fmt.Errorf("count orders where %s: %w", condition, err)
-	}
-	return orderCount, nil
+func (s *Service) buildRowSet(condition string) database.RowSet {
+	return database.RowSet{Table: "orders", Condition: condition, Arguments: s.buildListingArguments()}
 }

@@ -24,13 +24,8 @@ func (s *Service) ListApplications(ctx context.Context, status Status, page data
 	}), nil
 }
 
-// CountPendingApplications returns how many applications wait for a decision.
-func (s *Service) CountPendingApplications(ctx context.Context) (applicationCount int, err error) {
-	if err := s.Pool.QueryRow(ctx, `SELECT count(*) FROM partners WHERE status = 'pending'`).Scan(&applicationCount); err != nil {
-		return 0, fmt.Errorf("count pending applications: %w", err)
-	}
-	return applicationCount, nil
-}
+// PendingApplications await a decision.
+var PendingApplications = database.RowSet{Table: "partners", Condition: `status = 'pending'`}
 
 // ListPartnersWithSameSIRET returns up to five other partners that declared the SIRET of business.
 // A SIRET is public, so a unique constraint would let a false application block its real holder.

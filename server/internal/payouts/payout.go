@@ -106,10 +106,5 @@ func (s *Service) listPayouts(ctx context.Context, column string, value any, pag
 	}), nil
 }
 
-// CountUnsentPayouts counts the pending and the failed payouts.
-func (s *Service) CountUnsentPayouts(ctx context.Context) (count int, err error) {
-	if err := s.Pool.QueryRow(ctx, `SELECT count(*) FROM payouts WHERE status IN ('pending', 'failed')`).Scan(&count); err != nil {
-		return 0, fmt.Errorf("count unsent payouts: %w", err)
-	}
-	return count, nil
-}
+// UnsentPayouts are the pending and the failed ones.
+var UnsentPayouts = database.RowSet{Table: "payouts", Condition: `status IN ('pending', 'failed')`}
