@@ -70,11 +70,11 @@ func (s *Service) validateHandoverOption(ctx context.Context, input HandoverOpti
 		}
 	}
 	if input.RelayPointID != nil {
-		relayPointsByID, err := findRelayPoints(ctx, s.Pool, *input.RelayPointID)
+		isApproved, err := s.isRelayPointApproved(ctx, *input.RelayPointID)
 		if err != nil {
 			return err
 		}
-		if len(relayPointsByID) == 0 {
+		if !isApproved {
 			violations.Add("relayPointId", apperror.Invalid)
 		}
 	}

@@ -30,7 +30,7 @@ type HandoverOption struct {
 	WeeklyWindows []WeeklyWindow
 	// RelayPointID and RelayPoint are nil unless the mode is HandoverRelay.
 	RelayPointID *uuid.UUID
-	RelayPoint   *RelayPoint `db:"-"`
+	RelayPoint   *RelayPoint
 	// DeliveryMunicipalityCodes is empty unless the mode is HandoverDelivery.
 	DeliveryMunicipalityCodes []string
 	// ClosedPeriods are the farm's closures.
@@ -61,33 +61,13 @@ func ListHandoverOptions(ctx context.Context, db database.Querier, farmIDs ...uu
 	options, err := database.QueryAll[HandoverOption](ctx, db, `
 		SELECT handover_options.id, partner_id, mode, weekly_windows, relay_point_id, delivery_municipality_codes,
 			ARRAY(SELECT ROW(starts_at, ends_at) FROM closures WHERE partner_id = handover_options.partner_id) AS closed_periods,
+			(SELECT ROW(id, name, hours, fee_cents, ROW(address, municipality_code, latitude, longitude))
+				FROM relay_points WHERE id = relay_point_id) AS relay_point,
 			coalesce(relay_points.fee_cents, delivery_fee_cents, 0) AS fee_cents`+fromOfferedOptions+`
 			AND partner_id = ANY($1)
 		ORDER BY array_position(ARRAY['farm', 'relay', 'delivery'], mode), relay_points.name, relay_point_id`, farmIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list handover options of farms %v: %w", farmIDs, err)
 	}
-	return attachRelayPoints(ctx, db, options)
-}
-
-// attachRelayPoints drops an option whose relay point has lost its approval since options were read.
-func attachRelayPoints(ctx context.Context, db database.Querier, options []HandoverOption) ([]HandoverOption, error) {
-	var relayPointIDs []uuid.UUID
-	for _, option := range options {
-		if option.Mode == HandoverRelay {
-			relayPointIDs = append(relayPointIDs, *option.RelayPointID)
-		}
-	}
-	relayPointsByID, err := findRelayPoints(ctx, db, relayPointIDs...)
-	if err != nil {
-		return nil, err
-	}
-	for index, option := range options {
-		if option.Mode == HandoverRelay {
-			options[index].RelayPoint = relayPointsByID[*option.RelayPointID]
-		}
-	}
-	return slices.DeleteFunc(options, func(option HandoverOption) bool {
-		return option.Mode == HandoverRelay && option.RelayPoint == nil
-	}), nil
+	return options, nil
 }

@@ -33,15 +33,10 @@ func (s *Service) ListRelayPoints(ctx context.Context) ([]RelayPoint, error) {
 	return relayPoints, nil
 }
 
-// findRelayPoints returns those of the given relay points that are approved, by ID.
-func findRelayPoints(ctx context.Context, db database.Querier, relayPointIDs ...uuid.UUID) (map[uuid.UUID]*RelayPoint, error) {
-	relayPoints, err := database.QueryAll[RelayPoint](ctx, db, selectApprovedRelayPoints+`AND id = ANY($1)`, relayPointIDs)
+func (s *Service) isRelayPointApproved(ctx context.Context, relayPointID uuid.UUID) (isApproved bool, err error) {
+	err = s.Pool.QueryRow(ctx, `SELECT EXISTS (`+selectApprovedRelayPoints+`AND id = $1)`, relayPointID).Scan(&isApproved)
 	if err != nil {
-		return nil, fmt.Errorf("find relay points %v: %w", relayPointIDs, err)
+		return false, fmt.Errorf("find relay point %s: %w", relayPointID, err)
 	}
-	relayPointsByID := map[uuid.UUID]*RelayPoint{}
-	for _, relayPoint := range relayPoints {
-		relayPointsByID[relayPoint.ID] = &relayPoint
-	}
-	return relayPointsByID, nil
+	return isApproved, nil
 }

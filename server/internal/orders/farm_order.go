@@ -83,42 +83,20 @@ func summarizeLines(lines []FarmLine) lineSummary {
 	return summary
 }
 
-// selectFarmDetails lists the members of each ROW in the field order of FarmLine and HandoverOffer.
-const selectFarmDetails = `
-	SELECT id AS order_id, conversation_id, delivery_phone_number, delivery_landmark,
-		(SELECT municipality_code FROM users WHERE id = orders.customer_id) AS customer_municipality_code,
+// farmDetailsColumn lists the members of each ROW in the field order of FarmDetails, FarmLine and HandoverOffer.
+const farmDetailsColumn = `
+	CASE WHEN orders.area = 'farm' THEN ROW(
+		orders.id, orders.conversation_id, (SELECT municipality_code FROM users WHERE id = orders.customer_id),
+		orders.delivery_phone_number, orders.delivery_landmark,
 		ARRAY(
 			SELECT ROW(product_id, name, unit, unit_price_cents, photo_id, available_from,
 				requested_thousandths, accepted_thousandths)
-			FROM farm_order_lines WHERE order_id = orders.id ORDER BY line_index) AS lines,
+			FROM farm_order_lines WHERE order_id = orders.id ORDER BY line_index),
 		ARRAY(
 			SELECT ROW(option_id, mode, fee_cents, relay_name, relay_hours,
 				ROW(address, municipality_code, latitude, longitude), ROW(window_start, window_end))
-			FROM handover_offers WHERE order_id = orders.id ORDER BY offer_index) AS offers
-	FROM orders WHERE id = ANY($1)`
-
-// attachFarmDetails sets Farm on the farm orders of a list with one query, and none without them.
-func attachFarmDetails(ctx context.Context, db database.Querier, orders []Order) error {
-	var orderIDs []uuid.UUID
-	indexByID := map[uuid.UUID]int{}
-	for index, order := range orders {
-		if order.Area == AreaFarm {
-			orderIDs = append(orderIDs, order.ID)
-			indexByID[order.ID] = index
-		}
-	}
-	if len(orderIDs) == 0 {
-		return nil
-	}
-	rows, err := database.QueryAll[FarmDetails](ctx, db, selectFarmDetails, orderIDs)
-	if err != nil {
-		return fmt.Errorf("read farm details: %w", err)
-	}
-	for _, details := range rows {
-		orders[indexByID[details.OrderID]].Farm = &details
-	}
-	return nil
-}
+			FROM handover_offers WHERE order_id = orders.id ORDER BY offer_index))
+	END AS farm`
 
 // changeFarmOrder runs change on a locked order of the farm, and returns the order as saved.
 func (s *Service) changeFarmOrder(ctx context.Context, farmID, orderID uuid.UUID, change func(*database.Tx, *Order) error) (Order, error) {

@@ -50,7 +50,7 @@ type Order struct {
 	// HandoverOptionID is nil until the customer of a farm order chooses one of its offers.
 	HandoverOptionID *uuid.UUID
 	// Farm is nil in the surplus area.
-	Farm *FarmDetails `db:"-"`
+	Farm *FarmDetails
 
 	StatusChangedAt time.Time
 	ExpiresAt       *time.Time
@@ -80,7 +80,7 @@ const selectOrders = `
 		orders.subtotal_cents, orders.handover_fee_cents, orders.service_fee_cents, orders.total_cents,
 		orders.basket_id, orders.quantity, orders.unit_price_cents, orders.original_value_cents, orders.allergens,
 		orders.handover_option_id, orders.status_changed_at, orders.expires_at, orders.paid_at, orders.completed_at,
-		orders.created_at, ` + afterSaleColumns + `
+		orders.created_at, ` + afterSaleColumns + `,` + farmDetailsColumn + `
 	FROM orders `
 
 // IsActive reports whether the order awaits an answer, a payment or its pickup.
@@ -107,13 +107,8 @@ func (s *Service) GetOrder(ctx context.Context, userID, orderID uuid.UUID) (Orde
 	return order, nil
 }
 
-// queryOrders reads the orders that clauses select, with the details of the farm orders among them.
 func queryOrders(ctx context.Context, db database.Querier, clauses string, args ...any) ([]Order, error) {
-	orders, err := database.QueryAll[Order](ctx, db, selectOrders+clauses, args...)
-	if err != nil {
-		return nil, err
-	}
-	return orders, attachFarmDetails(ctx, db, orders)
+	return database.QueryAll[Order](ctx, db, selectOrders+clauses, args...)
 }
 
 func readOrder(ctx context.Context, db database.Querier, orderID uuid.UUID) (Order, error) {
