@@ -12,7 +12,7 @@ CREATE TABLE reviews (
     removed_at  timestamptz,
     created_at  timestamptz NOT NULL
 );
-CREATE INDEX reviews_by_partner ON reviews (partner_id, created_at, id) WHERE removed_at IS NULL;
+CREATE INDEX reviews_by_partner ON reviews (partner_id, created_at, id);
 CREATE INDEX reviews_by_customer ON reviews (customer_id);
 CREATE INDEX reviews_by_photo ON reviews (photo_id) WHERE photo_id IS NOT NULL;
 

@@ -51,7 +51,7 @@ func lockSubject(ctx context.Context, tx *database.Tx, userID uuid.UUID) (subjec
 
 func (s *Service) eraseTables(tx *database.Tx, subject subject) {
 	arguments := subject.buildArguments(s.Clock.Now())
-	for _, rule := range TableRules {
+	for _, rule := range subject.listRules() {
 		for _, statement := range rule.Erasures {
 			tx.QueueStatement(statement, arguments)
 		}

@@ -43,7 +43,7 @@ func (s *Service) readTables(ctx context.Context, userID uuid.UUID) (map[string]
 	}
 	tables, arguments := map[string]any{}, subject.buildArguments(s.Clock.Now())
 	var batch pgx.Batch
-	for _, rule := range TableRules {
+	for _, rule := range subject.listRules() {
 		if rule.Export == "" {
 			continue
 		}

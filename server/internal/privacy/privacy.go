@@ -66,6 +66,14 @@ func readSubject(ctx context.Context, db database.Querier, userID uuid.UUID) (su
 		FROM users LEFT JOIN partners ON user_id = users.id WHERE users.id = $1 AND deleted_at IS NULL`, userID, uuid.Nil)
 }
 
+// listRules leaves out the tables in which a user without a business has no row.
+func (s subject) listRules() []TableRule {
+	if s.PartnerID == uuid.Nil {
+		return slices.Concat(activityRules, orderRules, accountRules)
+	}
+	return TableRules
+}
+
 func (s subject) buildArguments(now time.Time) pgx.NamedArgs {
 	return pgx.NamedArgs{
 		"userID":      s.UserID,
