@@ -55,6 +55,16 @@ it('explains a denied location permission', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Your location could not be found/);
 });
 
+it('reports no crash for a denied location permission', async () => {
+  const crashReporter = { startMonitoring: jest.fn(), reportError: jest.fn() };
+  await renderField({ location: new FakeLocation(null), crashReporter });
+
+  fireEvent.press(screen.getByRole('button', { name: 'My location' }));
+  await screen.findByRole('alert');
+
+  expect(crashReporter.reportError).not.toHaveBeenCalled();
+});
+
 it('describes the pin in words', async () => {
   await renderField({}, KOUROU);
 

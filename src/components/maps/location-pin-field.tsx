@@ -24,12 +24,10 @@ type LocationPinFieldProps = {
   onChange: (coordinates: Coordinates) => void;
 };
 
-async function requestPosition(): Promise<Coordinates> {
+async function requestPosition() {
   const { location } = getAppServices();
   await location.requestPermission();
-  const position = await location.getPosition();
-  if (!position) throw new Error('request position: permission denied or location turned off');
-  return position;
+  return location.getPosition();
 }
 
 /** Its buttons also place the pin without a map, and with a screen reader. */
@@ -54,7 +52,14 @@ export function LocationPinField({
     moveCamera({ center, zoom: zoomLevels.street });
   }
 
-  const positionRequest = useMutation({ mutationFn: requestPosition, onSuccess: placeAndShowPin });
+  const positionRequest = useMutation({
+    mutationFn: requestPosition,
+    onSuccess: (position) => {
+      if (position) placeAndShowPin(position);
+    },
+  });
+  const isPositionUnavailable =
+    positionRequest.isError || (positionRequest.isSuccess && !positionRequest.data);
   const hint = value
     ? t('maps.pin.placed', {
         name,
@@ -93,7 +98,7 @@ export function LocationPinField({
           onPress={() => placeAndShowPin(townCenter)}
         />
       </ChipGroup>
-      {positionRequest.isError && <Notice tone="warning" message={t('maps.pin.noPosition')} />}
+      {isPositionUnavailable && <Notice tone="warning" message={t('maps.pin.noPosition')} />}
     </Field>
   );
 }
