@@ -12,18 +12,26 @@ import { calculateMaxPriceCents, parsePrice } from '@/lib/money';
 export function PriceFields({ isLocked }: { isLocked?: boolean }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const { control, trigger } = useFormContext<BasketContentValues>();
+  const { control, subscribe, trigger } = useFormContext<BasketContentValues>();
   const priceError = useFormState({ control }).errors.priceCents;
-  const [originalValue, price] = useWatch({ control, name: ['originalValueCents', 'priceCents'] });
+  const originalValue = useWatch({ control, name: 'originalValueCents' });
   const maxPriceCents = calculateMaxPriceCents(parsePrice(originalValue) ?? 0);
   const maxPriceMessage = t('basketForm.maxPrice', { price: formatPrice(maxPriceCents) });
   // The discount rule is the only custom check of this field.
   const discountError = priceError?.type === 'custom' ? priceError.message : undefined;
 
   // The discount depends on both fields, and is reported while typing.
-  useEffect(() => {
-    if (parsePrice(price)) void trigger('priceCents');
-  }, [originalValue, price, trigger]);
+  useEffect(
+    () =>
+      subscribe({
+        name: ['originalValueCents', 'priceCents'],
+        formState: { values: true },
+        callback: ({ type, values }) => {
+          if (type === 'change' && parsePrice(values.priceCents)) void trigger('priceCents');
+        },
+      }),
+    [subscribe, trigger],
+  );
 
   return (
     <>

@@ -15,16 +15,22 @@ function useScheduleField<Name extends keyof ScheduleValues>(name: Name) {
 
 export function ScheduleFields() {
   const { t } = useTranslation();
-  const { control, trigger } = useFormContext<ScheduleValues>();
+  const { control, subscribe, trigger } = useFormContext<ScheduleValues>();
   const startTime = useWatch({ control, name: 'startTime' });
   const weekdays = useScheduleField('weekdays');
   const publicationTime = useScheduleField('publicationTime');
   const publishesPreviousDay = useScheduleField('publishesPreviousDay');
 
   // The lead time depends on all three values.
-  useEffect(() => {
-    void trigger('publicationTime');
-  }, [startTime, publicationTime.value, publishesPreviousDay.value, trigger]);
+  useEffect(
+    () =>
+      subscribe({
+        name: ['startTime', 'publicationTime', 'publishesPreviousDay'],
+        formState: { values: true },
+        callback: () => void trigger('publicationTime'),
+      }),
+    [subscribe, trigger],
+  );
 
   return (
     <>

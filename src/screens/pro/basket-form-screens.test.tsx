@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { setOnline, setServerTime } from '@/dev/test-utilities/app-state';
 import { createShopBasket } from '@/dev/test-utilities/fixtures/shop';
@@ -16,8 +16,6 @@ async function renderFilledForm(Screen = CopyBasketScreen, basket = createShopBa
   mockApi('GET /pro/baskets/basket-1', basket);
   const navigation = await renderScreen(Screen, { params: { basketId: 'basket-1' } });
   await screen.findByLabelText('Title');
-  // The form validates its initial price asynchronously.
-  await act(async () => {});
   return navigation;
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createRecurringBasket } from '@/dev/test-utilities/fixtures/schedules';
 import { mockApi, mockApiError } from '@/dev/test-utilities/mock-api';
@@ -22,8 +22,6 @@ function renderEditor(items = [createRecurringBasket()]) {
 async function renderFilledForm() {
   const navigation = await renderEditor();
   await screen.findByLabelText('Title');
-  // Completes the validation that the fields start on mount.
-  await act(async () => {});
   return navigation;
 }
 
