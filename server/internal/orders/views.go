@@ -27,6 +27,25 @@ const (
 	ViewUnresolved View = "unresolved"
 )
 
+// Summary is an order as the administrators' lists show it.
+type Summary struct {
+	ID           uuid.UUID
+	Status       Status
+	Title        string
+	PhotoID      uuid.UUID
+	CustomerName string
+	PartnerName  string
+	TotalCents   int
+	WindowEnd    *time.Time
+	PaidAt       *time.Time
+	CreatedAt    time.Time
+}
+
+const selectSummaries = `
+	SELECT id, status, title, photo_id, (SELECT display_name FROM users WHERE id = orders.customer_id) AS customer_name,
+		partner_name, total_cents, window_end, paid_at, created_at
+	FROM orders`
+
 // listing is a condition together with the sort key of the index that serves it.
 type listing struct {
 	condition string
@@ -35,13 +54,13 @@ type listing struct {
 
 type sortKey struct {
 	column  string
-	getTime func(Order) time.Time
+	getTime func(Summary) time.Time
 }
 
 var (
-	byCreation  = sortKey{"created_at", func(order Order) time.Time { return order.CreatedAt }}
-	byPayment   = sortKey{"paid_at", func(order Order) time.Time { return *order.PaidAt }}
-	byWindowEnd = sortKey{"window_end", func(order Order) time.Time { return *order.WindowEnd }}
+	byCreation  = sortKey{"created_at", func(order Summary) time.Time { return order.CreatedAt }}
+	byPayment   = sortKey{"paid_at", func(order Summary) time.Time { return *order.PaidAt }}
+	byWindowEnd = sortKey{"window_end", func(order Summary) time.Time { return *order.WindowEnd }}
 )
 
 var viewListings = map[View]listing{
@@ -63,30 +82,30 @@ func (s *Service) buildListingArguments() pgx.NamedArgs {
 }
 
 // ListOrdersInView returns the orders of all partners that belong to view, latest first.
-func (s *Service) ListOrdersInView(ctx context.Context, view View, page database.PageRequest) (database.Page[Order], error) {
+func (s *Service) ListOrdersInView(ctx context.Context, view View, page database.PageRequest) (database.Page[Summary], error) {
 	return s.queryListing(ctx, viewListings[view], s.buildListingArguments(), page)
 }
 
 // ListPaidOrdersOfPartner returns every order that was paid to a partner, latest window first.
-func (s *Service) ListPaidOrdersOfPartner(ctx context.Context, partnerID uuid.UUID, page database.PageRequest) (database.Page[Order], error) {
+func (s *Service) ListPaidOrdersOfPartner(ctx context.Context, partnerID uuid.UUID, page database.PageRequest) (database.Page[Summary], error) {
 	return s.queryListing(ctx, listing{`partner_id = @id AND paid_at IS NOT NULL`, byWindowEnd}, pgx.NamedArgs{"id": partnerID}, page)
 }
 
 // ListAllOrdersOfCustomer returns a customer's orders, abandoned holds included, newest first.
-func (s *Service) ListAllOrdersOfCustomer(ctx context.Context, customerID uuid.UUID, page database.PageRequest) (database.Page[Order], error) {
+func (s *Service) ListAllOrdersOfCustomer(ctx context.Context, customerID uuid.UUID, page database.PageRequest) (database.Page[Summary], error) {
 	return s.queryListing(ctx, listing{`customer_id = @id`, byCreation}, pgx.NamedArgs{"id": customerID}, page)
 }
 
-func (s *Service) queryListing(ctx context.Context, listing listing, arguments pgx.NamedArgs, page database.PageRequest) (database.Page[Order], error) {
+func (s *Service) queryListing(ctx context.Context, listing listing, arguments pgx.NamedArgs, page database.PageRequest) (database.Page[Summary], error) {
 	arguments["beforeTime"], arguments["beforeID"], arguments["rowLimit"] = page.Before.Time, page.Before.ID, page.RowLimit
 	column := listing.sortKey.column
-	orders, err := queryOrders(ctx, s.Pool, `
+	orders, err := database.QueryAll[Summary](ctx, s.Pool, selectSummaries+`
 		WHERE `+listing.condition+` AND (`+column+`, id) < (@beforeTime, @beforeID)
 		ORDER BY `+column+` DESC, id DESC LIMIT @rowLimit`, arguments)
 	if err != nil {
-		return database.Page[Order]{}, fmt.Errorf("list orders where %s: %w", listing.condition, err)
+		return database.Page[Summary]{}, fmt.Errorf("list orders where %s: %w", listing.condition, err)
 	}
-	return database.NewPage(orders, page, func(order Order) database.Cursor {
+	return database.NewPage(orders, page, func(order Summary) database.Cursor {
 		return database.Cursor{Time: listing.sortKey.getTime(order), ID: order.ID}
 	}), nil
 }
