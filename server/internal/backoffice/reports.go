@@ -71,7 +71,11 @@ func showReport(r *request) error {
 			return err
 		}
 	}
-	return r.renderPage("report", pageData{"Report": report, "Messages": messages})
+	counts, err := r.Moderation.CountRelatedReports(r.Context, report)
+	if err != nil {
+		return err
+	}
+	return r.renderPage("report", pageData{"Report": report, "Related": counts, "Messages": messages})
 }
 
 // newReportPhotoRoute also serves a photo that a removal has unpublished.

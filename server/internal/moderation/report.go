@@ -32,11 +32,7 @@ type Report struct {
 	AuthorPartnerID   *uuid.UUID
 	AuthorPartnerName *string
 	IsAuthorSuspended bool
-	// OpenReportCount counts the open reports of the same target, this one included.
-	OpenReportCount int
-	// AuthorRemovalCount counts the author's pieces of content that administrators have removed.
-	AuthorRemovalCount int
-	CreatedAt          time.Time
+	CreatedAt         time.Time
 }
 
 const selectReports = `
@@ -44,11 +40,7 @@ const selectReports = `
 		author_id, content_text, content_photo_id,
 		(SELECT display_name FROM users WHERE id = reporter_id) AS reporter_name,
 		authors.display_name AS author_name, authors.suspension_reason IS NOT NULL AS is_author_suspended,
-		partners.id AS author_partner_id, partners.name AS author_partner_name,
-		(SELECT count(*) FROM reports others
-			WHERE target_id = reports.target_id AND target_type = reports.target_type AND status = 'open') AS open_report_count,
-		(SELECT count(DISTINCT target_id) FROM reports others WHERE author_id = reports.author_id AND status = 'removed')
-			AS author_removal_count
+		partners.id AS author_partner_id, partners.name AS author_partner_name
 	FROM reports JOIN users authors ON authors.id = author_id
 	LEFT JOIN partners ON partners.user_id = author_id AND partners.status IN ('approved', 'suspended') `
 
@@ -59,6 +51,26 @@ func (s *Service) GetReport(ctx context.Context, reportID uuid.UUID) (Report, er
 		return Report{}, fmt.Errorf("get report %s: %w", reportID, err)
 	}
 	return report, nil
+}
+
+// RelatedCounts helps an administrator to decide on a report.
+type RelatedCounts struct {
+	// OpenReportCount counts the open reports of the same target, this one included.
+	OpenReportCount int
+	// AuthorRemovalCount counts the author's pieces of content that administrators have removed.
+	AuthorRemovalCount int
+}
+
+// CountRelatedReports counts the reports that share the target or the author of report.
+func (s *Service) CountRelatedReports(ctx context.Context, report Report) (RelatedCounts, error) {
+	counts, err := database.QueryOne[RelatedCounts](ctx, s.Pool, `
+		SELECT (SELECT count(*) FROM reports WHERE target_id = $1 AND target_type = $2 AND status = 'open') AS open_report_count,
+			(SELECT count(DISTINCT target_id) FROM reports WHERE author_id = $3 AND status = 'removed') AS author_removal_count`,
+		report.TargetID, report.TargetType, report.AuthorID)
+	if err != nil {
+		return RelatedCounts{}, fmt.Errorf("count reports related to %s: %w", report.ID, err)
+	}
+	return counts, nil
 }
 
 // ListReports returns the reports that have status, newest first.
