@@ -9,6 +9,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 
 	"katouri/server/internal/accounts"
 	"katouri/server/internal/catalog"
@@ -26,6 +27,9 @@ import (
 
 // BasePath prefixes every page's path.
 const BasePath = "/admin"
+
+// maxConcurrentRequests leaves database connections to the app. Further requests wait their turn.
+const maxConcurrentRequests = 6
 
 // Dependencies holds what the pages call.
 type Dependencies struct {
@@ -51,6 +55,7 @@ type site struct {
 	sections              []section
 	loadTemplates         func() pages.Templates
 	signInLimiter         *ratelimit.Limiter
+	requestSemaphore      *semaphore.Weighted
 	crossOriginProtection *http.CrossOriginProtection
 }
 
@@ -64,6 +69,7 @@ func RegisterRoutes(router gin.IRouter, dependencies Dependencies) {
 		sections:              sections,
 		loadTemplates:         loadTemplates,
 		signInLimiter:         ratelimit.New("back office sign-in from one address", 20, time.Minute),
+		requestSemaphore:      semaphore.NewWeighted(maxConcurrentRequests),
 		crossOriginProtection: http.NewCrossOriginProtection(),
 	}
 	router.GET(signInPath, site.serveRequest(showSignIn))

@@ -29,6 +29,10 @@ func requireAdministrator(handle handler) handler {
 		if err := r.parseCommonParameters(); err != nil {
 			return err
 		}
+		if err := r.requestSemaphore.Acquire(r.Context, 1); err != nil {
+			return err
+		}
+		defer r.requestSemaphore.Release(1)
 		return handle(r)
 	}
 }
