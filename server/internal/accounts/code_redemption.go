@@ -61,9 +61,7 @@ func (s *Service) redeemCode(ctx context.Context, scope codeScope, digits string
 			_, err := tx.Exec(ctx, `UPDATE verification_codes SET failure_count = failure_count + 1 WHERE id = $1`, code.ID)
 			return err
 		}
-		if _, err := tx.Exec(ctx, `UPDATE verification_codes SET is_used = true WHERE id = $1`, code.ID); err != nil {
-			return err
-		}
+		tx.QueueStatement(`UPDATE verification_codes SET is_used = true WHERE id = $1`, code.ID)
 		return operation(tx)
 	})
 	if err := cmp.Or(err, mismatchErr); err != nil {
