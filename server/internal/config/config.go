@@ -17,7 +17,7 @@ var encryptionKeyPattern = regexp.MustCompile(`^[[:xdigit:]]{64}$`)
 // Config holds the settings.
 type Config struct {
 	DatabaseURL       string     `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize  int32      `env:"DATABASE_POOL_SIZE" envDefault:"8"`
+	DatabasePoolSize  int32      `env:"DATABASE_POOL_SIZE" envDefault:"16"`
 	ListenHost        string     `env:"LISTEN_HOST"`
 	Port              int        `env:"PORT" envDefault:"8080"`
 	MetricsAddress    string     `env:"METRICS_ADDRESS"`
