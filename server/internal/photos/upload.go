@@ -25,9 +25,13 @@ func (s *Service) readUpload(ctx context.Context, file io.Reader) (image.Image, 
 	if err != nil {
 		return nil, fmt.Errorf("receive upload: %w", err)
 	}
-	defer os.Remove(temporaryFile.Name())
 	defer temporaryFile.Close()
-	if err := copyUpload(temporaryFile, file); err != nil {
+	// Without a name, the original and its metadata cannot outlive a killed process.
+	if err := os.Remove(temporaryFile.Name()); err != nil {
+		return nil, fmt.Errorf("receive upload: %w", err)
+	}
+	byteCount, err := copyUpload(temporaryFile, file)
+	if err != nil {
 		return nil, err
 	}
 
@@ -35,24 +39,24 @@ func (s *Service) readUpload(ctx context.Context, file io.Reader) (image.Image, 
 		return nil, err
 	}
 	defer s.fileSemaphore.Release(1)
-	content, err := os.ReadFile(temporaryFile.Name())
-	if err != nil {
+	content := make([]byte, byteCount)
+	if _, err := temporaryFile.ReadAt(content, 0); err != nil {
 		return nil, fmt.Errorf("load upload: %w", err)
 	}
 	return s.decodeImage(ctx, content)
 }
 
-func copyUpload(target *os.File, file io.Reader) error {
+func copyUpload(target *os.File, file io.Reader) (int64, error) {
 	byteCount, err := io.Copy(target, io.LimitReader(file, MaxFileBytes+1))
 	_, isDiskError := errors.AsType[*fs.PathError](err)
 	switch {
 	case isDiskError:
-		return fmt.Errorf("receive upload: %w", err)
+		return 0, fmt.Errorf("receive upload: %w", err)
 	case err != nil:
-		return apperror.NewFieldError("file", apperror.Invalid)
+		return 0, apperror.NewFieldError("file", apperror.Invalid)
 	case byteCount > MaxFileBytes:
-		return apperror.NewSizeError("file", MaxFileBytes)
+		return 0, apperror.NewSizeError("file", MaxFileBytes)
 	default:
-		return nil
+		return byteCount, nil
 	}
 }
