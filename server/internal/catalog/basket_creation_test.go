@@ -33,6 +33,13 @@ func TestRetriedCreationSavesEditedFields(t *testing.T) {
 	assert.Equal(t, "Panier du soir", shop.GetBasket(basket.ID).Title)
 }
 
+func TestUnchangedRetryKeepsTheVersion(t *testing.T) {
+	shop := testserver.New(t).CreatePartner()
+	shop.CreateBasket(withSameClientID)
+
+	assert.Equal(t, 1, shop.CreateBasket(withSameClientID).Version)
+}
+
 func TestRetriedCreationDoesNotOverwriteLaterEdit(t *testing.T) {
 	shop := testserver.New(t).CreatePartner()
 	shop.SetBasketQuantity(shop.CreateBasket(withSameClientID).ID, 1).RequireSuccess()

@@ -60,6 +60,9 @@ func (s *Service) changeBasket(ctx context.Context, shop partners.Partner, baske
 		if err := checkBasketChange(basket, input, s.Clock.Now()); err != nil {
 			return err
 		}
+		if basket.hasFields(input) {
+			return nil // The version stays, so that a retry outdates no open form.
+		}
 		if basket.Status == BasketSoldOut {
 			s.Notifications.RequestDispatch(tx) // A higher quantity makes restock alerts due.
 		}
