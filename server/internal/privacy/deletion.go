@@ -26,7 +26,9 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		if len(blockers) > 0 {
 			return BlockedError{blockers}
 		}
-		s.eraseTables(tx, subject)
+		if err := s.eraseTables(ctx, tx, subject); err != nil {
+			return fmt.Errorf("erase tables: %w", err)
+		}
 		tx.AfterCommit(func() { s.Publisher.DisconnectUser(userID) })
 		return s.Mail.Enqueue(ctx, tx, buildConfirmation(subject))
 	})
@@ -49,13 +51,14 @@ func lockSubject(ctx context.Context, tx *database.Tx, userID uuid.UUID) (subjec
 	return readSubject(ctx, tx, userID)
 }
 
-func (s *Service) eraseTables(tx *database.Tx, subject subject) {
+func (s *Service) eraseTables(ctx context.Context, tx *database.Tx, subject subject) error {
 	arguments := subject.buildArguments(s.Clock.Now())
 	for _, rule := range subject.listRules() {
 		for _, statement := range rule.Erasures {
 			tx.QueueStatement(statement, arguments)
 		}
 	}
+	return tx.SendQueuedStatements(ctx)
 }
 
 func buildConfirmation(subject subject) mail.Message {
