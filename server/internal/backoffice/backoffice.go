@@ -28,7 +28,7 @@ import (
 // BasePath prefixes every page's path.
 const BasePath = "/admin"
 
-// maxConcurrentRequests leaves database connections to the app. Further requests wait their turn.
+// maxConcurrentRequests leaves most of the default pool to the app. Further requests wait their turn.
 const maxConcurrentRequests = 6
 
 // Dependencies holds what the pages call.

@@ -31,8 +31,8 @@ func listQueues(r *request) []queue {
 		{"Signalements à examiner", "flag-outline", reportsPath, moderation.OpenReports},
 		{"Points relais à approuver", "location-outline", relayPointsPath, catalog.PendingRelayPoints},
 		{"Versements à traiter", "wallet-outline", payoutsPath, payouts.UnsentPayouts},
-		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.SelectUnresolvedOrders()},
-		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.SelectOverdueFarmOrders()},
-		{"Paniers non retirés en 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.SelectRecentNoShows()},
+		{"Paiements en suspens", "card-outline", ordersPath + "?tab=unresolved", r.Orders.BuildUnresolvedOrderSet()},
+		{"Commandes de ferme en retard", "leaf-outline", ordersPath + "?tab=overdue", r.Orders.BuildOverdueFarmOrderSet()},
+		{"Paniers non retirés en 7 jours", "bag-handle-outline", ordersPath + "?tab=noShow", r.Orders.BuildRecentNoShowSet()},
 	}
 }

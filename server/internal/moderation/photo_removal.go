@@ -10,7 +10,8 @@ import (
 )
 
 // unpublishPhotos covers the photo of the removed content, and each one that it had when it was
-// reported. A rollback does not move the files back, so this is the last step of the transaction.
+// reported. The files move before the commit, and a rollback does not move them back: a failure may
+// hide a photo too early, but never leaves a removed one public.
 func (s *Service) unpublishPhotos(ctx context.Context, tx *database.Tx, report Report) error {
 	photoIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
 		SELECT content_photo_id FROM reports

@@ -110,18 +110,18 @@ func (s *Service) queryListing(ctx context.Context, listing listing, arguments p
 	}), nil
 }
 
-// SelectUnresolvedOrders selects the orders whose charge or refund the gateway has left unconfirmed.
-func (s *Service) SelectUnresolvedOrders() database.RowSet {
+// BuildUnresolvedOrderSet selects the orders whose charge or refund the gateway has left unconfirmed.
+func (s *Service) BuildUnresolvedOrderSet() database.RowSet {
 	return s.buildRowSet(viewListings[ViewUnresolved].condition)
 }
 
-// SelectOverdueFarmOrders selects the paid farm orders that are still open 72 hours after their window.
-func (s *Service) SelectOverdueFarmOrders() database.RowSet {
+// BuildOverdueFarmOrderSet selects the paid farm orders that are still open 72 hours after their window.
+func (s *Service) BuildOverdueFarmOrderSet() database.RowSet {
 	return s.buildRowSet(viewListings[ViewOverdue].condition)
 }
 
-// SelectRecentNoShows selects the no-shows of the last 7 days.
-func (s *Service) SelectRecentNoShows() database.RowSet {
+// BuildRecentNoShowSet selects the no-shows of the last 7 days.
+func (s *Service) BuildRecentNoShowSet() database.RowSet {
 	return s.buildRowSet(viewListings[ViewNoShow].condition + ` AND window_end > @recentAfter`)
 }
 
