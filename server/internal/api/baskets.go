@@ -12,11 +12,10 @@ func (h *Handlers) ListBaskets(ctx context.Context, request ListBasketsRequestOb
 	if err != nil {
 		return nil, err
 	}
-	page, err := h.Catalog.ListBaskets(ctx, getValueOrZero(request.Params.MunicipalityCode), pageRequest)
-	if err != nil {
-		return nil, err
-	}
-	return ListBaskets200JSONResponse{Items: mapSlice(page.Items, h.toBasket), NextCursor: page.NextCursor}, nil
+	return h.shareResponse(ctx, func(ctx context.Context) (any, error) {
+		page, err := h.Catalog.ListBaskets(ctx, getValueOrZero(request.Params.MunicipalityCode), pageRequest)
+		return ListBaskets200JSONResponse{Items: mapSlice(page.Items, h.toBasket), NextCursor: page.NextCursor}, err
+	})
 }
 
 func (h *Handlers) GetBasket(ctx context.Context, request GetBasketRequestObject) (GetBasketResponseObject, error) {

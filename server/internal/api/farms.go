@@ -11,11 +11,10 @@ func (h *Handlers) ListFarms(ctx context.Context, request ListFarmsRequestObject
 	if err != nil {
 		return nil, err
 	}
-	page, err := h.Catalog.ListFarms(ctx, getValueOrZero(request.Params.MunicipalityCode), pageRequest)
-	if err != nil {
-		return nil, err
-	}
-	return ListFarms200JSONResponse{Items: mapSlice(page.Items, toFarmSummary), NextCursor: page.NextCursor}, nil
+	return h.shareResponse(ctx, func(ctx context.Context) (any, error) {
+		page, err := h.Catalog.ListFarms(ctx, getValueOrZero(request.Params.MunicipalityCode), pageRequest)
+		return ListFarms200JSONResponse{Items: mapSlice(page.Items, toFarmSummary), NextCursor: page.NextCursor}, err
+	})
 }
 
 func (h *Handlers) GetFarmCatalog(ctx context.Context, _ GetFarmCatalogRequestObject) (GetFarmCatalogResponseObject, error) {

@@ -14,6 +14,7 @@ import (
 
 	"katouri/server/internal/clock"
 	"katouri/server/internal/config"
+	"katouri/server/internal/database"
 	"katouri/server/internal/realtime"
 )
 
@@ -30,6 +31,8 @@ type Handlers struct {
 	Clock    clock.Clock
 	Operator config.Operator
 	Hub      *realtime.Hub
+
+	sharedResponses database.Coalescer[sharedResponse]
 }
 
 // RegisterRoutes adds the API to router.

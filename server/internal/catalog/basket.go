@@ -87,12 +87,6 @@ func getVisibleBasket(ctx context.Context, db database.Querier, basketID uuid.UU
 
 // ListBaskets returns the live baskets by slot start. An empty municipalityCode selects all.
 func (s *Service) ListBaskets(ctx context.Context, municipalityCode string, page database.PageRequest) (database.Page[Basket], error) {
-	return s.basketPages.ShareRead(ctx, buildPageKey(municipalityCode, page), func(ctx context.Context) (database.Page[Basket], error) {
-		return s.readBasketPage(ctx, municipalityCode, page)
-	})
-}
-
-func (s *Service) readBasketPage(ctx context.Context, municipalityCode string, page database.PageRequest) (database.Page[Basket], error) {
 	query := `SELECT ` + basketColumns + fromBaskets + `
 		WHERE baskets.status IN ('published', 'soldOut') AND partners.status = 'approved'
 			-- The subquery hides the time from the planner, which would expect no rows and skip the index.

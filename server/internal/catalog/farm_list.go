@@ -50,13 +50,7 @@ type HandoverDay struct {
 // ListFarms returns the listed farms, oldest first. A farm matches municipalityCode where it is,
 // has a relay point or delivers, and an empty code selects all. Farms with an unmet listing
 // requirement are dropped after paging, so a page that has a successor can be short.
-func (s *Service) ListFarms(ctx context.Context, municipalityCode string, page database.PageRequest) (database.Page[FarmSummary], error) {
-	return s.farmPages.ShareRead(ctx, buildPageKey(municipalityCode, page), func(ctx context.Context) (database.Page[FarmSummary], error) {
-		return s.readFarmPage(ctx, municipalityCode, page)
-	})
-}
-
-func (s *Service) readFarmPage(ctx context.Context, municipalityCode string, pageRequest database.PageRequest) (database.Page[FarmSummary], error) {
+func (s *Service) ListFarms(ctx context.Context, municipalityCode string, pageRequest database.PageRequest) (database.Page[FarmSummary], error) {
 	farms, err := database.QueryAll[Farm](ctx, s.Pool, selectApprovedFarms+`
 			AND (created_at, id) > ($2, $3)
 			AND ($1 IN ('', municipality_code) OR id IN (SELECT partner_id`+fromOfferedOptions+`
