@@ -18,6 +18,10 @@ type jsonCodec struct {
 	runtime.StdJSONCodec
 }
 
+func (jsonCodec) Marshal(value any) ([]byte, error) {
+	return gojson.Marshal(value)
+}
+
 func (jsonCodec) MarshalWrite(writer io.Writer, value any) error {
 	return gojson.NewEncoder(writer).Encode(value)
 }

@@ -5,7 +5,7 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
-	gojson "github.com/goccy/go-json"
+	"github.com/oapi-codegen/runtime"
 )
 
 // sharedResponse is the JSON body of a public page. Everyone in a municipality opens Home on the same ones.
@@ -20,7 +20,7 @@ func (h *Handlers) shareResponse(ctx context.Context, buildResponse func(context
 		if err != nil {
 			return nil, err
 		}
-		return gojson.Marshal(response)
+		return runtime.JSONMarshal(response)
 	})
 }
 
