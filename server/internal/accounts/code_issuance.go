@@ -57,7 +57,7 @@ type issuedCode struct {
 func (s *Service) issueCode(ctx context.Context, scope codeScope) (code issuedCode, err error) {
 	err = database.RunTransaction(ctx, s.Pool, func(tx *database.Tx) error {
 		// The lock keeps two concurrent requests from both sending a code.
-		tx.QueueStatement(`SELECT pg_advisory_xact_lock(hashtextextended('verification_codes:' || $1, 0))`, scope.recipient)
+		tx.AcquireNamedLock("verification_codes:" + scope.recipient)
 		now := s.Clock.Now()
 		previous, err := s.lockUsableCode(ctx, tx, scope)
 		if err != nil && !apperror.HasCode(err, codeExpired) {
@@ -84,7 +84,7 @@ func (s *Service) issueCode(ctx context.Context, scope codeScope) (code issuedCo
 
 func (s *Service) checkDailyLimits(ctx context.Context, tx *database.Tx, scope codeScope) error {
 	// The lock makes counting and inserting atomic across recipients and servers.
-	tx.QueueStatement(`SELECT pg_advisory_xact_lock(hashtext('verification_codes'))`)
+	tx.AcquireNamedLock("verification_codes")
 	var recipientCount, smsCount int
 	err := tx.QueryRow(ctx, `
 		SELECT (SELECT count(*) FROM verification_codes WHERE recipient = $1 AND created_at >= $2),

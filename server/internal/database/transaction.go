@@ -83,3 +83,8 @@ func (tx *Tx) QueueStatement(sql string, args ...any) {
 func (tx *Tx) AcquireAdvisoryLock(id uuid.UUID) {
 	tx.QueueStatement(`SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, id)
 }
+
+// AcquireNamedLock is AcquireAdvisoryLock for a subject that has no ID.
+func (tx *Tx) AcquireNamedLock(name string) {
+	tx.QueueStatement(`SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, name)
+}

@@ -44,9 +44,7 @@ func (s *Service) handleMessage(ctx context.Context, message message) error {
 // recordAttempt stores keyed hashes, because the sender may be a stranger whose number is not ours to keep.
 func (s *Service) recordAttempt(ctx context.Context, tx *database.Tx, messageID, senderID string) (isRecorded bool, err error) {
 	// The lock makes counting and inserting atomic across servers.
-	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended('whatsapp:' || $1, 0))`, senderID); err != nil {
-		return false, err
-	}
+	tx.AcquireNamedLock("whatsapp:" + senderID)
 	now := s.Clock.Now()
 	result, err := tx.Exec(ctx, `
 		INSERT INTO whatsapp_link_attempts (message_hash, sender_hash, created_at) SELECT $1, $2, $3
